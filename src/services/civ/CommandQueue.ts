@@ -1,0 +1,123 @@
+import { hasPrefix } from '../common/bytes';
+import type { CancelTimer, Clock } from '../platform/Clock';
+import type { FrameRole } from '../transport/RadioTransport';
+import { REPLY_OK, REPLY_REFUSED } from './frames';
+
+const REPLY_TIMEOUT_MS = 1_000;
+
+export interface CommandOptions {
+  /** A poll waits for every other command. */
+  isPoll?: boolean;
+  /** A queued command with the same key is replaced and reports "cancelled". */
+  replacementKey?: string;
+  /** A release is sent at once, and cancels the queued commands that would key the radio. */
+  role?: FrameRole;
+}
+
+export interface Command extends CommandOptions {
+  body: readonly number[];
+  /** A read is answered by its body followed by data; a write is answered by OK. */
+  isRead: boolean;
+}
+
+export type CommandResult =
+  { status: 'ok'; data: Uint8Array } | { status: 'refused' | 'timeout' | 'cancelled' };
+
+interface Entry {
+  command: Command;
+  resolve(result: CommandResult): void;
+  cancelTimeout?: CancelTimer;
+}
+
+/** Keeps one command outstanding, because the OK and refused replies do not name their command. */
+export class CommandQueue {
+  private queued: Entry[] = [];
+  /** In the order sent. Only a release makes it longer than one. */
+  private outstanding: Entry[] = [];
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly sendCommand: (command: Command) => void,
+  ) {}
+
+  enqueue(command: Command): Promise<CommandResult> {
+    return new Promise((resolve) => {
+      const entry = { command, resolve };
+      if (command.role === 'release') {
+        this.cancelQueued((queuedCommand) => queuedCommand.role === 'key');
+        this.send(entry);
+      } else {
+        this.insert(entry);
+        this.sendNext();
+      }
+    });
+  }
+
+  handleReply(body: Uint8Array): void {
+    const index = this.outstanding.findIndex(({ command }) => isReplyTo(command, body));
+    if (index < 0) return;
+    const entry = this.outstanding[index];
+    // The radio answers in order, so the earlier commands will get no reply.
+    for (const earlier of this.outstanding.slice(0, index)) {
+      this.settle(earlier, { status: 'timeout' });
+    }
+    const data = body.subarray(entry.command.isRead ? entry.command.body.length : 1);
+    this.settle(entry, body[0] === REPLY_REFUSED ? { status: 'refused' } : { status: 'ok', data });
+  }
+
+  cancelAll(): void {
+    this.cancelQueued(() => true);
+    for (const entry of this.outstanding) this.settle(entry, { status: 'cancelled' });
+  }
+
+  private insert(entry: Entry): void {
+    const { replacementKey, isPoll } = entry.command;
+    const replacedIndex = this.queued.findIndex(
+      ({ command }) => replacementKey !== undefined && command.replacementKey === replacementKey,
+    );
+    if (replacedIndex >= 0) {
+      this.queued[replacedIndex].resolve({ status: 'cancelled' });
+      this.queued[replacedIndex] = entry;
+      return;
+    }
+    const firstPollIndex = this.queued.findIndex(({ command }) => command.isPoll);
+    this.queued.splice(
+      isPoll || firstPollIndex < 0 ? this.queued.length : firstPollIndex,
+      0,
+      entry,
+    );
+  }
+
+  private cancelQueued(shouldCancel: (command: Command) => boolean): void {
+    const cancelled = this.queued.filter(({ command }) => shouldCancel(command));
+    this.queued = this.queued.filter((entry) => !cancelled.includes(entry));
+    for (const entry of cancelled) entry.resolve({ status: 'cancelled' });
+  }
+
+  private sendNext(): void {
+    if (this.outstanding.length > 0) return;
+    const entry = this.queued.shift();
+    if (entry) this.send(entry);
+  }
+
+  private send(entry: Entry): void {
+    this.outstanding = [...this.outstanding, entry];
+    entry.cancelTimeout = this.clock.setTimeout(
+      () => this.settle(entry, { status: 'timeout' }),
+      REPLY_TIMEOUT_MS,
+    );
+    this.sendCommand(entry.command);
+  }
+
+  private settle(entry: Entry, result: CommandResult): void {
+    entry.cancelTimeout?.();
+    this.outstanding = this.outstanding.filter((candidate) => candidate !== entry);
+    entry.resolve(result);
+    this.sendNext();
+  }
+}
+
+function isReplyTo(command: Command, replyBody: Uint8Array): boolean {
+  if (replyBody[0] === REPLY_REFUSED) return true;
+  return command.isRead ? hasPrefix(replyBody, command.body) : replyBody[0] === REPLY_OK;
+}
