@@ -1,0 +1,91 @@
+import { BROADCAST_ADDRESS, decodeFrame, encodeFrame } from '../src/services/civ/frames';
+import { Emitter, type Unsubscribe } from '../src/services/common/Emitter';
+import { type ModelName, MODELS } from '../src/services/radio/models';
+import type { NetworkPlatform } from '../src/services/transport/network/PacketStream';
+import { AUDIO_FRAME_MS } from '../src/services/transport/RadioTransport';
+import type { Band } from './radio/band/BandSignal';
+import { executeCommand } from './radio/executeCommand';
+import { NetworkServer } from './radio/network/NetworkServer';
+import type { RadioClient, RadioPort } from './radio/RadioPort';
+import { Rig } from './radio/Rig';
+import { RigOutput } from './radio/RigOutput';
+
+const SWEEP_INTERVAL_MS = 1000 / 30;
+const MODULATION_PEAK_DECAY = 0.9;
+
+/** A simulated Icom radio that speaks the real wire protocols. */
+export class FakeRadio implements RadioPort {
+  readonly rig: Rig;
+  readonly network: NetworkServer;
+  private readonly commandEmitter = new Emitter<Uint8Array>();
+  private readonly transmitAudioEmitter = new Emitter<Float32Array>();
+  /** Delivers the body of each command, before it is executed. */
+  readonly onCommand = this.commandEmitter.subscribe;
+  /** Delivers the audio that really goes on the air, at BAND_SAMPLE_RATE_HZ. */
+  readonly onTransmitAudio = this.transmitAudioEmitter.subscribe;
+
+  private readonly output: RigOutput;
+  private client?: RadioClient;
+
+  constructor(
+    private readonly platform: NetworkPlatform,
+    modelName: ModelName,
+    readonly band: Band = { signals: [], hasNoise: false },
+  ) {
+    this.rig = new Rig(MODELS[modelName]);
+    this.output = new RigOutput(this.rig, band);
+    this.network = new NetworkServer(platform, this, this.rig.model);
+    this.rig.broadcastEmitter.subscribe((body) =>
+      this.replayFrames([encodeFrame(BROADCAST_ADDRESS, this.rig.model.civAddress, body)]),
+    );
+  }
+
+  get isTransmitting(): boolean {
+    return this.rig.isTransmitting;
+  }
+
+  /** Sends scripted bytes to the client, exactly as given. */
+  replayFrames(frames: readonly Uint8Array[]): void {
+    for (const frame of frames) this.client?.sendFrame(frame);
+  }
+
+  attachClient(client: RadioClient): Unsubscribe {
+    const { clock } = this.platform;
+    const startEpochMs = Math.round(clock.getEpochMs());
+    const startMs = clock.getMonotonicMs();
+    let frameCount = 0;
+    const cancelAudio = clock.setInterval(() => {
+      const dueFrameCount = Math.round((clock.getMonotonicMs() - startMs) / AUDIO_FRAME_MS);
+      for (; frameCount < dueFrameCount; frameCount++) {
+        client.sendAudio(this.output.renderAudio(startEpochMs + frameCount * AUDIO_FRAME_MS));
+      }
+    }, AUDIO_FRAME_MS);
+    const cancelSweeps = clock.setInterval(() => {
+      const sweep = this.output.renderSweep(clock.getEpochMs());
+      if (sweep) client.sendSweep(sweep);
+    }, SWEEP_INTERVAL_MS);
+
+    this.client = client;
+    return () => {
+      cancelAudio();
+      cancelSweeps();
+      this.client = undefined;
+    };
+  }
+
+  receiveFrame(frame: Uint8Array): void {
+    const { civAddress } = this.rig.model;
+    const { destination, source, body } = decodeFrame(frame);
+    if (destination !== civAddress && destination !== BROADCAST_ADDRESS) return;
+    this.commandEmitter.emit(body);
+    this.client?.sendFrame(encodeFrame(source, civAddress, executeCommand(this.rig, body)));
+  }
+
+  receiveAudio(samples: Float32Array): void {
+    const { rig } = this;
+    if (!rig.isStreamModulating) return;
+    const decayedPeak = rig.modulationPeak * MODULATION_PEAK_DECAY;
+    rig.modulationPeak = samples.reduce((peak, sample) => Math.max(peak, sample), decayedPeak);
+    this.transmitAudioEmitter.emit(samples);
+  }
+}

@@ -1,0 +1,92 @@
+import type { Clock } from '../../src/services/platform/Clock';
+import type { DatagramListener, Endpoint, UdpNetwork } from '../../src/services/platform/UdpSocket';
+import { SeededRandom } from './SeededRandom';
+
+const FIRST_EPHEMERAL_PORT = 52_000;
+
+/** Applies to each direction. */
+export interface NetworkProfile {
+  delayMs: number;
+  /** The mean of an exponential extra delay, which also reorders datagrams. */
+  jitterMs: number;
+  lossRatio: number;
+  /** Datagrams sent during a stall are held until it ends. */
+  stall?: { intervalMs: number; durationMs: number };
+}
+
+export const NETWORK_PROFILES = {
+  lan: { delayMs: 2, jitterMs: 1, lossRatio: 0 },
+  wifi: { delayMs: 4, jitterMs: 4, lossRatio: 0.02 },
+  lte: {
+    delayMs: 50,
+    jitterMs: 15,
+    lossRatio: 0.03,
+    stall: { intervalMs: 20_000, durationMs: 300 },
+  },
+} satisfies Record<string, NetworkProfile>;
+
+export interface Datagram {
+  bytes: Uint8Array;
+  source: Endpoint;
+  destination: Endpoint;
+}
+
+/** UDP between simulated hosts, with seeded loss, delay and reordering. */
+export class MemoryNetwork {
+  profile: NetworkProfile = NETWORK_PROFILES.lan;
+  /** Sees each datagram as it is sent, and returns true to drop it. */
+  shouldDrop?: (datagram: Datagram) => boolean;
+
+  private readonly listeners = new Map<string, DatagramListener>();
+  private readonly random: SeededRandom;
+  private nextPort = FIRST_EPHEMERAL_PORT;
+
+  constructor(
+    private readonly clock: Clock,
+    seed = 1,
+  ) {
+    this.random = new SeededRandom(seed);
+  }
+
+  createHost(host: string): UdpNetwork {
+    return {
+      openSocket: async (onDatagram, localPort = this.nextPort++) => {
+        const source = { host, port: localPort };
+        const key = getEndpointKey(source);
+        if (this.listeners.has(key)) throw new Error(`Address ${key} is in use`);
+        this.listeners.set(key, onDatagram);
+        return {
+          localPort,
+          send: (bytes, destination) =>
+            this.sendDatagram({ bytes: bytes.slice(), source, destination }),
+          close: async () => void this.listeners.delete(key),
+        };
+      },
+    };
+  }
+
+  sendDatagram(datagram: Datagram): void {
+    const { delayMs, jitterMs, lossRatio } = this.profile;
+    if (this.shouldDrop?.(datagram) || this.random.getFraction() < lossRatio) return;
+    this.clock.setTimeout(
+      () =>
+        this.listeners.get(getEndpointKey(datagram.destination))?.(datagram.bytes, datagram.source),
+      this.getRemainingStallMs() + delayMs + this.random.getExponential(jitterMs),
+    );
+  }
+
+  countOpenSockets(host: string): number {
+    return [...this.listeners.keys()].filter((key) => key.startsWith(`${host}:`)).length;
+  }
+
+  private getRemainingStallMs(): number {
+    const { stall } = this.profile;
+    if (!stall) return 0;
+    const remainingMs = stall.intervalMs - (this.clock.getMonotonicMs() % stall.intervalMs);
+    return remainingMs <= stall.durationMs ? remainingMs : 0;
+  }
+}
+
+function getEndpointKey({ host, port }: Endpoint): string {
+  return `${host}:${port}`;
+}
