@@ -10,6 +10,7 @@ import type { RadioConnection } from '../radio/RadioConnection';
 import type { RadioParameters } from '../radio/RadioParameters';
 import type { RadioProfile } from '../radio/RadioProfile';
 import { getTransmitFrequencyHz } from '../radio/RadioState';
+import { waitForDelay } from '../scheduling/waitForDelay';
 import { ReleaseSender } from './ReleaseSender';
 import { TransmitRanges } from './TransmitRanges';
 import type { TransmitRecovery } from './TransmitRecovery';
@@ -51,6 +52,8 @@ export class TransmitController {
   private request?: TransmitRequest;
   /** The timers of the current transmission or release. */
   private cancelTimers: CancelTimer[] = [];
+  /** Resolves when the radio's buffer no longer holds audio of a stopped transmission. */
+  private bufferFlush?: Promise<void>;
 
   constructor(private readonly dependencies: TransmitDependencies) {
     const { civ, clock, connection, recovery } = dependencies;
@@ -147,6 +150,7 @@ export class TransmitController {
     const { civ, clock, connection, parameters, recovery } = this.dependencies;
     const { audioSource, keyCommand = COMMAND.pttOn } = request;
     const isPrepared = await this.setup.prepareRadio(profile, audioSource !== undefined);
+    await this.bufferFlush;
     if (this.request !== request) return;
     if (!isPrepared) return this.stop('keyingFailed');
 
@@ -168,6 +172,10 @@ export class TransmitController {
     const { request } = this;
     if (!request) return;
     this.request = undefined;
+    if (request.audioSource && reason !== 'completed') {
+      const { clock, connection } = this.dependencies;
+      this.bufferFlush = waitForDelay(clock, 2 * connection.transmitDelayMs);
+    }
     this.sendRelease();
     request.onRelease?.(reason);
     this.noticeEmitter.emit({ type: 'released', reason, owner: request.owner });

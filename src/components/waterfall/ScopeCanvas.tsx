@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { useSubscription } from '../../hooks/useSubscription';
+import { SpectrumTrace } from '../../services/dsp/SpectrumTrace';
+import { WaterfallHistory } from '../../services/dsp/WaterfallHistory';
+import { AXIS_HEIGHT } from './axis';
+import { drawSpectrum } from './drawSpectrum';
+import { drawWaterfall } from './drawWaterfall';
+import { LiveCanvas } from './LiveCanvas';
+import { useLivePicture } from './useLivePicture';
+
+const ROW_COUNT = 160;
+/** 50 dB, in the scope's amplitude steps. */
+const DYNAMIC_RANGE = 100;
+
+interface ScopeCanvasProps {
+  pointCount: number;
+  width: number;
+  height: number;
+  spectrumHeight: number;
+}
+
+/** Draws each sweep as it arrives, outside React's rendering. */
+export function ScopeCanvas({
+  pointCount,
+  width,
+  height,
+  spectrumHeight,
+}: ScopeCanvasProps): ReactNode {
+  const { scope, platform } = useServices();
+  const isFocused = useIsFocused();
+  const [picture, redraw] = useLivePicture();
+  const [history] = useState(() => new WaterfallHistory(pointCount, ROW_COUNT));
+  const [trace] = useState(() => new SpectrumTrace(pointCount));
+
+  useSubscription(scope.onSweep, ({ amplitudes, range }) => {
+    if (!isFocused || platform.lifecycle.getState() === 'background') return;
+    trace.addRow(history.addRow(amplitudes, range, DYNAMIC_RANGE));
+    const waterfallTop = spectrumHeight + AXIS_HEIGHT;
+    redraw((canvas) => {
+      drawSpectrum(canvas, trace.levels, { x: 0, y: 0, width, height: spectrumHeight });
+      drawWaterfall(canvas, history, {
+        x: 0,
+        y: waterfallTop,
+        width,
+        height: height - waterfallTop,
+      });
+    });
+  });
+
+  return <LiveCanvas picture={picture} />;
+}

@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+import { MODELS, type RadioModel } from '../services/radio/models';
+import type { ConnectionState } from '../services/radio/RadioConnection';
+import { useServices } from './useServices';
+
+export function useConnection<TValue>(selectValue: (state: ConnectionState) => TValue): TValue {
+  return useStore(useServices().connection.store, selectValue);
+}
+
+/** True from the first connection until the disconnect, also while the link is lost. */
+export function useHasSession(): boolean {
+  return useConnection(({ link }) => link === 'connected' || link === 'lost');
+}
+
+export function useRadioModel(): RadioModel | undefined {
+  return useConnection(({ profile }) => profile && MODELS[profile.model]);
+}
+
+/** When false, no transmit control may be shown. */
+export function useHasTransmitter(): boolean {
+  return useRadioModel()?.transmitter !== undefined;
+}

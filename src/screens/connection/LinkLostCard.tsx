@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  createStyles,
+  Notice,
+  Row,
+  SPACING,
+  Text,
+  withOpacity,
+} from '../../../components';
+import { DisconnectButton } from '../../components/link/DisconnectButton';
+import { UNCONFIRMED_MESSAGE } from '../../components/transmit/transmitMessages';
+import { useRemainingSeconds } from '../../hooks/useClock';
+import { useConnection } from '../../hooks/useConnection';
+import { useServices } from '../../hooks/useServices';
+import { useTransmit } from '../../hooks/useTransmit';
+
+export function LinkLostCard(): ReactNode {
+  const styles = useStyles();
+  const { connection } = useServices();
+  const { phase } = useTransmit();
+  const remainingSeconds = useRemainingSeconds(useConnection((state) => state.retryAtMs));
+  const isRetrying = remainingSeconds === undefined;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Card role="alert" style={styles.card}>
+        <Column gap="xs">
+          <Text variant="subheading">Connection lost</Text>
+          <Text color="textSecondary" isTabular>
+            No answer from the radio.{' '}
+            {isRetrying ? 'Reconnecting…' : `Retrying in ${remainingSeconds} s.`}
+          </Text>
+        </Column>
+        {phase !== 'idle' && <Notice severity="warning" text={UNCONFIRMED_MESSAGE} />}
+        <Row>
+          <DisconnectButton variant="secondary" isFlexible />
+          <Button
+            label="Try now"
+            isFlexible
+            isBusy={isRetrying}
+            onPress={() => connection.retryNow()}
+          />
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: `0 12px 32px ${withOpacity(colors.scrim, 0.3)}`,
+  },
+}));

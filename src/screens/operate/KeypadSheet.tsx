@@ -1,0 +1,103 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { type ReactNode, useState } from 'react';
+import {
+  Button,
+  Column,
+  createStyles,
+  Grid,
+  Icon,
+  Notice,
+  RADIUS,
+  Row,
+  Sheet,
+  type SheetProps,
+  Text,
+  Touchable,
+} from '../../../components';
+import { describeOutOfCoverage, formatFrequency } from '../../components/format';
+import { useRadioModel } from '../../hooks/useConnection';
+import { useRadioState } from '../../hooks/useRadioState';
+import { useServices } from '../../hooks/useServices';
+import { parseFrequencyHz } from '../../services/radio/parseFrequency';
+
+const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0'];
+const MAX_ENTRY_LENGTH = 12;
+
+export function KeypadSheet({ onClose }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { tuning } = useServices();
+  const model = useRadioModel();
+  const currentHz = useRadioState((state) => state.frequencyHz);
+  const [{ text, error }, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
+
+  const submitEntry = (unitHz: number): void => {
+    const frequencyHz = parseFrequencyHz(text, unitHz);
+    if (frequencyHz === undefined || !model)
+      return setEntry({ text, error: 'Enter a frequency, like 14.225 MHz.' });
+    if (!tuning.canTuneTo(frequencyHz))
+      return setEntry({ text, error: describeOutOfCoverage(model, frequencyHz) });
+    void tuning.setFrequency(frequencyHz);
+    onClose();
+  };
+
+  return (
+    <Sheet title="Enter frequency" onClose={onClose}>
+      <Column>
+        <Text
+          variant="display"
+          align="center"
+          isTabular
+          color={text ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={1}
+          aria-live="polite"
+        >
+          {text || formatFrequency(currentHz)}
+        </Text>
+        {error !== undefined && <Notice severity="error" text={error} />}
+      </Column>
+      <Grid columnCount={3}>
+        {KEYS.map((key) => (
+          <Touchable
+            key={key}
+            label={key === '.' ? 'Decimal point' : key}
+            onPress={() =>
+              setEntry({ text: ((error ? '' : text) + key).slice(0, MAX_ENTRY_LENGTH) })
+            }
+            style={styles.key}
+          >
+            <Text variant="heading" weight="medium">
+              {key}
+            </Text>
+          </Touchable>
+        ))}
+        <Touchable
+          label="Delete digit"
+          onPress={() => setEntry({ text: text.slice(0, -1) })}
+          style={styles.key}
+        >
+          <Icon glyph={Delete} size={22} />
+        </Touchable>
+      </Grid>
+      <Row>
+        <Button
+          label="kHz"
+          variant="secondary"
+          isFlexible
+          isDisabled={text === ''}
+          onPress={() => submitEntry(1e3)}
+        />
+        <Button label="MHz" isFlexible isDisabled={text === ''} onPress={() => submitEntry(1e6)} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  key: {
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

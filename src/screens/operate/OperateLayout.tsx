@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING, useLayoutSize } from '../../../components';
+import { useConnection } from '../../hooks/useConnection';
+import { LinkLostCard } from '../connection/LinkLostCard';
+import { OperateHeader } from './OperateHeader';
+import type { OperateTab } from './operateTabs';
+import { RadioMeters } from './RadioMeters';
+import { VfoARow } from './VfoARow';
+import { VfoBRow } from './VfoBRow';
+
+const TWO_COLUMN_MIN_WIDTH = 620;
+const COMPACT_DISPLAY_HEIGHT = 104;
+const MIN_DISPLAY_HEIGHT = 132;
+/** The tab bar, two rows of tiles, the dial and PTT. */
+const CONTROLS_HEIGHT = 284;
+
+/** The frequency and display of tab, with the tabs below them, or beside them on a wide screen. */
+export function OperateLayout({
+  tab,
+  children,
+}: {
+  tab: OperateTab;
+  children: ReactNode;
+}): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const [{ width }, handleLayout] = useLayoutSize();
+  const isLost = useConnection((state) => state.link === 'lost');
+  const isWide = width >= TWO_COLUMN_MIN_WIDTH;
+  const isCompact = tab.isCompact && !isWide;
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[
+        styles.flexible,
+        isWide && styles.columns,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={[!isCompact && styles.growing, isWide && styles.flexible]}>
+        <OperateHeader />
+        <View aria-hidden={isLost} style={[styles.growing, isLost && styles.inactive]}>
+          <View style={styles.readouts}>
+            <VfoARow isCompact={isCompact} />
+            {!isCompact && <VfoBRow />}
+            {!isCompact && <RadioMeters />}
+          </View>
+          <View
+            style={[
+              styles.display,
+              isCompact && styles.compactDisplay,
+              isWide && styles.wideDisplay,
+            ]}
+          >
+            <View style={StyleSheet.absoluteFill}>
+              <tab.Display />
+            </View>
+          </View>
+        </View>
+      </View>
+      <View
+        aria-hidden={isLost}
+        style={[isWide || isCompact ? styles.flexible : styles.controls, isLost && styles.inactive]}
+      >
+        {children}
+      </View>
+      {isLost && <LinkLostCard />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  growing: { flexGrow: 1 },
+  columns: { flexDirection: 'row' },
+  readouts: { gap: 2, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  display: { flexGrow: 1, height: MIN_DISPLAY_HEIGHT },
+  compactDisplay: { height: COMPACT_DISPLAY_HEIGHT },
+  wideDisplay: { height: 0 },
+  controls: { flexShrink: 1, height: CONTROLS_HEIGHT },
+  inactive: { opacity: 0.3, pointerEvents: 'none' },
+});

@@ -1,0 +1,80 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Icon,
+  Row,
+  SPACING,
+  Tag,
+  Text,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+  useDisclosure,
+} from '../../../components';
+import { formatBandName, formatMode, formatSignal } from '../../components/format';
+import { FrequencyDisplay } from '../../components/FrequencyDisplay';
+import { useRadioState } from '../../hooks/useRadioState';
+import { useIsOnAir } from '../../hooks/useTransmit';
+import { findBand } from '../../services/bandPlan/bands';
+import { BandSheet } from './BandSheet';
+import { KeypadSheet } from './KeypadSheet';
+
+export function VfoARow({ isCompact }: { isCompact: boolean }): ReactNode {
+  const keypad = useDisclosure();
+  const bandPicker = useDisclosure();
+  const isSplit = useRadioState((state) => state.isSplit);
+  const isTransmitVfo = useIsOnAir() && !isSplit;
+  const mode = formatMode(useRadioState((state) => state.mode));
+  const bandName = useRadioState((state) => findBand(state.frequencyHz)?.name);
+  const band = bandName ? formatBandName(bandName) : 'Band';
+  const color = isTransmitVfo ? 'danger' : 'accent';
+  return (
+    <Row>
+      <Tag text={isTransmitVfo ? 'TX' : 'A'} color={color} />
+      <FrequencyDisplay isCompact={isCompact} onPress={keypad.open} />
+      <Touchable
+        label={`Choose band. ${mode}, ${band}`}
+        hitSlop={SPACING.md}
+        onPress={bandPicker.open}
+        style={isCompact ? styles.compactSummary : styles.summary}
+      >
+        <Text weight="semibold" color={color} maxFontSizeMultiplier={1.2}>
+          {mode}
+        </Text>
+        {isCompact ? (
+          <SignalText />
+        ) : (
+          <Row gap="none">
+            <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
+              {band}
+            </Text>
+            <Icon glyph={ChevronDown} color="textSecondary" size={14} />
+          </Row>
+        )}
+      </Touchable>
+      {keypad.isOpen && <KeypadSheet onClose={keypad.close} />}
+      {bandPicker.isOpen && <BandSheet onClose={bandPicker.close} />}
+    </Row>
+  );
+}
+
+function SignalText(): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="right"
+      isTabular
+      maxFontSizeMultiplier={1.2}
+      style={styles.signal}
+    >
+      {useRadioState((state) => formatSignal(state.signalDb))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minWidth: TOUCH_TARGET_SIZE, alignItems: 'flex-end' },
+  compactSummary: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.sm },
+  signal: { minWidth: TOUCH_TARGET_SIZE },
+});

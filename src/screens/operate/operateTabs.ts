@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import { ControlsTab } from '../controls/ControlsTab';
+import type { OperateTabParams } from '../root/routes';
+import { ScopeDisplay } from './ScopeDisplay';
+
+export interface OperateTab {
+  name: keyof OperateTabParams;
+  Content: ComponentType;
+  /** Fills the area between the frequency and the tab bar. */
+  Display: ComponentType;
+  /** Shrinks the frequency and the display to leave the room to Content. */
+  isCompact: boolean;
+}
+
+export const OPERATE_TABS: readonly OperateTab[] = [
+  { name: 'Controls', Content: ControlsTab, Display: ScopeDisplay, isCompact: false },
+];

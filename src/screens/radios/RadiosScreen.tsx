@@ -1,0 +1,51 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Button, Column, EmptyState, IconButton, Screen, ScrollContent } from '../../../components';
+import { useHasSession } from '../../hooks/useConnection';
+import { useOpenOperate } from '../../hooks/useOpenOperate';
+import { useProfiles } from '../../hooks/useProfiles';
+import { RadioCard } from './RadioCard';
+import { RadioDrawing } from './RadioDrawing';
+
+export function RadiosScreen(): ReactNode {
+  const navigation = useNavigation();
+  const openOperate = useOpenOperate();
+  const isFocused = useIsFocused();
+  const profiles = useProfiles();
+  const hasSession = useHasSession();
+  const addRadio = (): void => navigation.navigate('RadioEditor', {});
+
+  const handleConnected = useEffectEvent(() => isFocused && openOperate());
+  useEffect(() => {
+    if (hasSession) handleConnected();
+  }, [hasSession]);
+
+  if (profiles.length === 0) {
+    return (
+      <Screen title="Radios">
+        <EmptyState
+          drawing={<RadioDrawing width={210} isActive />}
+          title="No radio yet"
+          message="Add your Icom and Fardial puts it in your hand, at home or away."
+        >
+          <Button label="Add radio" icon={Plus} onPress={addRadio} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Radios"
+      actions={<IconButton label="Add radio" icon={Plus} onPress={addRadio} />}
+    >
+      <ScrollContent>
+        <Column gap="md">
+          {profiles.map((profile) => (
+            <RadioCard key={profile.id} profile={profile} />
+          ))}
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}

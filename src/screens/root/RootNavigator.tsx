@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useHasSession } from '../../hooks/useConnection';
+import { OperateScreen } from '../operate/OperateScreen';
+import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
+import { RadiosScreen } from '../radios/RadiosScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { DetailLayout } from './DetailLayout';
+import { MainTabBar } from './MainTabBar';
+import type { MainTabParams, RadioStackParams, RootStackParams } from './routes';
+
+const RootStack = createNativeStackNavigator<RootStackParams>();
+const MainTabs = createBottomTabNavigator<MainTabParams>();
+const RadioStack = createNativeStackNavigator<RadioStackParams>();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function RadioNavigator(): ReactNode {
+  const hasSession = useHasSession();
+  return (
+    <RadioStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <RadioStack.Screen name="Radios" component={RadiosScreen} />
+      {/* The swipe-back gesture would compete with the waterfall and the dial. */}
+      {hasSession && (
+        <RadioStack.Screen
+          name="Operate"
+          component={OperateScreen}
+          options={{ gestureEnabled: false }}
+        />
+      )}
+    </RadioStack.Navigator>
+  );
+}
+
+function MainNavigator(): ReactNode {
+  return (
+    <MainTabs.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <MainTabBar {...props} />}
+    >
+      <MainTabs.Screen name="Radio" component={RadioNavigator} />
+      <MainTabs.Screen name="Settings" component={SettingsScreen} />
+    </MainTabs.Navigator>
+  );
+}
+
+/** No screen is a native modal: on iOS that would cover the sheets and the transmit frame. */
+export function RootNavigator(): ReactNode {
+  return (
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <RootStack.Screen name="Main" component={MainNavigator} />
+      <RootStack.Group screenLayout={({ children }) => <DetailLayout>{children}</DetailLayout>}>
+        <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
+      </RootStack.Group>
+    </RootStack.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type OperateTabParams = {
+  Controls: undefined;
+};
+
+export type RadioStackParams = {
+  Radios: undefined;
+  Operate: NavigatorScreenParams<OperateTabParams> | undefined;
+};
+
+export type MainTabParams = {
+  Radio: NavigatorScreenParams<RadioStackParams> | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Main: NavigatorScreenParams<MainTabParams> | undefined;
+  RadioEditor: { profileId?: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}
