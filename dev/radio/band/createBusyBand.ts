@@ -15,7 +15,7 @@ export function createBusyBand(): Band {
   const sidebandSignals = PHONE_CENTERS_KHZ.flatMap((centerKhz) =>
     PHONE_OFFSETS_KHZ.map((offsetKhz): BandSignal => {
       const frequencyHz = (centerKhz + offsetKhz) * 1000;
-      const snrDb = offsetKhz === 0 ? 52 : 26 + 20 * hashToFraction(centerKhz, offsetKhz);
+      const snrDb = offsetKhz === 0 ? 47 : 26 + 16 * hashToFraction(centerKhz, offsetKhz);
       return createVoiceSignal(
         frequencyHz,
         getVoiceSideband(frequencyHz) === 'LSB' ? 'lsb' : 'usb',

@@ -48,7 +48,7 @@ export function renderSweep(
   const random = new SeededRandom(round(epochMs));
   const points = new Uint8Array(pointCount);
   for (let index = 0; index < pointCount; index++) {
-    const levelDb = 10 * log10(powers[index]) + (band.hasNoise ? 1.8 * random.getGaussian() : 0);
+    const levelDb = 10 * log10(powers[index]) + (band.hasNoise ? 2.4 * random.getGaussian() : 0);
     points[index] = clamp(
       NOISE_FLOOR_AMPLITUDE + AMPLITUDE_STEPS_PER_DB * levelDb,
       0,

@@ -1,0 +1,37 @@
+import { createServices, type Services } from '../../src/services/createServices';
+import type { ModelName } from '../../src/services/radio/models';
+import { SystemClock } from '../../src/services/scheduling/SystemClock';
+import type { FakeRadio } from '../FakeRadio';
+import { createBusyBand } from '../radio/band/createBusyBand';
+import { createVoiceSignal } from '../radio/band/createVoiceSignal';
+import {
+  createSimulatedPlatform,
+  type SimulatedPlatform,
+} from '../simulation/createSimulatedPlatform';
+import { installFakeRadio } from '../simulation/installFakeRadio';
+import { playInBrowser } from './playInBrowser';
+import { addSampleRadios, SAMPLE_RADIOS } from './sampleRadios';
+
+export interface Preview {
+  platform: SimulatedPlatform;
+  services: Services;
+  fakeRadios: Partial<Record<ModelName, FakeRadio>>;
+}
+
+/** Builds a simulated phone with five fake radios. The scenario "empty" is a fresh install. */
+export async function createPreview(scenario: string | null): Promise<Preview> {
+  const platform = createSimulatedPlatform(new SystemClock(globalThis), Date.now());
+  platform.audioDevice.microphoneSignal = createVoiceSignal(0, 'usb', 0);
+  playInBrowser(platform);
+
+  const fakeRadios: Preview['fakeRadios'] = {};
+  for (const location of SAMPLE_RADIOS) {
+    fakeRadios[location.model] = await installFakeRadio(platform, location, createBusyBand());
+  }
+
+  const services = createServices(platform);
+  if (scenario !== 'empty') {
+    await addSampleRadios(services);
+  }
+  return { platform, services, fakeRadios };
+}
