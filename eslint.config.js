@@ -83,6 +83,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
@@ -97,7 +101,9 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'components/**'],
     ignores: ['src/services/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [NATIVE_IO_LIBRARIES, NODE_MODULES] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [NATIVE_IO_LIBRARIES, NODE_MODULES] }],
+    },
   },
   {
     files: ['src/services/**'],

@@ -1,0 +1,58 @@
+import { expect, test } from './previewTest';
+
+const isRadioKeyed = (page) =>
+  page.evaluate(() => window.preview.fakeRadios['IC-7610'].isTransmitting);
+
+test('the radio transmits only while PTT is held', async ({ app, page }) => {
+  await app.openConnected();
+  await app.holdPtt();
+  expect(await isRadioKeyed(page)).toBe(true);
+
+  await page.mouse.up();
+
+  await expect.poll(() => isRadioKeyed(page)).toBe(false);
+});
+
+test('a latched transmission can be stopped from another tab', async ({ app, page }) => {
+  await app.openConnected();
+  await app.holdPtt();
+  await page.mouse.move(195, 600, { steps: 4 });
+  await page.mouse.up();
+  await expect(page.getByText('Tap to stop')).toBeVisible();
+  await app.openTab('Settings');
+
+  await app.pressButton(/^Stop transmitting/);
+
+  await expect.poll(() => isRadioKeyed(page)).toBe(false);
+});
+
+test('cutting the network while transmitting shows "lost" within 5 s and releases PTT', async ({
+  app,
+  page,
+}) => {
+  await app.openConnected();
+  await app.holdPtt();
+
+  const lossDelayMs = await page.evaluate(() => {
+    const cutAtMs = performance.now();
+    window.preview.fakeRadios['IC-7610'].network.isLinkDown = true;
+    return new Promise((resolve) =>
+      window.preview.services.connection.onLinkChange(() => resolve(performance.now() - cutAtMs)),
+    );
+  });
+
+  // The exact limit is tested in virtual time; a busy browser runs timers late.
+  expect(lossDelayMs).toBeLessThan(7_000);
+  await expect(app.getButton('Connection: Lost')).toBeVisible();
+  await expect(
+    page.getByText('PTT released, but the radio hasn’t confirmed it yet.'),
+  ).toBeVisible();
+  await page.evaluate(() => (window.preview.fakeRadios['IC-7610'].network.isLinkDown = false));
+  await expect.poll(() => isRadioKeyed(page)).toBe(false);
+});
+
+test('the IC-R8600 has no transmit control anywhere', async ({ app }) => {
+  await app.openConnected('Attic receiver');
+
+  await expect(app.getButton(/talk|transmit|RF power/i)).toHaveCount(0);
+});

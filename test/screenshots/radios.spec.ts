@@ -1,0 +1,22 @@
+import { test } from './screenshotTest';
+
+test('radios and editor', async ({ app, capture }) => {
+  await app.open('empty');
+  await capture('radios-empty');
+  await app.pressButton('Add radio');
+  await capture('editor-network');
+  await app.selectOption('IC-7300');
+  await app.fillFields({ Name: 'Club station', Callsign: 'DL1XYZ', Locator: 'JO6' });
+  await app.pressButton('Save radio');
+  await capture('editor-invalid');
+  await app.pressButton('Back');
+  await capture('editor-discard');
+});
+
+test('radio list', async ({ app, capture }) => {
+  await app.open();
+  await capture('radios-list');
+  await app.connect();
+  await app.pressButton('Back to radios');
+  await capture('radios-connected');
+});

@@ -1,0 +1,66 @@
+import { VirtualClock } from '../../../dev/simulation/VirtualClock';
+import { CommandQueue } from '../../../src/services/civ/CommandQueue';
+
+const OK = Uint8Array.of(0xfb);
+
+/** Returns a queue in which command 1 is outstanding. */
+function createBusyQueue() {
+  const clock = new VirtualClock();
+  const sent = [];
+  const queue = new CommandQueue(clock, ({ body }) => sent.push(body[0]));
+  const write = (code, options) => queue.enqueue({ body: [code], isRead: false, ...options });
+  const acknowledgeAll = () => [1, 2, 3, 4].forEach(() => queue.handleReply(OK));
+  return { clock, sent, queue, write, acknowledgeAll, firstResult: write(1) };
+}
+
+it('holds a command until the previous one is answered', () => {
+  const { write, sent } = createBusyQueue();
+
+  write(2);
+
+  expect(sent).toEqual([1]);
+});
+
+it('sends a release without waiting for the outstanding command', () => {
+  const { write, sent } = createBusyQueue();
+  write(2);
+
+  write(3, { role: 'release' });
+
+  expect(sent).toEqual([1, 3]);
+});
+
+it('never sends a queued key command after a release', () => {
+  const { write, sent, acknowledgeAll } = createBusyQueue();
+  write(2, { role: 'key' });
+  write(3, { role: 'release' });
+
+  acknowledgeAll();
+
+  expect(sent).toEqual([1, 3]);
+});
+
+it('sends only the newest value of one replacement key', () => {
+  const { write, sent, acknowledgeAll } = createBusyQueue();
+  [2, 3, 4].forEach((code) => write(code, { replacementKey: 'frequency' }));
+
+  acknowledgeAll();
+
+  expect(sent).toEqual([1, 4]);
+});
+
+it('sends a command before a poll that was queued earlier', () => {
+  const { write, sent, acknowledgeAll } = createBusyQueue();
+  write(2, { isPoll: true });
+  write(3);
+
+  acknowledgeAll();
+
+  expect(sent).toEqual([1, 3, 2]);
+});
+
+it('reports a timeout for an unanswered command', async () => {
+  const { clock, firstResult } = createBusyQueue();
+
+  expect(await clock.waitForPromise(firstResult)).toEqual({ status: 'timeout' });
+});
