@@ -1,0 +1,3 @@
+import { runSubcommand } from './runSubcommand';
+
+runSubcommand({});
