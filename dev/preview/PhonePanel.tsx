@@ -4,7 +4,7 @@ import type { Preview } from './createPreview';
 import { FaultSwitch } from './FaultSwitch';
 
 export function PhonePanel({ preview }: { preview: Preview }): ReactNode {
-  const { audioDevice, keyValueStore, lifecycle, permissions } = preview.platform;
+  const { audioDevice, files, internet, keyValueStore, lifecycle, permissions } = preview.platform;
   return (
     <Section title="Phone">
       <ListCard>
@@ -22,7 +22,13 @@ export function PhonePanel({ preview }: { preview: Preview }): ReactNode {
         />
         <FaultSwitch
           label="Storage full"
-          onChange={(isFull) => Object.assign(keyValueStore, { isFull })}
+          onChange={(isFull) =>
+            [keyValueStore, files].forEach((store) => Object.assign(store, { isFull }))
+          }
+        />
+        <FaultSwitch
+          label="No Internet"
+          onChange={(isOn) => internet.status.setState({ isOnline: !isOn })}
         />
         <ListRow
           label="Interrupt the audio"

@@ -9,6 +9,7 @@ import {
   type SimulatedPlatform,
 } from '../simulation/createSimulatedPlatform';
 import { installFakeRadio } from '../simulation/installFakeRadio';
+import { connectBrowserFiles } from './connectBrowserFiles';
 import { playInBrowser } from './playInBrowser';
 import { addSampleRadios, SAMPLE_RADIOS } from './sampleRadios';
 
@@ -23,6 +24,7 @@ export async function createPreview(scenario: string | null): Promise<Preview> {
   const platform = createSimulatedPlatform(new SystemClock(globalThis), Date.now());
   platform.audioDevice.microphoneSignal = createVoiceSignal(0, 'usb', 0);
   playInBrowser(platform);
+  connectBrowserFiles(platform.files);
 
   const fakeRadios: Preview['fakeRadios'] = {};
   for (const location of SAMPLE_RADIOS) {

@@ -1,6 +1,8 @@
 import type { Clock } from '../../src/services/platform/Clock';
 import type { Platform } from '../../src/services/platform/Platform';
 import type { HapticEffect, Haptics, KeepAwake } from '../../src/services/platform/system';
+import { MemoryFiles } from './MemoryFiles';
+import { MemoryInternet } from './MemoryInternet';
 import { MemoryNetwork } from './MemoryNetwork';
 import { MemoryKeyValueStore, MemorySecureStore } from './memoryStores';
 import { SeededRandom } from './SeededRandom';
@@ -12,7 +14,9 @@ export const PHONE_HOST = '192.0.2.2';
 /** A phone in memory, with the controls that tests, benchmarks and the preview need. */
 export interface SimulatedPlatform extends Platform {
   audioDevice: SimulatedAudioDevice;
+  files: MemoryFiles;
   haptics: Haptics & { lastEffect?: HapticEffect };
+  internet: MemoryInternet;
   keepAwake: KeepAwake & { isEnabled: boolean };
   keyValueStore: MemoryKeyValueStore;
   lifecycle: ManualLifecycle;
@@ -23,14 +27,19 @@ export interface SimulatedPlatform extends Platform {
 
 export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatform {
   const network = new MemoryNetwork(clock, seed);
+  const internet = new MemoryInternet(clock);
+  internet.status.setState({ localAddress: PHONE_HOST });
   return {
     audioDevice: new SimulatedAudioDevice(clock),
     clock,
+    files: new MemoryFiles(),
     haptics: {
       play(effect) {
         this.lastEffect = effect;
       },
     },
+    http: internet,
+    internet,
     keepAwake: {
       isEnabled: false,
       setEnabled(isEnabled) {
@@ -40,9 +49,11 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
     keyValueStore: new MemoryKeyValueStore(),
     lifecycle: new ManualLifecycle(),
     network,
+    networkStatus: internet.status,
     permissions: new ManualPermissions(),
     random: new SeededRandom(seed),
     secureStore: new MemorySecureStore(),
+    tcp: internet.createTcpHost(PHONE_HOST),
     udp: network.createHost(PHONE_HOST),
   };
 }

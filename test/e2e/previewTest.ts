@@ -71,6 +71,14 @@ class AppDriver {
   }
 }
 
+/** WebGL runs in software here, and at the full frame rate the waterfall starves the fake radio. */
+function limitFrameRate() {
+  const frameIntervalMs = 80;
+  window.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), frameIntervalMs - (Date.now() % frameIntervalMs));
+  window.cancelAnimationFrame = (handle) => clearTimeout(handle);
+}
+
 export const test = baseTest.extend({
   previewUrl: [
     async ({ browserName: _browserName }, provide) => {
@@ -86,6 +94,7 @@ export const test = baseTest.extend({
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     page.on('console', (message) => message.type() === 'error' && pageErrors.push(message.text()));
+    await page.addInitScript(limitFrameRate);
     await provide(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },

@@ -3,12 +3,15 @@ import type { RadioConnection } from '../radio/RadioConnection';
 import type { PreferenceStore } from '../storage/Storage';
 import type { AudioFrame } from '../transport/RadioTransport';
 import type { AudioPreferences } from './audioPreferences';
+import { mixReceivers, type StereoBlock } from './mixReceivers';
 
 const PREFILL_MS = 100;
 const MAX_QUEUED_MS = 300;
 
 /** Plays the main receiver at the operator's volume. */
 export class Speaker {
+  /** While set, it adds a local tone to each block that is about to be played. */
+  addSidetone?: (block: StereoBlock, sampleRateHz: number) => void;
   private stream?: { sampleRateHz: number; output?: AudioOutput };
 
   constructor(
@@ -28,11 +31,11 @@ export class Speaker {
       const silence = new Float32Array((sampleRateHz * PREFILL_MS) / 1000);
       output.enqueue(silence, silence);
     }
-    // Muting plays silence, because iOS suspends a background app whose audio stops.
-    const { volumePercent, isMuted } = this.preferences.getState();
-    const gain = isMuted ? 0 : (volumePercent / 100) ** 2;
-    const samples = channels[0].map((sample) => sample * gain);
-    output.enqueue(samples, samples);
+    const { length } = channels[0];
+    const block = { left: new Float32Array(length), right: new Float32Array(length) };
+    mixReceivers(channels, this.preferences.getState(), block);
+    this.addSidetone?.(block, sampleRateHz);
+    output.enqueue(block.left, block.right);
   }
 
   private async openOutput(sampleRateHz: number): Promise<void> {

@@ -1,7 +1,12 @@
+import TcpSocket from 'react-native-tcp-socket';
 import type { Platform } from '../platform/Platform';
 import { SystemClock } from '../scheduling/SystemClock';
+import { createTcpNetwork } from '../tcp/createTcpNetwork';
 import { createDeviceAudio } from './createDeviceAudio';
+import { createDeviceHttp } from './createDeviceHttp';
+import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
 import { createDeviceUdp } from './createDeviceUdp';
+import { deviceFiles } from './deviceFiles';
 import { createDeviceKeyValueStore, deviceSecureStore } from './deviceStorage';
 import {
   createDeviceLifecycle,
@@ -17,13 +22,17 @@ export function createDevicePlatform(): Platform {
   return {
     audioDevice: createDeviceAudio(clock, lifecycle),
     clock,
+    files: deviceFiles,
     haptics: deviceHaptics,
+    http: createDeviceHttp(clock),
     keepAwake: deviceKeepAwake,
     keyValueStore: createDeviceKeyValueStore(),
     lifecycle,
+    networkStatus: createDeviceNetworkStatus(),
     permissions: devicePermissions,
     random: deviceRandom,
     secureStore: deviceSecureStore,
+    tcp: createTcpNetwork(TcpSocket, '0.0.0.0'),
     udp: createDeviceUdp(clock),
   };
 }

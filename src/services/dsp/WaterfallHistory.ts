@@ -49,6 +49,8 @@ export class WaterfallHistory {
   private updateNoiseFloor(amplitudes: Uint8Array): number {
     const histogram = this.histogram.fill(0);
     for (let index = 0; index < amplitudes.length; index++) histogram[amplitudes[index]]++;
+    // A row of digital silence, as during a transmission, says nothing about the noise.
+    if (histogram[0] === amplitudes.length) return this.noiseFloor ?? 0;
     let amplitude = 0;
     let remainingCount = floor(amplitudes.length * NOISE_PERCENTILE);
     while (remainingCount > histogram[amplitude]) remainingCount -= histogram[amplitude++];

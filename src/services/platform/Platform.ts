@@ -1,19 +1,27 @@
 import type { AudioDevice } from './AudioDevice';
 import type { Clock } from './Clock';
+import type { Files } from './Files';
+import type { HttpClient } from './HttpClient';
+import type { NetworkStatus } from './NetworkStatus';
 import type { KeyValueStore, SecureStore } from './storage';
 import type { Haptics, KeepAwake, Lifecycle, Permissions, Random } from './system';
+import type { TcpNetwork } from './TcpSocket';
 import type { UdpNetwork } from './UdpSocket';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Platform {
   audioDevice: AudioDevice;
   clock: Clock;
+  files: Files;
   haptics: Haptics;
+  http: HttpClient;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
+  networkStatus: NetworkStatus;
   permissions: Permissions;
   random: Random;
   secureStore: SecureStore;
+  tcp: TcpNetwork;
   udp: UdpNetwork;
 }

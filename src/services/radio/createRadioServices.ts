@@ -1,4 +1,5 @@
 import { type AudioPreferences, openAudioPreferences } from '../audio/audioPreferences';
+import { DecoderAudio } from '../audio/DecoderAudio';
 import { Speaker } from '../audio/Speaker';
 import { CivClient } from '../civ/CivClient';
 import type { Platform } from '../platform/Platform';
@@ -21,6 +22,7 @@ export interface RadioServices {
   audioPreferences: PreferenceStore<AudioPreferences>;
   civ: CivClient;
   connection: RadioConnection;
+  decoderAudio: DecoderAudio;
   parameters: RadioParameters;
   profiles: Profiles;
   ptt: PttSwitch;
@@ -57,6 +59,7 @@ export function createRadioServices(
   const tuning = new Tuning({ civ, connection, parameters, storage, transmit });
   const audioPreferences = openAudioPreferences(storage);
   const speaker = new Speaker(audioDevice, audioPreferences, connection);
+  const decoderAudio = new DecoderAudio(clock, connection);
   const voice = new VoiceTransmitter(platform, audioPreferences, parameters, transmit);
   const ptt = new PttSwitch(platform, transmit, voice);
   new RadioPoller(clock, parameters).followConnection(connection, civ);
@@ -75,6 +78,7 @@ export function createRadioServices(
     audioPreferences,
     civ,
     connection,
+    decoderAudio,
     parameters,
     profiles,
     ptt,

@@ -1,0 +1,76 @@
+import { CodedError } from '../common/CodedError';
+import type { Clock } from '../platform/Clock';
+
+/** No step starts later than this into a slice. On a phone, slices are one display frame apart. */
+const SLICE_BUDGET_MS = 6;
+/** Also ends a slice under a virtual clock, whose time stands still during a step. */
+const MAX_STEPS_PER_SLICE = 64;
+const SLICE_DELAY_MS = 1;
+
+/** Long work, written as a generator that yields at least every 8 ms on Hermes. */
+export type Task<TResult> = Generator<void, TResult, void>;
+
+export class TaskCancelledError extends CodedError<'cancelled'> {}
+
+export interface TaskOptions {
+  /** Checked before each step. An AbortSignal fits. */
+  signal?: { readonly aborted: boolean };
+  /** Runs ahead of every other task, for work with a deadline on the air. */
+  isUrgent?: boolean;
+}
+
+interface Entry {
+  isUrgent: boolean;
+  /** Returns whether the task has more steps. */
+  runStep(): boolean;
+}
+
+/** Shares the JS thread between long tasks, and leaves time for audio and touches between slices. */
+export class TaskRunner {
+  private readonly entries: Entry[] = [];
+  private isScheduled = false;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Cancellation throws TaskCancelledError inside the task, so its finally blocks run. */
+  runTask<TResult>(
+    task: Task<TResult>,
+    { signal, isUrgent = false }: TaskOptions = {},
+  ): Promise<TResult> {
+    return new Promise((resolve, reject) => {
+      const runStep = (): boolean => {
+        try {
+          const step = signal?.aborted
+            ? task.throw(new TaskCancelledError('cancelled', 'The task was cancelled'))
+            : task.next();
+          if (step.done) resolve(step.value);
+          return !step.done;
+        } catch (error) {
+          reject(error);
+          return false;
+        }
+      };
+      this.entries.push({ isUrgent, runStep });
+      this.scheduleSlice();
+    });
+  }
+
+  private scheduleSlice(): void {
+    if (this.isScheduled || this.entries.length === 0) return;
+    this.isScheduled = true;
+    // Promises and setImmediate do not yield the thread on a phone; a timer does.
+    this.clock.setTimeout(() => this.runSlice(), SLICE_DELAY_MS);
+  }
+
+  private runSlice(): void {
+    const endMs = this.clock.getMonotonicMs() + SLICE_BUDGET_MS;
+    for (let stepCount = 0; stepCount < MAX_STEPS_PER_SLICE; stepCount++) {
+      if (this.entries.length === 0 || this.clock.getMonotonicMs() >= endMs) break;
+      const urgentIndex = this.entries.findIndex(({ isUrgent }) => isUrgent);
+      const [entry] = this.entries.splice(Math.max(0, urgentIndex), 1);
+      if (entry.runStep()) this.entries.push(entry);
+    }
+    this.isScheduled = false;
+    this.scheduleSlice();
+  }
+}
