@@ -63,6 +63,22 @@ export function describeFailure(
         title: 'This phone can’t use USB radios',
         remedy: `The ${profile.model} needs an Android phone with USB host support.`,
       };
+    case 'usbDeviceNotFound':
+      return {
+        title: 'No radio on the USB port',
+        remedy: `Switch the ${profile.model} on and connect its USB socket to this phone with an OTG cable.`,
+      };
+    case 'usbPermissionDenied':
+      return {
+        title: 'No access to the USB radio',
+        remedy: 'Try again, and choose OK when the phone asks whether Fardial may use the device.',
+      };
+    case 'usbOpenFailed':
+      return {
+        title: 'Couldn’t open the USB port',
+        remedy:
+          'Close any other app that uses the radio, then unplug the cable and plug it back in.',
+      };
     case 'cancelled':
     case 'unexpected':
       return { title: 'Couldn’t connect', remedy: 'Check the phone’s network, then try again.' };

@@ -189,7 +189,7 @@ export class RadioConnection {
   private checkSilence(transport: RadioTransport, profile: RadioProfile): void {
     const silenceMs = transport.getSilenceMs();
     const isUnstable = silenceMs >= UNSTABLE_SILENCE_MS;
-    this.store.setState({ isUnstable, roundTripMs: transport.getRoundTripMs() });
+    this.store.setState({ isUnstable, roundTripMs: transport.getRoundTripMs?.() });
     // The next check would come after the timeout.
     if (silenceMs + MONITOR_INTERVAL_MS > SILENCE_TIMEOUT_MS) this.handleLoss(profile);
     if (!isUnstable && this.store.getState().link === 'lost') {

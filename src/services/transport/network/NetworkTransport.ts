@@ -40,7 +40,7 @@ export class NetworkTransport implements RadioTransport {
   private readonly frameEmitter = new Emitter<Uint8Array>();
   private readonly audioEmitter = new Emitter<AudioFrame>();
   private readonly stageEmitter = new Emitter<ConnectionStage>();
-  private readonly endEmitter = new Emitter();
+  private readonly endEmitter = new Emitter<'closed' | 'expired'>();
   readonly onFrame = this.frameEmitter.subscribe;
   readonly onAudio = this.audioEmitter.subscribe;
   readonly onStage = this.stageEmitter.subscribe;
@@ -64,8 +64,8 @@ export class NetworkTransport implements RadioTransport {
     this.civ = new PacketStream(platform, { shouldSendIdles: true });
     this.audio = new PacketStream(platform, { shouldSendIdles: false });
     this.session = new ControlSession(platform, this.control);
-    this.session.onEnd(this.endEmitter.emit);
-    for (const stream of this.streams) stream.onDisconnect(this.endEmitter.emit);
+    this.session.onEnd(() => this.endEmitter.emit('expired'));
+    for (const stream of this.streams) stream.onDisconnect(() => this.endEmitter.emit('closed'));
 
     const frameSplitter = new FrameSplitter(this.frameEmitter.emit);
     this.civ.onData((datagram) => {
@@ -148,14 +148,20 @@ export class NetworkTransport implements RadioTransport {
 
   private forwardAudio(format: AudioFormat): void {
     const { sampleRateHz, channelCount } = format;
+    let index = 0;
     this.audio.onData((datagram) => {
       const payload = decodeAudioPacket(datagram);
-      if (payload) this.audioEmitter.emit({ sampleRateHz, channels: decodeAudio(payload, format) });
+      if (payload)
+        this.audioEmitter.emit({
+          index: index++,
+          sampleRateHz,
+          channels: decodeAudio(payload, format),
+        });
     });
     // Silence of the same length keeps the timing of the stream.
     const silence = new Float32Array((sampleRateHz * AUDIO_FRAME_MS) / 1000);
     const silentFrame = { sampleRateHz, channels: new Array(channelCount).fill(silence) };
-    this.audio.onLoss(() => this.audioEmitter.emit(silentFrame));
+    this.audio.onLoss(() => this.audioEmitter.emit({ ...silentFrame, index: index++ }));
   }
 
   private async closeStreams(): Promise<void> {
