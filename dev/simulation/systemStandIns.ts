@@ -1,5 +1,10 @@
 import { Emitter } from '../../src/services/common/Emitter';
-import type { Lifecycle, LifecycleState, Permissions } from '../../src/services/platform/system';
+import type {
+  BackgroundSession,
+  Lifecycle,
+  LifecycleState,
+  Permissions,
+} from '../../src/services/platform/system';
 
 export class ManualLifecycle implements Lifecycle {
   private readonly emitter = new Emitter<LifecycleState>();
@@ -13,6 +18,19 @@ export class ManualLifecycle implements Lifecycle {
   setState(state: LifecycleState): void {
     this.state = state;
     this.emitter.emit(state);
+  }
+}
+
+export class SimulatedBackgroundSession implements BackgroundSession {
+  /** Set while the session runs. */
+  notification?: { title: string; status: string };
+
+  start(title: string, status: string): void {
+    this.notification = { title, status };
+  }
+
+  stop(): void {
+    this.notification = undefined;
   }
 }
 

@@ -2,6 +2,8 @@ import dgram from 'react-native-udp';
 import type { DatagramListener, UdpNetwork } from '../platform/UdpSocket';
 import type { SystemClock } from '../scheduling/SystemClock';
 import { type NativeUdpSocket, OrderedUdpSocket } from './OrderedUdpSocket';
+import { radioLinkModule } from './radioLinkModule';
+import { WifiBinder } from './WifiBinder';
 
 const FIRST_EPHEMERAL_PORT = 49_152;
 const EPHEMERAL_PORT_COUNT = 16_384;
@@ -35,8 +37,9 @@ function bindNativeSocket(port: number, onDatagram: DatagramListener): Promise<N
 }
 
 export function createDeviceUdp(clock: SystemClock): UdpNetwork {
+  const wifiBinder = new WifiBinder(radioLinkModule);
   return {
-    async openSocket(onDatagram, localPort) {
+    async openSocket(onDatagram, localPort, remoteHost) {
       // Android stops JS timers in the background, but still delivers datagrams.
       const handleDatagram: DatagramListener = (bytes, sender) => {
         onDatagram(bytes, sender);
@@ -46,7 +49,8 @@ export function createDeviceUdp(clock: SystemClock): UdpNetwork {
         // Android reports port 0 after binding to port 0, and the radio needs the real number.
         const port =
           localPort ?? FIRST_EPHEMERAL_PORT + Math.floor(Math.random() * EPHEMERAL_PORT_COUNT);
-        const bindSocket = (): Promise<NativeUdpSocket> => bindNativeSocket(port, handleDatagram);
+        const bindSocket = (): Promise<NativeUdpSocket> =>
+          wifiBinder.openSocketTo(remoteHost, () => bindNativeSocket(port, handleDatagram));
         try {
           return new OrderedUdpSocket(clock, port, await bindSocket(), bindSocket);
         } catch (error) {

@@ -15,6 +15,10 @@ export interface UdpSocket {
 export type DatagramListener = (bytes: Uint8Array, sender: Endpoint) => void;
 
 export interface UdpNetwork {
-  /** Binds to localPort, or to a free port when it is omitted. */
-  openSocket(onDatagram: DatagramListener, localPort?: number): Promise<UdpSocket>;
+  /** Binds to localPort, or else to a free port, on the network that reaches remoteHost. */
+  openSocket(
+    onDatagram: DatagramListener,
+    localPort?: number,
+    remoteHost?: string,
+  ): Promise<UdpSocket>;
 }

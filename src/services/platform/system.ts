@@ -19,6 +19,13 @@ export interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
 }
 
+/** Keeps the app, its clock and its Wi-Fi running while the screen is locked. */
+export interface BackgroundSession {
+  /** The system may show title and status. Call it again to change them. */
+  start(title: string, status: string): void;
+  stop(): void;
+}
+
 export type HapticEffect = 'step' | 'impact' | 'warning';
 
 export interface Haptics {
