@@ -1,0 +1,112 @@
+import { clamp } from '../../common/numbers';
+import type { Task } from '../../scheduling/TaskRunner';
+import { WHITE_LEVEL } from './faxFormat';
+
+const { ceil, floor, max, min, round } = Math;
+
+/** A profile is the mean level of each column over a group of lines. */
+const PROFILE_LENGTH = 1_000;
+const LINES_PER_PROFILE = 8;
+/** Differences across this many columns favour the wide margin over the thin lines of a chart. */
+const EDGE_WIDTH = 6;
+/** The black bar of some stations is narrower than the whole margin. */
+const BAR_WIDTH = 40;
+const MAX_BAR_LEVEL = 0.25 * WHITE_LEVEL;
+
+export interface SlantRange {
+  centerPpm: number;
+  radiusPpm: number;
+}
+
+function* createProfiles(video: Uint8Array, lineLength: number): Task<Float32Array[]> {
+  const columnLength = lineLength / PROFILE_LENGTH;
+  const profiles: Float32Array[] = [];
+  while ((profiles.length + 1) * LINES_PER_PROFILE * lineLength <= video.length) {
+    const profile = new Float32Array(PROFILE_LENGTH);
+    for (let lineIndex = 0; lineIndex < LINES_PER_PROFILE; lineIndex++) {
+      const start = (profiles.length * LINES_PER_PROFILE + lineIndex) * lineLength;
+      for (let column = 0; column < PROFILE_LENGTH; column++) {
+        profile[column] += video[floor(start + column * columnLength)] / LINES_PER_PROFILE;
+      }
+    }
+    profiles.push(profile);
+    yield;
+  }
+  return profiles;
+}
+
+/** Adds profile to sums, moved left by shift columns with wrap-around. */
+function addShiftedProfile(sums: Float32Array, profile: Float32Array, shift: number): void {
+  const fraction = shift - floor(shift);
+  let sourceColumn = ((floor(shift) % PROFILE_LENGTH) + PROFILE_LENGTH) % PROFILE_LENGTH;
+  let left = profile[sourceColumn];
+  for (let column = 0; column < PROFILE_LENGTH; column++) {
+    if (++sourceColumn === PROFILE_LENGTH) sourceColumn = 0;
+    const right = profile[sourceColumn];
+    sums[column] += left + fraction * (right - left);
+    left = right;
+  }
+}
+
+function* sumProfiles(profiles: readonly Float32Array[], slantPpm: number): Task<Float32Array> {
+  const profilesPerStep = 16;
+  const shiftPerProfile = 1e-6 * slantPpm * PROFILE_LENGTH * LINES_PER_PROFILE;
+  const sums = new Float32Array(PROFILE_LENGTH);
+  for (let index = 0; index < profiles.length; index++) {
+    addShiftedProfile(sums, profiles[index], index * shiftPerProfile);
+    if (index % profilesPerStep === 0) yield;
+  }
+  return sums;
+}
+
+function getEdgeEnergy(profile: Float32Array): number {
+  let energy = 0;
+  for (let column = 0; column < PROFILE_LENGTH; column++) {
+    const difference = profile[(column + EDGE_WIDTH) % PROFILE_LENGTH] - profile[column];
+    energy += difference * difference;
+  }
+  return energy;
+}
+
+/** Returns the error of the line period that makes the vertical edges of video sharpest. */
+export function* estimateSlantPpm(
+  video: Uint8Array,
+  nominalLineLength: number,
+  { centerPpm, radiusPpm }: SlantRange,
+): Task<number> {
+  const profiles = yield* createProfiles(video, nominalLineLength);
+  if (profiles.length < 2) return centerPpm;
+  // One step moves the last line by one column.
+  const stepPpm = 1e6 / (PROFILE_LENGTH * LINES_PER_PROFILE * profiles.length);
+  const stepCount = ceil(radiusPpm / stepPpm);
+  const energies: number[] = [];
+  for (let step = -stepCount; step <= stepCount; step++) {
+    energies.push(getEdgeEnergy(yield* sumProfiles(profiles, centerPpm + step * stepPpm)));
+  }
+
+  const peakIndex = energies.indexOf(max(...energies));
+  if (peakIndex === 0 || peakIndex === energies.length - 1) return centerPpm;
+  const [before, peak, after] = energies.slice(peakIndex - 1);
+  const vertexOffset = (after - before) / (2 * (2 * peak - before - after));
+  return centerPpm + clamp((peakIndex - stepCount + vertexOffset) * stepPpm, -radiusPpm, radiusPpm);
+}
+
+/**
+ * Returns the position of the margin's centre in the first line of video that has no phasing.
+ * The margin is a black bar if there is one, and otherwise the whitest strip.
+ */
+export function* findMarginPosition(video: Uint8Array, lineLength: number): Task<number> {
+  const profiles = yield* createProfiles(video, lineLength);
+  if (profiles.length === 0) return 0;
+  const sums = yield* sumProfiles(profiles, 0);
+  let stripSum = sums.subarray(0, BAR_WIDTH).reduce((total, sum) => total + sum);
+  const stripLevels = Array.from(sums, (sum, column) => {
+    const level = stripSum / (BAR_WIDTH * profiles.length);
+    stripSum += sums[(column + BAR_WIDTH) % PROFILE_LENGTH] - sum;
+    return level;
+  });
+  const darkestLevel = min(...stripLevels);
+  const marginLevel = darkestLevel < MAX_BAR_LEVEL ? darkestLevel : max(...stripLevels);
+  const centerColumn = (stripLevels.indexOf(marginLevel) + BAR_WIDTH / 2) % PROFILE_LENGTH;
+  return round((centerColumn * lineLength) / PROFILE_LENGTH);
+}
