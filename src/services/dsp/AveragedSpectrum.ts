@@ -1,0 +1,111 @@
+import { SpectrumAnalyzer } from './SpectrumAnalyzer';
+
+const { floor, log10, max, round } = Math;
+
+const FFT_SIZE = 4_096;
+const HOP_LENGTH = FFT_SIZE / 2;
+const MAX_FREQUENCY_HZ = 4_000;
+/** The noise bandwidth of a Hann window, in bins. */
+const WINDOW_BANDWIDTH = 1.5;
+const SNR_BANDWIDTH_HZ = 2_500;
+/** About the quantization noise of 16-bit audio. It keeps ratios finite in digital silence. */
+const MIN_BIN_POWER = 1e-12;
+
+/** The power spectrum of the latest seconds, for finding a signal and measuring its SNR. */
+export class AveragedSpectrum {
+  readonly binWidthHz: number;
+  private readonly analyzer = new SpectrumAnalyzer(FFT_SIZE, HOP_LENGTH);
+  private readonly powers: Float64Array;
+  private readonly spectra: Float32Array[];
+  private spectrumCount = 0;
+
+  constructor(sampleRateHz: number, durationSeconds: number) {
+    this.binWidthHz = sampleRateHz / FFT_SIZE;
+    this.powers = new Float64Array(this.getBin(MAX_FREQUENCY_HZ));
+    this.spectra = Array.from(
+      { length: round((durationSeconds * sampleRateHz) / HOP_LENGTH) },
+      () => new Float32Array(this.powers.length),
+    );
+  }
+
+  addSamples(samples: Float32Array, onUpdate: () => void): void {
+    this.analyzer.addSamples(samples, (newest) => {
+      const { powers, spectra } = this;
+      const binCount = powers.length;
+      const weight = 1 / spectra.length;
+      const oldest = spectra[this.spectrumCount++ % spectra.length];
+      for (let bin = 0; bin < binCount; bin++) powers[bin] += weight * (newest[bin] - oldest[bin]);
+      oldest.set(newest.subarray(0, binCount));
+      onUpdate();
+    });
+  }
+
+  getBin(frequencyHz: number): number {
+    return round(frequencyHz / this.binWidthHz);
+  }
+
+  /** A bin outside the spectrum is silent. */
+  getPower(bin: number): number {
+    return max(MIN_BIN_POWER, this.powers[bin] ?? 0);
+  }
+
+  /** Returns the power below which the given fraction of the bins around centerHz lie. */
+  getQuantile(centerHz: number, halfWidthHz: number, fraction: number): number {
+    const sorted = this.powers
+      .slice(max(0, this.getBin(centerHz - halfWidthHz)), this.getBin(centerHz + halfWidthHz) + 1)
+      .sort();
+    return max(MIN_BIN_POWER, sorted[floor(fraction * sorted.length)] ?? 0);
+  }
+
+  /** Measures what exceeds noisePower, the power of a bin without a signal, around centerHz. */
+  measureSignal(
+    centerHz: number,
+    halfWidthHz: number,
+    noisePower: number,
+  ): { centroidHz: number; snrDb: number } {
+    const centerBin = this.getBin(centerHz);
+    const halfWidth = this.getBin(halfWidthHz);
+    let power = 0;
+    let moment = 0;
+    for (let offset = -halfWidth; offset <= halfWidth; offset++) {
+      const excessPower = this.getPower(centerBin + offset) - noisePower;
+      power += excessPower;
+      moment += offset * excessPower;
+    }
+    power = max(power, noisePower);
+    return {
+      centroidHz: (centerBin + moment / power) * this.binWidthHz,
+      snrDb: 10 * log10((power * this.binWidthHz) / (noisePower * SNR_BANDWIDTH_HZ)),
+    };
+  }
+
+  /** Converts the power of a bin to the two-sided spectral density of the input, per hertz. */
+  getDensity(binPower: number): number {
+    return binPower / (4 * WINDOW_BANDWIDTH * this.binWidthHz);
+  }
+
+  /** Returns the frequency of the highest local maximum of getScore around centerHz. */
+  findPeakHz(
+    centerHz: number,
+    halfWidthHz: number,
+    getScore: (bin: number) => number,
+  ): number | undefined {
+    const firstBin = this.getBin(centerHz - halfWidthHz);
+    const lastBin = this.getBin(centerHz + halfWidthHz);
+    let peakHz: number | undefined;
+    let peakScore = 0;
+    let lower = getScore(firstBin - 1);
+    let score = getScore(firstBin);
+    for (let bin = firstBin; bin <= lastBin; bin++) {
+      const upper = getScore(bin + 1);
+      if (score > peakScore && score > lower && score >= upper) {
+        const vertexOffset = (upper - lower) / (2 * (2 * score - lower - upper));
+        peakHz = (bin + vertexOffset) * this.binWidthHz;
+        peakScore = score;
+      }
+      lower = score;
+      score = upper;
+    }
+    return peakHz;
+  }
+}
