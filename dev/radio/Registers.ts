@@ -13,8 +13,8 @@ export interface RegisterDefinition {
   command: string;
   /** The number that the BCD digits spell. */
   initialValue: number;
-  maximum: number;
-  byteCount: 1 | 2;
+  byteCount: 1 | 2 | 3;
+  isAllowed(value: number): boolean;
 }
 
 /** The settings of the fake radio that are one BCD number behind one command. */
@@ -37,6 +37,10 @@ export class Registers {
     this.getRegister(command).value = value;
   }
 
+  hasCommand(body: Uint8Array): boolean {
+    return this.registers.some(({ prefix }) => hasPrefix(body, prefix));
+  }
+
   /** Returns the bytes that follow body in the reply, or whether the write was accepted. */
   handleCommand(body: Uint8Array): CommandOutcome {
     const register = this.registers.find(({ prefix }) => hasPrefix(body, prefix));
@@ -45,7 +49,7 @@ export class Registers {
     if (data.length === 0)
       return parseHex(String(register.value).padStart(2 * register.byteCount, '0'));
     const value = decodeBcd(data);
-    if (data.length !== register.byteCount || value === undefined || value > register.maximum)
+    if (data.length !== register.byteCount || value === undefined || !register.isAllowed(value))
       return false;
     register.value = value;
     return true;

@@ -7,14 +7,13 @@ import {
   type ModeSetting,
   type RadioMode,
 } from '../../src/services/radio/radioModes';
+import type { TunerState } from '../../src/services/radio/RadioState';
 import type { ReceiverTuning } from './band/Receiver';
+import { getReceiverRegisters, getSharedRegisters } from './registerDefinitions';
 import { Registers } from './Registers';
-import {
-  getRegisterDefinitions,
-  REGISTER,
-  RIG_SPECIFICATIONS,
-  type RigSpecification,
-} from './rigSpecifications';
+import { REGISTER, RIG_SPECIFICATIONS, type RigSpecification } from './rigSpecifications';
+
+const TUNING_POWER_RATIO = 0.1;
 
 export interface Vfo {
   frequencyHz: number;
@@ -31,20 +30,36 @@ function getDefaultWidthIndexes(mode: RadioMode): number[] {
 /** The state of the fake radio, whatever it is connected by. */
 export class Rig {
   readonly specification: RigSpecification;
+  /** Those of the main receiver, and those that the radio has once. */
   readonly registers: Registers;
+  readonly subRegisters: Registers;
   /** Carries the body of each transceive frame. */
   readonly broadcastEmitter = new Emitter<number[]>();
   readonly pttEmitter = new Emitter<boolean>();
 
+  /** VFO A, VFO B, and a Sub receiver that is on another band. */
   vfos: Vfo[];
   selectedVfoIndex = 0;
+  isSubSelected = false;
+  isDualWatch = false;
+  /** False for the early IC-7610 firmware, and for every other model. */
+  hasReceiverPrefix: boolean;
   isSplit = false;
+  /** -1, 0 or 1. */
+  duplexSign = 0;
+  duplexOffsetHz = 600_000;
+  ritOffsetHz = 0;
+  antennaData: number[];
+  hasTuner: boolean;
+  tunerState: TunerState = 'off';
+  tunerCycleMs = 2_500;
   scopeHalfSpanHz = 25_000;
   isTransmitting = false;
   /** The SWR meter's reading while transmitting: 0 is 1.0 and 120 is 3.0. */
   swrLevel = 20;
   /** The receive level above the noise. */
   signalLevelDb = 0;
+  subSignalLevelDb = 0;
   /** The recent peak of the transmit audio, from 0 to 1. */
   modulationPeak = 0;
 
@@ -52,15 +67,33 @@ export class Rig {
 
   constructor(readonly model: RadioModel) {
     this.specification = RIG_SPECIFICATIONS[model.name];
-    this.registers = new Registers(getRegisterDefinitions(model.name));
+    const { hasTuner = false, maxAntennaData = [], subReceiver } = this.specification;
+    const receiverRegisters = getReceiverRegisters(this.specification);
+    this.registers = new Registers([
+      ...receiverRegisters,
+      ...getSharedRegisters(this.specification),
+    ]);
+    this.subRegisters = new Registers(subReceiver ? receiverRegisters : []);
+    this.hasReceiverPrefix = subReceiver === 'vfoB';
+    this.antennaData = maxAntennaData.map(() => 0);
+    this.hasTuner = hasTuner;
     this.vfos = this.specification.initialFrequenciesHz.map((frequencyHz) => ({
       frequencyHz,
       mode: { name: frequencyHz < 10_000_000 ? 'LSB' : 'USB', isData: false, filterNumber: 2 },
     }));
   }
 
-  get selectedVfo(): Vfo {
+  get mainVfo(): Vfo {
     return this.vfos[this.selectedVfoIndex];
+  }
+
+  get subVfo(): Vfo {
+    return this.vfos[this.vfos.length - 1];
+  }
+
+  /** The VFO that the dial and commands 03 to 06 act on. */
+  get selectedVfo(): Vfo {
+    return this.isSubSelected ? this.subVfo : this.mainVfo;
   }
 
   get unselectedVfo(): Vfo {
@@ -68,7 +101,19 @@ export class Rig {
   }
 
   get transmitVfo(): Vfo {
-    return this.isSplit ? this.unselectedVfo : this.selectedVfo;
+    if (this.isSatelliteMode) return this.subVfo;
+    return this.isSplit ? this.unselectedVfo : this.mainVfo;
+  }
+
+  get transmitFrequencyHz(): number {
+    const duplexShiftHz = this.isSatelliteMode ? 0 : this.duplexSign * this.duplexOffsetHz;
+    const isXitOn = this.specification.hasXit && this.registers.getValue(REGISTER.xit) === 1;
+    return this.transmitVfo.frequencyHz + duplexShiftHz + (isXitOn ? this.ritOffsetHz : 0);
+  }
+
+  get isSatelliteMode(): boolean {
+    const hasSatelliteMode = this.specification.subReceiver === 'otherBand';
+    return hasSatelliteMode && this.registers.getValue(REGISTER.satelliteMode) === 1;
   }
 
   /** With another modulation input, the radio keys but does not transmit the app's audio. */
@@ -85,6 +130,7 @@ export class Rig {
   /** From 0 to 1. */
   get outputPowerRatio(): number {
     if (!this.isTransmitting) return 0;
+    if (this.tunerState === 'tuning') return TUNING_POWER_RATIO;
     const isSideband = this.transmitVfo.mode.name.endsWith('SB');
     const drive = isSideband ? Math.min(1, 2 * this.modulationPeak) ** 2 : 1;
     return (drive * this.registers.getValue(REGISTER.rfPower)) / 255;
@@ -110,17 +156,29 @@ export class Rig {
 
   /** Returns false when the radio refuses to key on its transmit frequency. */
   setPtt(isKeyed: boolean): boolean {
-    const frequencyKhz = this.transmitVfo.frequencyHz / 1000;
+    const frequencyKhz = this.transmitFrequencyHz / 1000;
     const isAllowed = this.specification.transmitRangesKhz.some(
       ([lowerKhz, upperKhz]) => frequencyKhz >= lowerKhz && frequencyKhz <= upperKhz,
     );
     if (isKeyed && !isAllowed) return false;
+    // No guide says that PTT-off ends a tuner cycle, so the fake assumes the worse.
+    if (!isKeyed && this.tunerState === 'tuning') return true;
     if (isKeyed !== this.isTransmitting) {
       this.isTransmitting = isKeyed;
       this.modulationPeak = 0;
       this.pttEmitter.emit(isKeyed);
     }
     return true;
+  }
+
+  /** A cycle transmits a carrier. Returns false when the radio refuses to key. */
+  setTunerState(state: TunerState): boolean {
+    const previousState = this.tunerState;
+    this.tunerState = state;
+    if (state !== 'tuning' && previousState !== 'tuning') return true;
+    const isAccepted = this.setPtt(state === 'tuning');
+    if (!isAccepted) this.tunerState = previousState;
+    return isAccepted;
   }
 
   /** Acts as the main dial on the front panel does. */

@@ -5,6 +5,11 @@ import { REPLY_OK, REPLY_REFUSED } from './frames';
 
 const REPLY_TIMEOUT_MS = 1_000;
 
+interface Selection {
+  selectBody: readonly number[];
+  restoreBody: readonly number[];
+}
+
 export interface CommandOptions {
   /** A poll waits for every other command. */
   isPoll?: boolean;
@@ -12,6 +17,8 @@ export interface CommandOptions {
   replacementKey?: string;
   /** A release is sent at once, and cancels the queued commands that would key the radio. */
   role?: FrameRole;
+  /** Writes that directly precede and follow the command. Only a release can come between them. */
+  selection?: Selection;
 }
 
 export interface Command extends CommandOptions {
@@ -97,7 +104,27 @@ export class CommandQueue {
   private sendNext(): void {
     if (this.outstanding.length > 0) return;
     const entry = this.queued.shift();
-    if (entry) this.send(entry);
+    if (entry?.command.selection) this.sendWithSelection(entry, entry.command.selection);
+    else if (entry) this.send(entry);
+  }
+
+  /** Without a confirmed selection the command is not sent: it would reach the wrong receiver. */
+  private sendWithSelection(entry: Entry, { selectBody, restoreBody }: Selection): void {
+    const restoreSelection = (result: CommandResult): void => {
+      if (result.status === 'cancelled') return entry.resolve(result);
+      this.send({
+        command: { body: restoreBody, isRead: false },
+        resolve: () => entry.resolve(result),
+      });
+    };
+    this.send({
+      command: { body: selectBody, isRead: false },
+      resolve: (result) => {
+        if (result.status === 'ok')
+          this.send({ command: entry.command, resolve: restoreSelection });
+        else restoreSelection(result);
+      },
+    });
   }
 
   private send(entry: Entry): void {

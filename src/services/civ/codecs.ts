@@ -1,4 +1,4 @@
-import { applyCalibration, type Calibration } from '../common/numbers';
+import { applyCalibration, type Calibration, roundToStep } from '../common/numbers';
 import { decodeBcd, encodeBcd } from './bcd';
 
 const FREQUENCY_BYTE_COUNT = 5;
@@ -43,8 +43,8 @@ export function createLevelCodec(calibration: Calibration): Codec<number> {
   };
 }
 
-/** Maps a level linearly to the integers from minimum to maximum. */
-export function createRangeCodec(minimum: number, maximum: number): Codec<number> {
+/** Maps a level linearly to the multiples of step from minimum to maximum. */
+export function createRangeCodec(minimum: number, maximum: number, step = 1): Codec<number> {
   const levelCodec = createLevelCodec([
     [0, minimum],
     [MAX_LEVEL, maximum],
@@ -53,7 +53,7 @@ export function createRangeCodec(minimum: number, maximum: number): Codec<number
     encode: levelCodec.encode,
     decode: (data) => {
       const value = levelCodec.decode(data);
-      return value === undefined ? undefined : Math.round(value);
+      return value === undefined ? undefined : roundToStep(value, step);
     },
   };
 }

@@ -3,25 +3,20 @@ import { COMMAND } from '../civ/commands';
 import { hasPrefix } from '../common/bytes';
 import { watchStore } from '../common/stores';
 import type { CancelTimer, Clock } from '../platform/Clock';
+import {
+  DEPENDENCIES,
+  getPollIntervalMs,
+  getPriorityMeter,
+  PARAMETER_NAMES,
+  TRANSMIT_METERS,
+} from './pollSchedule';
 import type { RadioConnection } from './RadioConnection';
 import type { RadioParameters } from './RadioParameters';
 import { INITIAL_RADIO_STATE, type ParameterName } from './RadioState';
 
-const SETTING_INTERVAL_MS = 2_000;
-const POLL_INTERVALS_MS: Partial<Record<ParameterName, number>> = {
-  signalDb: 120,
-  outputPowerPercent: 120,
-  swr: 200,
-  alcPercent: 250,
-  isTransmitting: 400,
-  frequencyHz: 1_000,
-  mode: 1_000,
-};
-const TRANSMIT_METERS: readonly ParameterName[] = ['outputPowerPercent', 'swr', 'alcPercent'];
-/** The radio keeps these per mode. */
-const MODE_DEPENDENT_PARAMETERS: readonly ParameterName[] = ['filterWidthIndex', 'agcSpeed'];
-const PARAMETER_NAMES = Object.keys(INITIAL_RADIO_STATE) as ParameterName[];
 const IDLE_DELAY_MS = 40;
+/** One refusal may be the late reply to another command. */
+const MAX_REFUSAL_COUNT = 2;
 
 /**
  * Keeps RadioParameters current. The radio announces only frequency and mode changes, so the rest
@@ -44,23 +39,27 @@ export class RadioPoller {
       this.cancelDelay?.();
       this.lastPolledAtMs.clear();
       if (link === 'connected') void this.pollDueParameters(this.loopId);
+      else this.resetMeters([...TRANSMIT_METERS, 'signalDb', 'supplyVolts']);
     });
     // A broadcast names neither the VFO nor the data mode, so it only prompts a read.
     civ.onBroadcast((body) => {
-      if (hasPrefix(body, COMMAND.frequencyChanged))
-        this.invalidate(['frequencyHz', 'frequencyBHz']);
-      if (hasPrefix(body, COMMAND.modeChanged)) this.invalidate(['mode', 'modeB']);
+      if (hasPrefix(body, COMMAND.frequencyChanged)) {
+        this.invalidateAnnounced(['frequencyHz', 'frequencyBHz', 'frequencySubHz']);
+      }
+      if (hasPrefix(body, COMMAND.modeChanged))
+        this.invalidateAnnounced(['mode', 'modeB', 'modeSub']);
     });
     const { store } = this.parameters;
-    watchStore(
-      store,
-      (state) => state.mode,
-      () => this.invalidate(MODE_DEPENDENT_PARAMETERS),
-    );
+    for (const [selectValue, names] of DEPENDENCIES) {
+      // What the radio refuses in one mode or band, it may offer in the next.
+      watchStore(store, selectValue, () =>
+        this.invalidate([...names, ...PARAMETER_NAMES.filter((name) => this.isRefused(name))]),
+      );
+    }
     watchStore(
       store,
       (state) => state.isTransmitting,
-      () => this.resetTransmitMeters(),
+      () => this.resetMeters(TRANSMIT_METERS),
     );
   }
 
@@ -68,16 +67,26 @@ export class RadioPoller {
     for (const name of names) this.lastPolledAtMs.delete(name);
   }
 
-  private resetTransmitMeters(): void {
-    for (const name of TRANSMIT_METERS) {
-      this.parameters.applyReportedValue(name, INITIAL_RADIO_STATE[name]);
-    }
+  /** A change of selection would redirect the dial that someone is turning at the radio. */
+  private invalidateAnnounced(names: readonly ParameterName[]): void {
+    this.invalidate(names.filter((name) => !this.parameters.requiresSelection(name)));
+  }
+
+  private resetMeters(names: readonly ParameterName[]): void {
+    for (const name of names) this.parameters.applyReportedValue(name, INITIAL_RADIO_STATE[name]);
+  }
+
+  private isRefused(name: ParameterName): boolean {
+    return this.parameters.getRefusalCount(name) >= MAX_REFUSAL_COUNT;
   }
 
   private async pollDueParameters(loopId: number): Promise<void> {
-    for (let name = this.findMostOverdue(); name; name = this.findMostOverdue()) {
+    for (let name = this.findMostOverdue(); name; name = this.findNextAfter(name)) {
       this.lastPolledAtMs.set(name, this.clock.getMonotonicMs());
-      await this.parameters.read(name, { isPoll: true });
+      // The SWR protects the transmitter, so it does not wait for a slider that is being dragged.
+      await this.parameters.read(name, {
+        isPoll: !this.parameters.store.getState().isTransmitting,
+      });
       if (loopId !== this.loopId) return;
     }
     this.cancelDelay = this.clock.setTimeout(
@@ -86,20 +95,37 @@ export class RadioPoller {
     );
   }
 
-  /** Compares age relative to the interval, so that meters keep their share of a slow link. */
+  private findNextAfter(previousName: ParameterName): ParameterName | undefined {
+    const { name, maxAgeMs } = getPriorityMeter(this.parameters.store.getState());
+    const ageMs = this.getAgeMs(name, this.clock.getMonotonicMs());
+    const isMeterDue = name !== previousName && ageMs > maxAgeMs && this.isPollable(name);
+    return isMeterDue ? name : this.findMostOverdue();
+  }
+
+  /** Compares age relative to the interval, so that every parameter keeps its share of the link. */
   private findMostOverdue(): ParameterName | undefined {
     const nowMs = this.clock.getMonotonicMs();
-    const { isTransmitting } = this.parameters.store.getState();
+    const state = this.parameters.store.getState();
     let mostOverdue: ParameterName | undefined;
     let maxRelativeAge = 1;
     for (const name of PARAMETER_NAMES) {
-      const ageMs = nowMs - (this.lastPolledAtMs.get(name) ?? -Infinity);
-      const relativeAge = ageMs / (POLL_INTERVALS_MS[name] ?? SETTING_INTERVAL_MS);
-      if (relativeAge <= maxRelativeAge || !this.parameters.hasParameter(name)) continue;
-      if (isTransmitting ? name === 'signalDb' : TRANSMIT_METERS.includes(name)) continue;
+      const intervalMs = this.parameters.hasParameter(name) && getPollIntervalMs(name, state);
+      if (!intervalMs) continue;
+      const relativeAge = this.getAgeMs(name, nowMs) / intervalMs;
+      if (relativeAge <= maxRelativeAge || !this.isPollable(name)) continue;
       mostOverdue = name;
       maxRelativeAge = relativeAge;
     }
     return mostOverdue;
+  }
+
+  private getAgeMs(name: ParameterName, nowMs: number): number {
+    return nowMs - (this.lastPolledAtMs.get(name) ?? -Infinity);
+  }
+
+  /** A refused parameter, or one of the unselected receiver, is read once per invalidation. */
+  private isPollable(name: ParameterName): boolean {
+    if (!this.lastPolledAtMs.has(name)) return true;
+    return !this.isRefused(name) && !this.parameters.requiresSelection(name);
   }
 }

@@ -5,6 +5,7 @@ import { COMMAND } from '../civ/commands';
 import { type Sweep, SweepAssembler } from '../civ/SweepAssembler';
 import { Emitter } from '../common/Emitter';
 import { clamp, type FrequencyRange } from '../common/numbers';
+import { watchStore } from '../common/stores';
 import type { RadioConnection } from './RadioConnection';
 import type { RadioParameters } from './RadioParameters';
 
@@ -16,7 +17,7 @@ export class Scope {
   readonly onSweep = this.sweepEmitter.subscribe;
 
   constructor(
-    civ: CivClient,
+    private readonly civ: CivClient,
     private readonly connection: RadioConnection,
     private readonly parameters: RadioParameters,
   ) {
@@ -31,10 +32,17 @@ export class Scope {
     connection.onLinkChange((link) => {
       if (link === 'connecting') this.store.setState({ range: undefined });
       if (link !== 'connected') return;
+      this.showMainScope();
       for (const command of [COMMAND.scopeOn, COMMAND.scopeCenterMode, COMMAND.scopeOutputOn]) {
         void civ.write(command);
       }
     });
+    // The radio's scope follows the selection on its panel.
+    watchStore(
+      parameters.store,
+      (state) => state.isSubSelected,
+      () => this.showMainScope(),
+    );
     connection.addDisconnectTask(async () => {
       await civ.write(COMMAND.scopeOutputOff);
     });
@@ -46,5 +54,9 @@ export class Scope {
     if (!spansHz) return;
     const index = spansHz.indexOf(this.parameters.store.getState().scopeHalfSpanHz) + stepCount;
     void this.parameters.write('scopeHalfSpanHz', spansHz[clamp(index, 0, spansHz.length - 1)]);
+  }
+
+  private showMainScope(): void {
+    if (this.connection.model?.receiverCount === 2) void this.civ.write(COMMAND.scopeOnMain);
   }
 }

@@ -1,21 +1,27 @@
 import { z } from 'zod';
-import { type Band, BANDS, findBand, getVoiceSideband } from '../bandPlan/bands';
+import { type Band, BANDS, findBand } from '../bandPlan/bands';
 import type { Region } from '../bandPlan/region';
 import { findSegment } from '../bandPlan/segments';
 import type { CivClient } from '../civ/CivClient';
-import { clamp, containsFrequency, roundToStep } from '../common/numbers';
+import { COMMAND } from '../civ/commands';
+import { Emitter } from '../common/Emitter';
+import { clamp, roundToStep } from '../common/numbers';
 import type { PreferenceStore, Storage } from '../storage/Storage';
 import type { TransmitController } from '../transmit/TransmitController';
-import type { RadioModel } from './models';
+import { BandStack } from './BandStack';
+import { COMMON_MODES, findCoverageRange, isInCoverage, type RadioModel } from './models';
 import type { RadioConnection } from './RadioConnection';
 import {
   getFilterWidthHz,
   getPassband,
+  isDataCapableMode,
+  isRepeaterMode,
   isVoiceMode,
   type ModeSetting,
   type RadioMode,
 } from './radioModes';
-import type { RadioParameters } from './RadioParameters';
+import type { RadioParameters, WritableParameterName } from './RadioParameters';
+import type { RadioState } from './RadioState';
 
 export const TUNING_STEPS_HZ = [
   1, 10, 50, 100, 500, 1_000, 5_000, 9_000, 10_000, 12_500, 25_000, 100_000,
@@ -23,10 +29,11 @@ export const TUNING_STEPS_HZ = [
 
 const FINE_RESOLUTION_HZ = 40;
 
-const tuningPreferencesSchema = z.object({ stepHz: z.int().positive() });
+const tuningPreferencesSchema = z.object({ stepHz: z.int().positive(), isLocked: z.boolean() });
 
-export function isInCoverage(model: RadioModel, frequencyHz: number): boolean {
-  return model.coverage.some((range) => containsFrequency(range, frequencyHz));
+/** Returns the item stepCount positions after index, wrapping around at both ends. */
+function getCyclicItem<TItem>(items: readonly TItem[], index: number, stepCount: number): TItem {
+  return items[(((index + stepCount) % items.length) + items.length) % items.length];
 }
 
 /** Returns the amateur bands of region that model can receive. */
@@ -48,12 +55,17 @@ interface TuningDependencies {
 /** Changes frequency, mode and VFO. A change of band, mode or VFO first stops any transmission. */
 export class Tuning {
   readonly preferences: PreferenceStore<z.infer<typeof tuningPreferencesSchema>>;
+  readonly bandStack: BandStack;
+  private readonly lockedEmitter = new Emitter();
+  /** Fires for each movement that the tuning lock has ignored. */
+  readonly onLockedAttempt = this.lockedEmitter.subscribe;
 
   constructor(private readonly dependencies: TuningDependencies) {
+    this.bandStack = new BandStack(dependencies.storage, dependencies.parameters);
     this.preferences = dependencies.storage.openPreferences({
       key: 'tuning',
       schema: tuningPreferencesSchema,
-      defaults: { stepHz: 100 },
+      defaults: { stepHz: 100, isLocked: false },
     });
   }
 
@@ -74,15 +86,16 @@ export class Tuning {
     if (findBand(frequencyHz) !== findBand(parameters.store.getState().frequencyHz)) {
       transmit.stop('retuned');
     }
+    if (this.isBandOfSub(frequencyHz)) void this.exchangeMainAndSub();
     return parameters.write('frequencyHz', Math.round(frequencyHz));
   }
 
-  /** Tunes to the step nearest to frequencyHz, stopping at the edge of the current coverage. */
+  /** Unless locked, tunes to the step nearest to frequencyHz within the current coverage range. */
   tuneNear(frequencyHz: number): void {
     const { connection, parameters } = this.dependencies;
     const currentHz = parameters.store.getState().frequencyHz;
-    const range = connection.model?.coverage.find((item) => containsFrequency(item, currentHz));
-    if (!range) return;
+    const range = connection.model && findCoverageRange(connection.model, currentHz);
+    if (!range || this.refuseIfLocked()) return;
     const roundedHz = roundToStep(frequencyHz, this.preferences.getState().stepHz);
     const targetHz = clamp(roundedHz, range.lowerHz, range.upperHz);
     if (targetHz !== currentHz) void this.setFrequency(targetHz);
@@ -115,21 +128,92 @@ export class Tuning {
   }
 
   /** Goes to another signal, such as a spot or a memory. Throws as setFrequency does. */
-  tuneTo(frequencyHz: number, mode: RadioMode, isData = false): Promise<boolean> {
-    const { connection, transmit } = this.dependencies;
+  tuneTo(
+    frequencyHz: number,
+    mode: RadioMode,
+    isData = false,
+    filterNumber?: number,
+  ): Promise<boolean> {
+    const { connection, parameters, transmit } = this.dependencies;
     transmit.stop('retuned');
-    const hasDataMode = connection.model?.transmitter !== undefined;
+    const state = parameters.store.getState();
+    const hasDataMode = connection.model?.transmitter !== undefined && isDataCapableMode(mode);
     const writes = [
       this.setFrequency(frequencyHz),
-      this.setMode({ name: mode, isData: isData && hasDataMode }),
+      this.setMode({
+        name: mode,
+        isData: isData && hasDataMode,
+        filterNumber: filterNumber ?? state.mode.filterNumber,
+      }),
     ];
+    // The offset of the previous repeater would put the reply on another frequency.
+    if (state.duplex !== 'simplex' && !isRepeaterMode(mode)) {
+      writes.push(parameters.write('duplex', 'simplex'));
+    }
     return Promise.all(writes).then((results) => results.every(Boolean));
   }
 
-  selectBand({ defaultHz, lowerHz }: Band, region: Region): void {
-    const frequencyHz = defaultHz ?? lowerHz;
-    const isCwSegment = findSegment(region, frequencyHz)?.type === 'CW';
-    void this.tuneTo(frequencyHz, isCwSegment ? 'CW' : getVoiceSideband(frequencyHz));
+  /** Returns to the last frequency and mode used on band. */
+  selectBand(band: Band, region: Region): void {
+    const { model } = this.dependencies.connection;
+    if (!model) return;
+    const { frequencyHz, mode } = this.bandStack.getEntry(band, model, region);
+    void this.tuneTo(frequencyHz, mode.name, mode.isData, mode.filterNumber);
+  }
+
+  /** Unless locked, selects the next band above or below, wrapping around. */
+  stepBand(direction: 1 | -1, region: Region): void {
+    const { connection, parameters } = this.dependencies;
+    if (!connection.model || this.refuseIfLocked()) return;
+    const { frequencyHz } = parameters.store.getState();
+    const bands = getAvailableBands(connection.model, region);
+    const band =
+      direction > 0
+        ? (bands.find(({ lowerHz }) => lowerHz > frequencyHz) ?? bands[0])
+        : (bands.findLast(({ upperHz }) => upperHz < frequencyHz) ?? bands[bands.length - 1]);
+    this.selectBand(band, region);
+  }
+
+  /** Selects the next or previous of the modes that every band offers, wrapping around. */
+  stepMode(direction: 1 | -1): void {
+    const index = COMMON_MODES.indexOf(this.dependencies.parameters.store.getState().mode.name);
+    void this.setMode({ name: getCyclicItem(COMMON_MODES, index, direction), isData: false });
+  }
+
+  /** Selects the next larger or smaller tuning step, wrapping around. */
+  stepTuningStep(direction: 1 | -1): void {
+    const index = TUNING_STEPS_HZ.indexOf(this.preferences.getState().stepHz);
+    this.preferences.update({ stepHz: getCyclicItem(TUNING_STEPS_HZ, index, direction) });
+  }
+
+  /** Turns split on, with VFO B in the mode of VFO A and shiftHz above it. */
+  async startSplit(shiftHz: number): Promise<boolean> {
+    const { parameters } = this.dependencies;
+    const { frequencyHz, mode } = parameters.store.getState();
+    const results = await Promise.all([
+      this.retune('frequencyBHz', frequencyHz + shiftHz),
+      this.retune('modeB', mode),
+      this.retune('isSplit', true),
+    ]);
+    return results.every(Boolean);
+  }
+
+  /** Stops any transmission, then writes a parameter that can make the transmit frequency jump. */
+  retune<Name extends WritableParameterName>(
+    name: Name,
+    value: RadioState[Name],
+  ): Promise<boolean> {
+    this.dependencies.transmit.stop('retuned');
+    return this.dependencies.parameters.write(name, value);
+  }
+
+  exchangeMainAndSub(): Promise<void> {
+    const { parameters, transmit } = this.dependencies;
+    const { frequencyHz, mode } = parameters.store.getState();
+    transmit.stop('retuned');
+    parameters.applyReportedValue('frequencySubHz', frequencyHz);
+    parameters.applyReportedValue('modeSub', mode);
+    return this.runVfoCommand(COMMAND.exchangeMainAndSub);
   }
 
   async swapVfos(): Promise<void> {
@@ -149,6 +233,20 @@ export class Tuning {
     if (connection.model?.equalizeCommand)
       await this.runVfoCommand(connection.model.equalizeCommand);
     else this.copyToVfoB();
+  }
+
+  private refuseIfLocked(): boolean {
+    const { isLocked } = this.preferences.getState();
+    if (isLocked) this.lockedEmitter.emit();
+    return isLocked;
+  }
+
+  /** Main can reach the band of an active Sub only by an exchange of the two. */
+  private isBandOfSub(frequencyHz: number): boolean {
+    const { frequencySubHz, isDualWatch, isSatelliteMode } =
+      this.dependencies.parameters.store.getState();
+    const isSubActive = frequencySubHz > 0 && (isDualWatch || isSatelliteMode);
+    return isSubActive && findBand(frequencyHz) === findBand(frequencySubHz);
   }
 
   private copyToVfoB(): void {

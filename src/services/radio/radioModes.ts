@@ -36,6 +36,8 @@ export interface ModeSetting {
 }
 
 const VOICE_MODES: readonly RadioMode[] = ['LSB', 'USB', 'AM', 'FM', 'DV'];
+const DATA_CAPABLE_MODES: readonly RadioMode[] = ['LSB', 'USB', 'AM', 'FM'];
+const REPEATER_MODES: readonly RadioMode[] = ['FM', 'DV', 'DD'];
 const FM_FILTER_WIDTHS_HZ = [15_000, 10_000, 7_000];
 const WIDE_FM_WIDTH_HZ = 200_000;
 /** An SSB filter is centred this far from the suppressed carrier. */
@@ -66,6 +68,14 @@ const FILTER_WIDTHS_HZ: Partial<Record<RadioMode, readonly number[]>> = {
 
 export function isVoiceMode(mode: RadioMode): boolean {
   return VOICE_MODES.includes(mode);
+}
+
+export function isDataCapableMode(mode: RadioMode): boolean {
+  return DATA_CAPABLE_MODES.includes(mode);
+}
+
+export function isRepeaterMode(mode: RadioMode): boolean {
+  return REPEATER_MODES.includes(mode);
 }
 
 /** Returns the selectable widths by CI-V width index; empty for a mode with fixed filters. */
