@@ -1,18 +1,14 @@
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { EXPORT_DIRECTORY, PLATFORMS, readBundleSources } from './readBundleSources';
 import { runExpo } from './runExpo';
 import { runTool } from './runTool';
 
-const EXPORT_DIRECTORY = 'dist/phone';
-const PLATFORMS = ['android', 'ios'];
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 
 function checkBundleSources(platform: string): void {
-  const directory = join(EXPORT_DIRECTORY, '_expo/static/js', platform);
-  const sources: string[] = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(join(directory, fileName), 'utf8')).sources);
+  const sources = readBundleSources(platform);
   if (!sources.includes('/src/services/device/createDevicePlatform.ts')) {
     throw new Error(`The ${platform} bundle lacks the device adapters`);
   }

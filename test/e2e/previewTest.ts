@@ -69,6 +69,14 @@ class AppDriver {
     await this.page.mouse.down();
     await expect(this.page.getByText('Release to stop')).toBeVisible();
   }
+
+  async latchPtt() {
+    const { x, y } = await this.getButton('Push to talk').boundingBox();
+    await this.holdPtt();
+    await this.page.mouse.move(x, y - 100, { steps: 4 });
+    await this.page.mouse.up();
+    await expect(this.page.getByText('Tap to stop')).toBeVisible();
+  }
 }
 
 /** WebGL runs in software here, and at the full frame rate the waterfall starves the fake radio. */

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useHasSession } from '../../hooks/useConnection';
+import { AboutScreen } from '../about/AboutScreen';
+import { LicencesScreen } from '../about/LicencesScreen';
 import { OperateScreen } from '../operate/OperateScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
 import { RadiosScreen } from '../radios/RadiosScreen';
@@ -52,6 +54,8 @@ export function RootNavigator(): ReactNode {
       <RootStack.Screen name="Main" component={MainNavigator} />
       <RootStack.Group screenLayout={({ children }) => <DetailLayout>{children}</DetailLayout>}>
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
+        <RootStack.Screen name="About" component={AboutScreen} />
+        <RootStack.Screen name="Licences" component={LicencesScreen} />
       </RootStack.Group>
     </RootStack.Navigator>
   );

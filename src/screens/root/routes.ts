@@ -18,6 +18,8 @@ export type MainTabParams = {
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   RadioEditor: { profileId?: string };
+  About: undefined;
+  Licences: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

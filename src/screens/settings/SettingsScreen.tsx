@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen, ScrollContent } from '../../../components';
+import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { StationSection } from './StationSection';
 
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <StationSection />
         <DisplaySection />
+        <AboutSection />
       </ScrollContent>
     </Screen>
   );
