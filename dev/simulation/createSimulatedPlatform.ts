@@ -7,13 +7,14 @@ import { MemoryNetwork } from './MemoryNetwork';
 import { MemoryKeyValueStore, MemorySecureStore } from './memoryStores';
 import { SeededRandom } from './SeededRandom';
 import { SimulatedAudioDevice } from './SimulatedAudioDevice';
-import { ManualLifecycle, ManualPermissions } from './systemStandIns';
+import { ManualLifecycle, ManualPermissions, SimulatedBackgroundSession } from './systemStandIns';
 
 export const PHONE_HOST = '192.0.2.2';
 
 /** A phone in memory, with the controls that tests, benchmarks and the preview need. */
 export interface SimulatedPlatform extends Platform {
   audioDevice: SimulatedAudioDevice;
+  backgroundSession: SimulatedBackgroundSession;
   files: MemoryFiles;
   haptics: Haptics & { lastEffect?: HapticEffect };
   internet: MemoryInternet;
@@ -31,6 +32,7 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
   internet.status.setState({ localAddress: PHONE_HOST });
   return {
     audioDevice: new SimulatedAudioDevice(clock),
+    backgroundSession: new SimulatedBackgroundSession(),
     clock,
     files: new MemoryFiles(),
     haptics: {

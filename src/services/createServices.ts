@@ -1,10 +1,12 @@
 import { type CoreServices, createCoreServices } from './createCoreServices';
 import type { Platform } from './platform/Platform';
+import { createSpotServices, type SpotServices } from './spots/createSpotServices';
 
-export interface Services extends CoreServices {}
+export interface Services extends CoreServices, SpotServices {}
 
 /** Builds and connects every service. */
 export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
-  return { ...core };
+  const spots = createSpotServices(core);
+  return { ...core, ...spots };
 }

@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -17,7 +19,12 @@ import { RadioBar } from '../../components/RadioBar';
 import { useHasSession } from '../../hooks/useConnection';
 import type { MainTabParams } from './routes';
 
-const TAB_ICONS: Record<keyof MainTabParams, IconGlyph> = { Radio, Settings };
+const TAB_ICONS: Record<keyof MainTabParams, IconGlyph> = {
+  Radio,
+  Cluster: Radar,
+  Map: Globe,
+  Settings,
+};
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();

@@ -12,6 +12,8 @@ export type RadioStackParams = {
 
 export type MainTabParams = {
   Radio: NavigatorScreenParams<RadioStackParams> | undefined;
+  Cluster: undefined;
+  Map: { call?: string } | undefined;
   Settings: undefined;
 };
 

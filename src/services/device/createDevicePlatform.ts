@@ -3,6 +3,7 @@ import type { Platform } from '../platform/Platform';
 import { SystemClock } from '../scheduling/SystemClock';
 import { createTcpNetwork } from '../tcp/createTcpNetwork';
 import { createDeviceAudio } from './createDeviceAudio';
+import { createDeviceBackgroundSession } from './createDeviceBackgroundSession';
 import { createDeviceHttp } from './createDeviceHttp';
 import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
 import { createDeviceUdp } from './createDeviceUdp';
@@ -21,6 +22,7 @@ export function createDevicePlatform(): Platform {
   const lifecycle = createDeviceLifecycle();
   return {
     audioDevice: createDeviceAudio(clock, lifecycle),
+    backgroundSession: createDeviceBackgroundSession(clock),
     clock,
     files: deviceFiles,
     haptics: deviceHaptics,

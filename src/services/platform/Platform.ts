@@ -4,13 +4,21 @@ import type { Files } from './Files';
 import type { HttpClient } from './HttpClient';
 import type { NetworkStatus } from './NetworkStatus';
 import type { KeyValueStore, SecureStore } from './storage';
-import type { Haptics, KeepAwake, Lifecycle, Permissions, Random } from './system';
+import type {
+  BackgroundSession,
+  Haptics,
+  KeepAwake,
+  Lifecycle,
+  Permissions,
+  Random,
+} from './system';
 import type { TcpNetwork } from './TcpSocket';
 import type { UdpNetwork } from './UdpSocket';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Platform {
   audioDevice: AudioDevice;
+  backgroundSession: BackgroundSession;
   clock: Clock;
   files: Files;
   haptics: Haptics;

@@ -1,6 +1,4 @@
 import { type AudioPreferences, openAudioPreferences } from '../audio/audioPreferences';
-import { DecoderAudio } from '../audio/DecoderAudio';
-import { Speaker } from '../audio/Speaker';
 import { CivClient } from '../civ/CivClient';
 import type { Platform } from '../platform/Platform';
 import type { Settings } from '../settings/settings';
@@ -10,25 +8,21 @@ import { TransmitController } from '../transmit/TransmitController';
 import { TransmitRecovery } from '../transmit/TransmitRecovery';
 import { VoiceTransmitter } from '../transmit/VoiceTransmitter';
 import { watchTransmitSafety } from '../transmit/watchTransmitSafety';
-import { createTransport } from './createTransport';
+import { createLinkServices, type LinkServices } from './createLinkServices';
 import { Profiles } from './Profiles';
-import { RadioConnection } from './RadioConnection';
 import { RadioParameters } from './RadioParameters';
 import { RadioPoller } from './RadioPoller';
 import { Scope } from './Scope';
 import { Tuning } from './Tuning';
 
-export interface RadioServices {
+export interface RadioServices extends LinkServices {
   audioPreferences: PreferenceStore<AudioPreferences>;
   civ: CivClient;
-  connection: RadioConnection;
-  decoderAudio: DecoderAudio;
   parameters: RadioParameters;
   profiles: Profiles;
   ptt: PttSwitch;
   recovery: TransmitRecovery;
   scope: Scope;
-  speaker: Speaker;
   transmit: TransmitController;
   tuning: Tuning;
   voice: VoiceTransmitter;
@@ -40,12 +34,12 @@ export function createRadioServices(
   storage: Storage,
   settings: PreferenceStore<Settings>,
 ): RadioServices {
-  const { audioDevice, clock, keepAwake, lifecycle } = platform;
+  const { clock, keepAwake, lifecycle } = platform;
   const profiles = new Profiles(platform, storage, settings);
   const civ = new CivClient(clock);
-  const connection = new RadioConnection(clock, civ, (profile) =>
-    createTransport(platform, profiles, profile),
-  );
+  const audioPreferences = openAudioPreferences(storage);
+  const linkServices = createLinkServices({ audioPreferences, civ, platform, profiles });
+  const { connection } = linkServices;
   const parameters = new RadioParameters(civ, connection);
   const recovery = new TransmitRecovery(storage);
   const transmit = new TransmitController({
@@ -57,9 +51,6 @@ export function createRadioServices(
     recovery,
   });
   const tuning = new Tuning({ civ, connection, parameters, storage, transmit });
-  const audioPreferences = openAudioPreferences(storage);
-  const speaker = new Speaker(audioDevice, audioPreferences, connection);
-  const decoderAudio = new DecoderAudio(clock, connection);
   const voice = new VoiceTransmitter(platform, audioPreferences, parameters, transmit);
   const ptt = new PttSwitch(platform, transmit, voice);
   new RadioPoller(clock, parameters).followConnection(connection, civ);
@@ -75,16 +66,14 @@ export function createRadioServices(
   });
 
   return {
+    ...linkServices,
     audioPreferences,
     civ,
-    connection,
-    decoderAudio,
     parameters,
     profiles,
     ptt,
     recovery,
     scope,
-    speaker,
     transmit,
     tuning,
     voice,
