@@ -4,6 +4,7 @@ import { Speaker } from '../audio/Speaker';
 import type { CivClient } from '../civ/CivClient';
 import type { Platform } from '../platform/Platform';
 import type { PreferenceStore } from '../storage/Storage';
+import type { TransmitRecovery } from '../transmit/TransmitRecovery';
 import { createTransport } from './createTransport';
 import type { Profiles } from './Profiles';
 import { RadioConnection } from './RadioConnection';
@@ -19,6 +20,7 @@ interface LinkDependencies {
   civ: CivClient;
   platform: Platform;
   profiles: Profiles;
+  recovery: TransmitRecovery;
 }
 
 /** Builds the connection to the radio and the consumers of its audio. */

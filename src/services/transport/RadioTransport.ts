@@ -30,11 +30,17 @@ export type ConnectionErrorCode =
   | 'radioBusy'
   | 'dataPortsSilent'
   | 'civSilent'
+  | 'standby'
+  | 'wakeFailed'
   | 'wrongModel'
   | 'usbUnavailable'
   | 'usbDeviceNotFound'
   | 'usbPermissionDenied'
   | 'usbOpenFailed'
+  | 'usbUnsupportedSystem'
+  | 'usbMicrophoneDenied'
+  | 'usbWrongBaudRate'
+  | 'usbAudioFailed'
   | 'unexpected';
 
 export class ConnectionError extends CodedError<ConnectionErrorCode> {}
