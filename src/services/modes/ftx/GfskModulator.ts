@@ -1,22 +1,15 @@
 import { FTX_SAMPLE_RATE_HZ, type FtxMode, type FtxModeName } from './ftxModes';
-import { getEnvelope, getPreviousToneWeight } from './gfskPulse';
+import { getEnvelope, getTransitionCycles } from './gfskPulse';
 
 const { floor, max, min, PI, sin } = Math;
 
-const phaseTables: Partial<Record<FtxModeName, Float32Array>> = {};
+const transitionTables: Partial<Record<FtxModeName, Float32Array>> = {};
 
-/** Entry i is the phase in cycles that a previous tone, one step higher, adds in i samples. */
-function getPhaseTable(mode: FtxMode): Float32Array {
-  let table = phaseTables[mode.name];
-  if (!table) {
-    const { samplesPerSymbol } = mode;
-    table = phaseTables[mode.name] = new Float32Array(samplesPerSymbol + 1);
-    for (let index = 0; index < samplesPerSymbol; index++) {
-      const weight = getPreviousToneWeight(mode, (index + 0.5) / samplesPerSymbol);
-      table[index + 1] = table[index] + weight / samplesPerSymbol;
-    }
-  }
-  return table;
+/** Entry i is getTransitionCycles at a distance of i samples. */
+function getTransitionTable(mode: FtxMode): Float32Array {
+  return (transitionTables[mode.name] ??= new Float32Array(mode.samplesPerSymbol + 1).map(
+    (_, index) => getTransitionCycles(mode, index / mode.samplesPerSymbol),
+  ));
 }
 
 /**
@@ -42,8 +35,7 @@ export class GfskModulator {
   addTo(output: Float32Array, startIndex: number, amplitude = 1): void {
     const { mode, tones } = this;
     const { samplesPerSymbol } = mode;
-    const phaseTable = getPhaseTable(mode);
-    const transitionCycles = phaseTable[samplesPerSymbol];
+    const transitionTable = getTransitionTable(mode);
     const carrierCyclesPerSample = this.frequencyHz / FTX_SAMPLE_RATE_HZ;
     const endIndex = min(startIndex + output.length, this.sampleCount);
 
@@ -60,9 +52,9 @@ export class GfskModulator {
         const offset = index - symbolStartIndex;
         const cycles =
           carrierCyclesPerSample * index +
-          (tone * offset) / samplesPerSymbol +
-          previousStep * (phaseTable[offset] - transitionCycles) +
-          nextStep * (transitionCycles - phaseTable[samplesPerSymbol - offset]);
+          (tone * offset) / samplesPerSymbol -
+          previousStep * transitionTable[offset] +
+          nextStep * transitionTable[samplesPerSymbol - offset];
         const envelope = hasRamp ? getEnvelope(mode, index / samplesPerSymbol) : 1;
         output[index - startIndex] += amplitude * envelope * sin(2 * PI * cycles);
       }

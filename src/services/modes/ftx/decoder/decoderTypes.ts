@@ -1,3 +1,4 @@
+import type { FrequencyRange } from '../../../common/numbers';
 import type { FtxMode } from '../ftxModes';
 import type { CallsignHashTable } from '../message/CallsignHashTable';
 
@@ -32,4 +33,6 @@ export interface SlotDecoderOptions {
   getQsoContext?(): QsoContext;
   /** The decodes of the slot before last on this dial frequency, whose senders are due again. */
   earlierDecodes?: readonly FtxDecode[];
+  /** The audio frequencies at which tone 0 is searched. The default is the whole passband. */
+  frequencyRange?: FrequencyRange;
 }

@@ -32,6 +32,10 @@ export class CallsignHashTable {
     }
   }
 
+  hasCallsign(callsign: string): boolean {
+    return this.hashes.has(callsign);
+  }
+
   /** Short hashes collide: these two win as addressee and as sender, and never expire. */
   setQsoCallsigns(ownCallsign?: string, partnerCallsign?: string): void {
     this.preferredCallsigns = { addressee: ownCallsign, sender: partnerCallsign };
