@@ -8,6 +8,7 @@ import type { TransmitRecovery } from '../transmit/TransmitRecovery';
 import { createTransport } from './createTransport';
 import type { Profiles } from './Profiles';
 import { RadioConnection } from './RadioConnection';
+import type { RadioState } from './RadioState';
 
 export interface LinkServices {
   connection: RadioConnection;
@@ -18,6 +19,7 @@ export interface LinkServices {
 interface LinkDependencies {
   audioPreferences: PreferenceStore<AudioPreferences>;
   civ: CivClient;
+  getRadioState(): RadioState;
   platform: Platform;
   profiles: Profiles;
   recovery: TransmitRecovery;
