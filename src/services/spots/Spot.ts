@@ -29,3 +29,21 @@ export interface Spot extends SpotReport {
   /** The pattern of the enabled alert that call matches. */
   alertPattern?: string;
 }
+
+export function createSpotId(
+  { call, source }: SpotReport,
+  band: string | undefined,
+  modeGroup: string,
+): string {
+  return `${call} ${band} ${modeGroup} ${source}`;
+}
+
+export function getCallOfSpotId(id: string): string {
+  return id.split(' ')[0];
+}
+
+/** 14237050 becomes "14.237.1": spots are no more precise than 100 Hz. */
+export function formatSpotFrequency(frequencyHz: number): string {
+  const digits = String(Math.round(frequencyHz / 100)).padStart(5, '0');
+  return `${digits.slice(0, -4)}.${digits.slice(-4, -1)}.${digits.slice(-1)}`;
+}
