@@ -38,10 +38,10 @@ export function createRadioServices(
   const profiles = new Profiles(platform, storage, settings);
   const civ = new CivClient(clock);
   const audioPreferences = openAudioPreferences(storage);
-  const linkServices = createLinkServices({ audioPreferences, civ, platform, profiles });
+  const recovery = new TransmitRecovery(storage);
+  const linkServices = createLinkServices({ audioPreferences, civ, platform, profiles, recovery });
   const { connection } = linkServices;
   const parameters = new RadioParameters(civ, connection);
-  const recovery = new TransmitRecovery(storage);
   const transmit = new TransmitController({
     civ,
     clock,
