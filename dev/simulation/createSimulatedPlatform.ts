@@ -7,6 +7,8 @@ import { MemoryNetwork } from './MemoryNetwork';
 import { MemoryKeyValueStore, MemorySecureStore } from './memoryStores';
 import { SeededRandom } from './SeededRandom';
 import { SimulatedAudioDevice } from './SimulatedAudioDevice';
+import { SimulatedMidiHost } from './SimulatedMidiHost';
+import { SimulatedUsbHost } from './SimulatedUsbHost';
 import { ManualLifecycle, ManualPermissions, SimulatedBackgroundSession } from './systemStandIns';
 
 export const PHONE_HOST = '192.0.2.2';
@@ -21,9 +23,11 @@ export interface SimulatedPlatform extends Platform {
   keepAwake: KeepAwake & { isEnabled: boolean };
   keyValueStore: MemoryKeyValueStore;
   lifecycle: ManualLifecycle;
+  midi: SimulatedMidiHost;
   network: MemoryNetwork;
   permissions: ManualPermissions;
   secureStore: MemorySecureStore;
+  usb: SimulatedUsbHost;
 }
 
 export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatform {
@@ -50,6 +54,7 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
     },
     keyValueStore: new MemoryKeyValueStore(),
     lifecycle: new ManualLifecycle(),
+    midi: new SimulatedMidiHost(clock),
     network,
     networkStatus: internet.status,
     permissions: new ManualPermissions(),
@@ -57,5 +62,6 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
     secureStore: new MemorySecureStore(),
     tcp: internet.createTcpHost(PHONE_HOST),
     udp: network.createHost(PHONE_HOST),
+    usb: new SimulatedUsbHost(clock),
   };
 }

@@ -1,12 +1,16 @@
 import { type CoreServices, createCoreServices } from './createCoreServices';
+import {
+  createExternalControlServices,
+  type ExternalControlServices,
+} from './createExternalControlServices';
 import type { Platform } from './platform/Platform';
 import { createSpotServices, type SpotServices } from './spots/createSpotServices';
 
-export interface Services extends CoreServices, SpotServices {}
+export interface Services extends CoreServices, SpotServices, ExternalControlServices {}
 
 /** Builds and connects every service. */
 export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
   const spots = createSpotServices(core);
-  return { ...core, ...spots };
+  return { ...core, ...spots, ...createExternalControlServices(core) };
 }

@@ -5,8 +5,10 @@ import { createTcpNetwork } from '../tcp/createTcpNetwork';
 import { createDeviceAudio } from './createDeviceAudio';
 import { createDeviceBackgroundSession } from './createDeviceBackgroundSession';
 import { createDeviceHttp } from './createDeviceHttp';
+import { createDeviceMidi } from './createDeviceMidi';
 import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
 import { createDeviceUdp } from './createDeviceUdp';
+import { createDeviceUsb } from './createDeviceUsb';
 import { deviceFiles } from './deviceFiles';
 import { createDeviceKeyValueStore, deviceSecureStore } from './deviceStorage';
 import {
@@ -21,7 +23,7 @@ export function createDevicePlatform(): Platform {
   const clock = new SystemClock(globalThis);
   const lifecycle = createDeviceLifecycle();
   return {
-    audioDevice: createDeviceAudio(clock, lifecycle),
+    ...createDeviceUsb(clock, createDeviceAudio(clock, lifecycle)),
     backgroundSession: createDeviceBackgroundSession(clock),
     clock,
     files: deviceFiles,
@@ -30,6 +32,7 @@ export function createDevicePlatform(): Platform {
     keepAwake: deviceKeepAwake,
     keyValueStore: createDeviceKeyValueStore(),
     lifecycle,
+    midi: createDeviceMidi(),
     networkStatus: createDeviceNetworkStatus(),
     permissions: devicePermissions,
     random: deviceRandom,

@@ -2,6 +2,7 @@ import type { AudioDevice } from './AudioDevice';
 import type { Clock } from './Clock';
 import type { Files } from './Files';
 import type { HttpClient } from './HttpClient';
+import type { MidiHost } from './MidiHost';
 import type { NetworkStatus } from './NetworkStatus';
 import type { KeyValueStore, SecureStore } from './storage';
 import type {
@@ -14,6 +15,7 @@ import type {
 } from './system';
 import type { TcpNetwork } from './TcpSocket';
 import type { UdpNetwork } from './UdpSocket';
+import type { UsbHost } from './UsbHost';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Platform {
@@ -26,10 +28,12 @@ export interface Platform {
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
+  midi: MidiHost;
   networkStatus: NetworkStatus;
   permissions: Permissions;
   random: Random;
   secureStore: SecureStore;
   tcp: TcpNetwork;
   udp: UdpNetwork;
+  usb: UsbHost;
 }

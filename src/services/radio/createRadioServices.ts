@@ -39,9 +39,16 @@ export function createRadioServices(
   const civ = new CivClient(clock);
   const audioPreferences = openAudioPreferences(storage);
   const recovery = new TransmitRecovery(storage);
-  const linkServices = createLinkServices({ audioPreferences, civ, platform, profiles, recovery });
+  const linkServices = createLinkServices({
+    audioPreferences,
+    civ,
+    getRadioState: () => parameters.store.getState(),
+    platform,
+    profiles,
+    recovery,
+  });
   const { connection } = linkServices;
-  const parameters = new RadioParameters(civ, connection);
+  const parameters: RadioParameters = new RadioParameters(civ, connection);
   const transmit = new TransmitController({
     civ,
     clock,

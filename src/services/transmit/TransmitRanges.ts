@@ -21,8 +21,12 @@ export class TransmitRanges {
   }
 
   /** Until the radio has reported its ranges, the amateur bands apply. */
+  getRanges(): readonly FrequencyRange[] {
+    return this.ranges ?? BANDS;
+  }
+
   containsFrequency(frequencyHz: number): boolean {
-    return (this.ranges ?? BANDS).some((range) => containsFrequency(range, frequencyHz));
+    return this.getRanges().some((range) => containsFrequency(range, frequencyHz));
   }
 
   private async readRanges(): Promise<FrequencyRange[] | undefined> {
