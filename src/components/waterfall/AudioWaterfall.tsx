@@ -24,16 +24,17 @@ const ACCESSIBILITY_STEP_HZ = 10;
 
 interface AudioWaterfallProps extends SpectrogramOptions {
   /** Names the frequency that a tap or drag sets, such as "TX offset". */
-  label: string;
-  frequencyHz: number;
-  onChange: (frequencyHz: number) => void;
+  label?: string;
+  frequencyHz?: number;
+  /** Without it, the waterfall only displays. */
+  onChange?: (frequencyHz: number) => void;
   markers: readonly (FrequencyRange & { color: ColorName })[];
 }
 
 /** The spectrum of the receive audio over time. It fills its parent. */
 export function AudioWaterfall({
-  label,
-  frequencyHz,
+  label = '',
+  frequencyHz = 0,
   onChange,
   markers,
   lowerHz,
@@ -60,7 +61,7 @@ export function AudioWaterfall({
   });
 
   const setFrequency = (valueHz: number): void =>
-    onChange(Math.round(clamp(valueHz, lowerHz, upperHz)));
+    onChange?.(Math.round(clamp(valueHz, lowerHz, upperHz)));
   const selectPoint = ({ x }: { x: number }): void => setFrequency(getAxisFrequencyHz(axis, x));
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).onUpdate(selectPoint),
@@ -82,14 +83,16 @@ export function AudioWaterfall({
             ]}
           />
         ))}
-        <GestureDetector gesture={gesture}>
-          <View
-            {...getAdjustableProps(label, `${Math.round(frequencyHz)} Hz`, (direction) =>
-              setFrequency(frequencyHz + direction * ACCESSIBILITY_STEP_HZ),
-            )}
-            style={StyleSheet.absoluteFill}
-          />
-        </GestureDetector>
+        {onChange && (
+          <GestureDetector gesture={gesture}>
+            <View
+              {...getAdjustableProps(label, `${Math.round(frequencyHz)} Hz`, (direction) =>
+                setFrequency(frequencyHz + direction * ACCESSIBILITY_STEP_HZ),
+              )}
+              style={StyleSheet.absoluteFill}
+            />
+          </GestureDetector>
+        )}
       </View>
     </ThemeContext>
   );

@@ -66,8 +66,11 @@ export function* encodePng(image: GrayImage): Task<Uint8Array> {
     // The first byte selects no filter: noise makes prediction from neighbours useless.
     const scanline = new Uint8Array(1 + width);
     scanline.set(pixels.subarray(rowIndex * width, (rowIndex + 1) * width), 1);
-    compressor.push(scanline, rowIndex === height - 1);
+    compressor.push(scanline);
+    // Otherwise fflate collects up to 96 kB and compresses it in one step of 100 ms.
+    compressor.flush();
     yield;
   }
+  compressor.push(new Uint8Array(0), true);
   return concatenateBytes([...chunks, encodeChunk('IEND', new Uint8Array(0))]);
 }

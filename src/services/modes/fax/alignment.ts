@@ -2,7 +2,7 @@ import { clamp } from '../../common/numbers';
 import type { Task } from '../../scheduling/TaskRunner';
 import { WHITE_LEVEL } from './faxFormat';
 
-const { ceil, floor, max, min, round } = Math;
+const { abs, ceil, floor, max, min, round } = Math;
 
 /** A profile is the mean level of each column over a group of lines. */
 const PROFILE_LENGTH = 1_000;
@@ -12,6 +12,7 @@ const EDGE_WIDTH = 6;
 /** The black bar of some stations is narrower than the whole margin. */
 const BAR_WIDTH = 40;
 const MAX_BAR_LEVEL = 0.25 * WHITE_LEVEL;
+const PLATEAU_TOLERANCE = 3;
 
 export interface SlantRange {
   centerPpm: number;
@@ -91,6 +92,16 @@ export function* estimateSlantPpm(
   return centerPpm + clamp((peakIndex - stepCount + vertexOffset) * stepPpm, -radiusPpm, radiusPpm);
 }
 
+/** Returns the middle of the columns around column that have about its level. It may be negative. */
+function findPlateauCenter(levels: readonly number[], column: number): number {
+  const getExtent = (direction: number): number =>
+    levels.findIndex((_, distance) => {
+      const level = levels[(column + direction * distance + PROFILE_LENGTH) % PROFILE_LENGTH];
+      return abs(level - levels[column]) > PLATEAU_TOLERANCE;
+    });
+  return column + (getExtent(1) - getExtent(-1)) / 2;
+}
+
 /**
  * Returns the position of the margin's centre in the first line of video that has no phasing.
  * The margin is a black bar if there is one, and otherwise the whitest strip.
@@ -107,6 +118,10 @@ export function* findMarginPosition(video: Uint8Array, lineLength: number): Task
   });
   const darkestLevel = min(...stripLevels);
   const marginLevel = darkestLevel < MAX_BAR_LEVEL ? darkestLevel : max(...stripLevels);
-  const centerColumn = (stripLevels.indexOf(marginLevel) + BAR_WIDTH / 2) % PROFILE_LENGTH;
+  const centerColumn =
+    (findPlateauCenter(stripLevels, stripLevels.indexOf(marginLevel)) +
+      BAR_WIDTH / 2 +
+      PROFILE_LENGTH) %
+    PROFILE_LENGTH;
   return round((centerColumn * lineLength) / PROFILE_LENGTH);
 }

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { Canvas, Image } from '@shopify/react-native-skia';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Column,
+  createStyles,
+  DetailScreen,
+  EmptyState,
+  RADIUS,
+  Row,
+  SPACING,
+  Tag,
+  Text,
+  Touchable,
+  useLayoutSize,
+} from '../../../components';
+import { useFaxImages } from '../../hooks/useFax';
+import { FAX_WIDTH } from '../../services/modes/fax/faxFormat';
+import type { FaxImage } from '../../services/modes/fax/FaxGallery';
+import type { RootScreenProps } from '../root/routes';
+import { CHART_SAMPLING, useStoredChart } from './chartImages';
+import { describeChart, getChartTitle } from './describeChart';
+
+const MIN_THUMBNAIL_ASPECT_RATIO = 2;
+
+export function FaxGalleryScreen({ navigation }: RootScreenProps<'FaxGallery'>): ReactNode {
+  const styles = useStyles();
+  const records = useFaxImages();
+  return (
+    <DetailScreen title="Fax gallery" onBack={navigation.goBack}>
+      {records.length === 0 ? (
+        <EmptyState
+          icon={Images}
+          title="No charts yet"
+          message="Every chart that you receive is kept here, even a partial one."
+        >
+          <Button label="Receive a chart" onPress={navigation.goBack} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={records}
+          keyExtractor={({ id }) => id}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <ChartCard
+              record={item}
+              onPress={() => navigation.navigate('FaxChart', { imageId: item.id })}
+            />
+          )}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+function ChartCard({ record, onPress }: { record: FaxImage; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const image = useStoredChart(record);
+  const [size, handleLayout] = useLayoutSize();
+  const title = getChartTitle(record);
+  const description = describeChart(record);
+  const aspectRatio = Math.max(MIN_THUMBNAIL_ASPECT_RATIO, FAX_WIDTH / record.lineCount);
+  return (
+    <Touchable label={`${title}, ${description}`} onPress={onPress} style={styles.card}>
+      <View onLayout={handleLayout} style={[styles.thumbnail, { aspectRatio }]}>
+        {image && (
+          <Canvas style={StyleSheet.absoluteFill}>
+            <Image image={image} x={0} y={0} {...size} fit="cover" sampling={CHART_SAMPLING} />
+          </Canvas>
+        )}
+      </View>
+      <Row style={styles.caption}>
+        <Column gap="none" isFlexible>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="label" color="textSecondary">
+            {description}
+          </Text>
+        </Column>
+        {record.isPartial && <Tag text="Partial" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  card: {
+    marginBottom: SPACING.md,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  thumbnail: { pointerEvents: 'none', backgroundColor: colors.surfaceRaised },
+  caption: { padding: SPACING.md },
+}));
