@@ -28,6 +28,15 @@ export class MemoryFiles implements Files {
     };
   }
 
+  async saveToPickedDirectory(
+    fileName: string,
+    mimeType: string,
+    bytes: Uint8Array,
+  ): Promise<boolean> {
+    this.shareEmitter.emit({ fileName, mimeType, chunks: [this.copyToDisk(bytes)] });
+    return true;
+  }
+
   async readFile(path: string): Promise<Uint8Array | undefined> {
     return this.contents.get(path);
   }

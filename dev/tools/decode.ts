@@ -1,3 +1,4 @@
+import { decodeFax } from './decodeFax';
 import { runSubcommand } from './runSubcommand';
 
-runSubcommand({});
+runSubcommand({ fax: decodeFax });

@@ -1,6 +1,7 @@
 import { getVoiceSideband } from '../../../src/services/bandPlan/bands';
 import { hashToFraction } from '../../simulation/SeededRandom';
 import type { Band, BandSignal } from './BandSignal';
+import { createFaxSignals } from './createFaxSignal';
 import { createVoiceSignal } from './createVoiceSignal';
 
 const PHONE_CENTERS_KHZ = [
@@ -27,6 +28,7 @@ export function createBusyBand(): Band {
     hasNoise: true,
     signals: [
       ...sidebandSignals,
+      ...createFaxSignals(),
       ...AM_FREQUENCIES_KHZ.map((frequencyKhz) => createVoiceSignal(frequencyKhz * 1000, 'am', 45)),
       ...FM_FREQUENCIES_KHZ.map((frequencyKhz) => createVoiceSignal(frequencyKhz * 1000, 'fm', 42)),
     ],

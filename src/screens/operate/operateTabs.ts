@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { ControlsTab } from '../controls/ControlsTab';
+import { FaxDisplay } from '../fax/FaxDisplay';
+import { FaxTab } from '../fax/FaxTab';
 import type { OperateTabParams } from '../root/routes';
 import { ScopeDisplay } from './ScopeDisplay';
 
@@ -14,4 +16,5 @@ export interface OperateTab {
 
 export const OPERATE_TABS: readonly OperateTab[] = [
   { name: 'Controls', Content: ControlsTab, Display: ScopeDisplay, isCompact: false },
+  { name: 'Fax', Content: FaxTab, Display: FaxDisplay, isCompact: true },
 ];

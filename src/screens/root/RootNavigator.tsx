@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useHasSession } from '../../hooks/useConnection';
+import { FaxChartScreen } from '../fax/FaxChartScreen';
+import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
 import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
 import { OperateScreen } from '../operate/OperateScreen';
@@ -53,6 +55,8 @@ export function RootNavigator(): ReactNode {
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Main" component={MainNavigator} />
       <RootStack.Group screenLayout={({ children }) => <DetailLayout>{children}</DetailLayout>}>
+        <RootStack.Screen name="FaxChart" component={FaxChartScreen} />
+        <RootStack.Screen name="FaxGallery" component={FaxGalleryScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licences" component={LicencesScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type OperateTabParams = {
   Controls: undefined;
+  Fax: undefined;
 };
 
 export type RadioStackParams = {
@@ -19,6 +20,8 @@ export type MainTabParams = {
 
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
+  FaxChart: { imageId: string };
+  FaxGallery: undefined;
   RadioEditor: { profileId?: string };
   About: undefined;
   Licences: undefined;

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../platform/Files';
 
@@ -19,6 +19,13 @@ export const deviceFiles: Files = {
       appendBytes: (bytes) => file.write(bytes, { append: true }),
       share: () => shareAsync(file.uri, { mimeType }),
     };
+  },
+
+  async saveToPickedDirectory(fileName, mimeType, bytes) {
+    // The picker reports a cancel as a rejection, with a different code on each platform.
+    const directory = await Directory.pickDirectoryAsync().catch(() => undefined);
+    directory?.createFile(fileName, mimeType).write(bytes);
+    return directory !== undefined;
   },
 
   async readFile(path) {

@@ -15,6 +15,8 @@ export interface Files {
   /** Opens the system's picker. Resolves to undefined when the operator cancels. */
   pickFile(): Promise<PickedFile | undefined>;
   createExport(fileName: string, mimeType: string): ExportFile;
+  /** Writes a file into a directory that the operator picks. Resolves to false on cancel. */
+  saveToPickedDirectory(fileName: string, mimeType: string, bytes: Uint8Array): Promise<boolean>;
   readFile(path: string): Promise<Uint8Array | undefined>;
   writeFile(path: string, bytes: Uint8Array): void;
   deleteFile(path: string): void;
