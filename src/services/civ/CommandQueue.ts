@@ -79,13 +79,14 @@ export class CommandQueue {
 
   private insert(entry: Entry): void {
     const { replacementKey, isPoll } = entry.command;
-    const replacedIndex = this.queued.findIndex(
-      ({ command }) => replacementKey !== undefined && command.replacementKey === replacementKey,
-    );
-    if (replacedIndex >= 0) {
-      this.queued[replacedIndex].resolve({ status: 'cancelled' });
-      this.queued[replacedIndex] = entry;
-      return;
+    if (replacementKey !== undefined) {
+      // A write without a key, such as PTT or a swap, depends on the values queued before it.
+      const barrierIndex = this.queued.findLastIndex(
+        ({ command }) => !command.isRead && command.replacementKey === undefined,
+      );
+      this.cancelQueued(
+        (command, index) => index > barrierIndex && command.replacementKey === replacementKey,
+      );
     }
     const firstPollIndex = this.queued.findIndex(({ command }) => command.isPoll);
     this.queued.splice(
@@ -95,8 +96,8 @@ export class CommandQueue {
     );
   }
 
-  private cancelQueued(shouldCancel: (command: Command) => boolean): void {
-    const cancelled = this.queued.filter(({ command }) => shouldCancel(command));
+  private cancelQueued(shouldCancel: (command: Command, index: number) => boolean): void {
+    const cancelled = this.queued.filter(({ command }, index) => shouldCancel(command, index));
     this.queued = this.queued.filter((entry) => !cancelled.includes(entry));
     for (const entry of cancelled) entry.resolve({ status: 'cancelled' });
   }

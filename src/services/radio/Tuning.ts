@@ -112,11 +112,15 @@ export class Tuning {
   }
 
   tuneBySteps(stepCount: number): void {
+    const { frequencyHz } = this.dependencies.parameters.store.getState();
+    this.tuneNear(this.addSteps(frequencyHz, stepCount));
+  }
+
+  /** From between two steps, the first step goes to the neighbouring one. */
+  addSteps(frequencyHz: number, stepCount: number): number {
     const { stepHz } = this.preferences.getState();
-    const position = this.dependencies.parameters.store.getState().frequencyHz / stepHz;
-    // From between two steps, the first step goes to the neighbouring one.
-    const startIndex = stepCount > 0 ? Math.floor(position) : Math.ceil(position);
-    this.tuneNear((startIndex + stepCount) * stepHz);
+    const position = frequencyHz / stepHz;
+    return ((stepCount > 0 ? Math.floor(position) : Math.ceil(position)) + stepCount) * stepHz;
   }
 
   setMode(changes: Partial<ModeSetting>): Promise<boolean> {
@@ -186,18 +190,6 @@ export class Tuning {
     this.preferences.update({ stepHz: getCyclicItem(TUNING_STEPS_HZ, index, direction) });
   }
 
-  /** Turns split on, with VFO B in the mode of VFO A and shiftHz above it. */
-  async startSplit(shiftHz: number): Promise<boolean> {
-    const { parameters } = this.dependencies;
-    const { frequencyHz, mode } = parameters.store.getState();
-    const results = await Promise.all([
-      this.retune('frequencyBHz', frequencyHz + shiftHz),
-      this.retune('modeB', mode),
-      this.retune('isSplit', true),
-    ]);
-    return results.every(Boolean);
-  }
-
   /** Stops any transmission, then writes a parameter that can make the transmit frequency jump. */
   retune<Name extends WritableParameterName>(
     name: Name,
@@ -235,7 +227,8 @@ export class Tuning {
     else this.copyToVfoB();
   }
 
-  private refuseIfLocked(): boolean {
+  /** Returns whether the tuning lock is on, and if so fires onLockedAttempt. */
+  refuseIfLocked(): boolean {
     const { isLocked } = this.preferences.getState();
     if (isLocked) this.lockedEmitter.emit();
     return isLocked;
