@@ -21,6 +21,10 @@ export const RELEASE_MESSAGES: Partial<Record<ReleaseReason, string>> = {
   touchCancelled: 'Transmit stopped because the touch was interrupted.',
   ownerDisconnected: 'Transmit stopped: the device or program that held PTT disconnected.',
   radioStopped: 'The radio stopped transmitting by itself.',
+  setupFailed:
+    'Didn’t transmit: the radio didn’t confirm its modulation input and time-out timer. Try again.',
+  storageFailed:
+    'Didn’t transmit: the phone’s storage is full, so a lost connection couldn’t be made safe.',
   keyingFailed:
     'The radio didn’t start transmitting. Check its mode and frequency, then try again.',
   microphoneFailed: 'Transmit stopped: the microphone is in use or unavailable.',

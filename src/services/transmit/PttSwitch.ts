@@ -9,16 +9,22 @@ export type PttPosition = 'released' | 'held' | 'latched';
 /** The on-screen PTT: hold it to talk, or latch it and press again to stop. */
 export class PttSwitch {
   readonly store = createStore<{ position: PttPosition }>(() => ({ position: 'released' }));
+  /** True from a normal release until the radio confirms it. A press meanwhile waits for that. */
+  private isFinishing = false;
 
   constructor(
     private readonly platform: Pick<Platform, 'haptics' | 'lifecycle'>,
     private readonly transmit: TransmitController,
     private readonly voice: VoiceTransmitter,
   ) {
+    transmit.onStop(() => this.reset());
     watchStore(
       transmit.store,
-      (state) => state.owner,
-      (owner) => owner !== 'voice' && this.store.setState({ position: 'released' }),
+      (state) => state.phase,
+      (phase) => {
+        if (phase === 'idle') this.handleIdle();
+        if (phase === 'unconfirmed') this.reset();
+      },
     );
     // A window that has lost focus never receives the end of the touch.
     platform.lifecycle.onChange((state) => state === 'unfocused' && this.cancelTouch());
@@ -26,7 +32,7 @@ export class PttSwitch {
 
   startTouch(): void {
     if (this.position === 'latched') this.finishTalking();
-    else if (this.voice.startTalking() === undefined) this.setPosition('held');
+    else if (this.isFinishing || this.voice.startTalking() === undefined) this.setPosition('held');
   }
 
   latchTouch(): void {
@@ -47,7 +53,19 @@ export class PttSwitch {
 
   private finishTalking(): void {
     this.setPosition('released');
+    this.isFinishing = true;
     this.voice.finishTalking();
+  }
+
+  private handleIdle(): void {
+    const isPressWaiting = this.isFinishing && this.position !== 'released';
+    this.isFinishing = false;
+    if (!isPressWaiting || this.voice.startTalking() !== undefined) this.reset();
+  }
+
+  private reset(): void {
+    this.isFinishing = false;
+    this.store.setState({ position: 'released' });
   }
 
   private setPosition(position: PttPosition): void {

@@ -11,6 +11,7 @@ import type { RadioParameters } from '../radio/RadioParameters';
 import type { RadioProfile } from '../radio/RadioProfile';
 import { getTransmitFrequencyHz } from '../radio/RadioState';
 import { waitForDelay } from '../scheduling/waitForDelay';
+import { StorageError } from '../storage/Storage';
 import { ReleaseSender } from './ReleaseSender';
 import { TransmitRanges } from './TransmitRanges';
 import type { TransmitRecovery } from './TransmitRecovery';
@@ -91,8 +92,9 @@ export class TransmitController {
     this.request = activeRequest;
     this.cancelTimers.push(clock.setTimeout(() => this.stop('timeout'), limitMs));
     this.store.setState({ phase: 'keying', owner, timeoutAtMs: clock.getMonotonicMs() + limitMs });
-    this.keyRadio(activeRequest, profile).catch(() => {
-      if (this.request === activeRequest) this.stop('keyingFailed');
+    this.keyRadio(activeRequest, profile).catch((error: unknown) => {
+      if (this.request !== activeRequest) return;
+      this.stop(error instanceof StorageError ? 'storageFailed' : 'keyingFailed');
     });
     return undefined;
   }
@@ -152,7 +154,7 @@ export class TransmitController {
     const isPrepared = await this.setup.prepareRadio(profile, audioSource !== undefined);
     await this.bufferFlush;
     if (this.request !== request) return;
-    if (!isPrepared) return this.stop('keyingFailed');
+    if (!isPrepared) return this.stop('setupFailed');
 
     recovery.updateRecord(profile.id, { isReleasePending: true });
     const result = await civ.write(keyCommand, { role: 'key' });

@@ -31,6 +31,8 @@ export type ReleaseReason =
   | 'screenCrashed'
   | 'ownerDisconnected'
   | 'radioStopped'
+  | 'setupFailed'
+  | 'storageFailed'
   | 'keyingFailed'
   | 'microphoneFailed';
 

@@ -29,3 +29,18 @@ it.each([
 
   expect(station.fakeRadio.isTransmitting).toBe(expected);
 });
+
+it.each([
+  ['lift, press', true],
+  ['lift, press, lift', false],
+  ['lift, press, stop', false],
+])('after a quick %s during a transmission, transmitting is %s', async (actionNames, expected) => {
+  const station = await createConnectedStation();
+  ACTIONS.press(station);
+  await station.clock.advanceTimeMs(600);
+
+  for (const name of actionNames.split(', ')) ACTIONS[name](station);
+  await station.clock.advanceTimeMs(1_500);
+
+  expect(station.fakeRadio.isTransmitting).toBe(expected);
+});
