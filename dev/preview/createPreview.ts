@@ -11,6 +11,7 @@ import {
 import { installFakeRadio } from '../simulation/installFakeRadio';
 import { connectBrowserFiles } from './connectBrowserFiles';
 import { playInBrowser } from './playInBrowser';
+import { addSampleMemories } from './sampleMemories';
 import { addSampleRadios, SAMPLE_RADIOS } from './sampleRadios';
 
 export interface Preview {
@@ -34,6 +35,7 @@ export async function createPreview(scenario: string | null): Promise<Preview> {
   const services = createServices(platform);
   if (scenario !== 'empty') {
     await addSampleRadios(services);
+    await addSampleMemories(services);
   }
   return { platform, services, fakeRadios };
 }

@@ -1,3 +1,4 @@
+import { parseMemories } from './parseMemories';
 import { runSubcommand } from './runSubcommand';
 
-runSubcommand({});
+runSubcommand({ memories: parseMemories });

@@ -1,3 +1,4 @@
+import { type ControlServices, createControlServices } from './controls/createControlServices';
 import { type CoreServices, createCoreServices } from './createCoreServices';
 import {
   createExternalControlServices,
@@ -7,12 +8,24 @@ import { createFaxServices, type FaxServices } from './modes/fax/createFaxServic
 import type { Platform } from './platform/Platform';
 import { createSpotServices, type SpotServices } from './spots/createSpotServices';
 
-export interface Services
-  extends CoreServices, SpotServices, FaxServices, ExternalControlServices {}
+export type Services = CoreServices &
+  ControlServices &
+  SpotServices &
+  FaxServices &
+  ExternalControlServices;
 
 /** Builds and connects every service. */
 export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
+  const controls = createControlServices(core);
   const spots = createSpotServices(core);
-  return { ...core, ...spots, ...createFaxServices(core), ...createExternalControlServices(core) };
+  const fax = createFaxServices(core);
+  const externalControl = createExternalControlServices(core);
+  return {
+    ...core,
+    ...controls,
+    ...spots,
+    ...fax,
+    ...externalControl,
+  };
 }

@@ -41,7 +41,8 @@ export class TransmitSetup {
     await Promise.allSettled(MENU_SETTINGS.map((setting) => this.restoreSetting(profile, setting)));
   }
 
-  private async overrideSetting(
+  /** Records the radio's own value for restoreRadio, then changes it. Throws StorageError. */
+  async overrideSetting(
     profile: RadioProfile,
     setting: MenuSetting,
     code: number,
