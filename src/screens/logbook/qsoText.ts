@@ -1,0 +1,23 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { formatBandName, formatCount } from '../../components/format';
+import type { Qso } from '../../services/logbook/Qso';
+import { getModeName } from '../../services/logbook/qsoModes';
+import { formatUtcDate } from '../../services/logbook/utcTime';
+
+export const WRITE_FAILURE_TEXT =
+  'Couldn’t save. The phone’s storage may be full. Free some space and try again.';
+
+/** Formats the UTC day of epochMs with a date-fns pattern. */
+export function formatDay(epochMs: number, pattern = 'd MMM yyyy'): string {
+  return format(parseISO(formatUtcDate(epochMs)), pattern);
+}
+
+/** Returns "20 m FT8". */
+export function formatBandAndMode(qso: Qso): string {
+  return `${formatBandName(qso.band)} ${getModeName(qso)}`.trim();
+}
+
+export function formatQsoCount(qsoCount: number): string {
+  return formatCount(qsoCount, 'QSO');
+}

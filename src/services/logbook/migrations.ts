@@ -1,0 +1,49 @@
+/** MIGRATIONS[n] takes the database from user_version n to n + 1. Only ever append to this list. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE qsos (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     call TEXT NOT NULL,
+     startAt INTEGER NOT NULL,
+     endAt INTEGER NOT NULL,
+     freqHz INTEGER,
+     band TEXT NOT NULL,
+     mode TEXT NOT NULL,
+     submode TEXT,
+     rstSent TEXT,
+     rstRcvd TEXT,
+     name TEXT,
+     grid TEXT,
+     state TEXT,
+     country TEXT,
+     dxccId INTEGER,
+     comment TEXT,
+     stationCallsign TEXT,
+     stationLocator TEXT,
+     confirmUploadStatus TEXT NOT NULL,
+     dbLogUploadStatus TEXT NOT NULL,
+     udpForwarded INTEGER NOT NULL,
+     extraFields TEXT NOT NULL,
+     modeName TEXT AS (iif(mode = 'SSB', mode, coalesce(submode, mode))),
+     wavelengthMm INTEGER AS (
+       CAST(band AS REAL) * CASE WHEN band LIKE '%mm' THEN 1 WHEN band LIKE '%cm' THEN 10 ELSE 1000 END
+     ),
+     rstSentValue INTEGER AS (CAST(rstSent AS INTEGER)),
+     searchText TEXT AS (upper(concat_ws(' ', call, name, grid, state, country, comment)))
+   );
+   -- Holds every column that the list filters or sorts by, so any combination scans only this index.
+   CREATE INDEX qsosForList ON qsos (
+     startAt DESC, id DESC, call, band, modeName, confirmUploadStatus, dbLogUploadStatus,
+     wavelengthMm, rstSentValue, state, searchText
+   );
+   CREATE INDEX qsosByCall ON qsos (call, startAt);
+
+   -- A row is queued until its result is known. It remains while it has a reason to show.
+   CREATE TABLE uploads (
+     qsoId INTEGER NOT NULL REFERENCES qsos ON DELETE CASCADE,
+     service TEXT NOT NULL,
+     isQueued INTEGER NOT NULL,
+     reason TEXT,
+     PRIMARY KEY (qsoId, service)
+   ) WITHOUT ROWID;
+   CREATE INDEX queuedUploads ON uploads (service, qsoId) WHERE isQueued;`,
+];
