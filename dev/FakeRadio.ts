@@ -1,4 +1,5 @@
-import { BROADCAST_ADDRESS, decodeFrame, encodeFrame } from '../src/services/civ/frames';
+import { BROADCAST_ADDRESS, decodeFrame, encodeFrame, REPLY_OK } from '../src/services/civ/frames';
+import { hasPrefix } from '../src/services/common/bytes';
 import { Emitter, type Unsubscribe } from '../src/services/common/Emitter';
 import { type ModelName, MODELS } from '../src/services/radio/models';
 import type { NetworkPlatform } from '../src/services/transport/network/PacketStream';
@@ -9,9 +10,12 @@ import { NetworkServer } from './radio/network/NetworkServer';
 import type { RadioClient, RadioPort } from './radio/RadioPort';
 import { Rig } from './radio/Rig';
 import { RigOutput } from './radio/RigOutput';
+import { startRigTimers } from './radio/startRigTimers';
 
 const SWEEP_INTERVAL_MS = 1000 / 30;
 const MODULATION_PEAK_DECAY = 0.9;
+const POWER_OFF_COMMAND = [0x18, 0x00];
+const POWER_ON_COMMAND = [0x18, 0x01];
 
 /** A simulated Icom radio that speaks the real wire protocols. */
 export class FakeRadio implements RadioPort {
@@ -24,6 +28,12 @@ export class FakeRadio implements RadioPort {
   /** Delivers the audio that really goes on the air, at BAND_SAMPLE_RATE_HZ. */
   readonly onTransmitAudio = this.transmitAudioEmitter.subscribe;
 
+  /** In standby the network interface works, and the radio obeys only the power-on command. */
+  isInStandby = false;
+  wakeDelayMs = 1_500;
+  /** How much faster than the platform's clock the audio of the next client runs. */
+  clockDriftPpm = 0;
+
   private readonly output: RigOutput;
   private client?: RadioClient;
 
@@ -35,6 +45,7 @@ export class FakeRadio implements RadioPort {
     this.rig = new Rig(MODELS[modelName]);
     this.output = new RigOutput(this.rig, band);
     this.network = new NetworkServer(platform, this, this.rig.model);
+    startRigTimers(this.rig, platform.clock);
     this.rig.broadcastEmitter.subscribe((body) =>
       this.replayFrames([encodeFrame(BROADCAST_ADDRESS, this.rig.model.civAddress, body)]),
     );
@@ -49,20 +60,28 @@ export class FakeRadio implements RadioPort {
     for (const frame of frames) this.client?.sendFrame(frame);
   }
 
+  enterStandby(): void {
+    this.rig.setPtt(false);
+    this.isInStandby = true;
+    this.network.sessions.endSession();
+  }
+
   attachClient(client: RadioClient): Unsubscribe {
     const { clock } = this.platform;
     const startEpochMs = Math.round(clock.getEpochMs());
     const startMs = clock.getMonotonicMs();
+    const intervalMs = AUDIO_FRAME_MS / (1 + this.clockDriftPpm / 1e6);
     let frameCount = 0;
     const cancelAudio = clock.setInterval(() => {
-      const dueFrameCount = Math.round((clock.getMonotonicMs() - startMs) / AUDIO_FRAME_MS);
+      const dueFrameCount = Math.round((clock.getMonotonicMs() - startMs) / intervalMs);
+      if (this.isInStandby) frameCount = dueFrameCount;
       for (; frameCount < dueFrameCount; frameCount++) {
         client.sendAudio(this.output.renderAudio(startEpochMs + frameCount * AUDIO_FRAME_MS));
       }
-    }, AUDIO_FRAME_MS);
+    }, intervalMs);
     const cancelSweeps = clock.setInterval(() => {
       const sweep = this.output.renderSweep(clock.getEpochMs());
-      if (sweep) client.sendSweep(sweep);
+      if (sweep && !this.isInStandby) client.sendSweep(sweep);
     }, SWEEP_INTERVAL_MS);
 
     this.client = client;
@@ -78,7 +97,15 @@ export class FakeRadio implements RadioPort {
     const { destination, source, body } = decodeFrame(frame);
     if (destination !== civAddress && destination !== BROADCAST_ADDRESS) return;
     this.commandEmitter.emit(body);
-    this.client?.sendFrame(encodeFrame(source, civAddress, executeCommand(this.rig, body)));
+    if (this.isInStandby) {
+      const wake = (): void => void (this.isInStandby = false);
+      if (hasPrefix(body, POWER_ON_COMMAND)) this.platform.clock.setTimeout(wake, this.wakeDelayMs);
+    } else if (hasPrefix(body, POWER_OFF_COMMAND)) {
+      this.client?.sendFrame(encodeFrame(source, civAddress, [REPLY_OK]));
+      this.enterStandby();
+    } else {
+      this.client?.sendFrame(encodeFrame(source, civAddress, executeCommand(this.rig, body)));
+    }
   }
 
   receiveAudio(samples: Float32Array): void {

@@ -38,6 +38,8 @@ export class MemoryNetwork {
   shouldDrop?: (datagram: Datagram) => boolean;
 
   private readonly listeners = new Map<string, DatagramListener>();
+  /** By the name that createHost was given. */
+  private readonly addresses = new Map<string, string>();
   private readonly random: SeededRandom;
   private nextPort = FIRST_EPHEMERAL_PORT;
 
@@ -49,20 +51,32 @@ export class MemoryNetwork {
   }
 
   createHost(host: string): UdpNetwork {
+    const getAddress = (): string => this.addresses.get(host) ?? host;
     return {
       openSocket: async (onDatagram, localPort = this.nextPort++) => {
-        const source = { host, port: localPort };
-        const key = getEndpointKey(source);
+        const getSource = (): Endpoint => ({ host: getAddress(), port: localPort });
+        const key = getEndpointKey(getSource());
         if (this.listeners.has(key)) throw new Error(`Address ${key} is in use`);
         this.listeners.set(key, onDatagram);
         return {
           localPort,
           send: (bytes, destination) =>
-            this.sendDatagram({ bytes: bytes.slice(), source, destination }),
-          close: async () => void this.listeners.delete(key),
+            this.sendDatagram({ bytes: bytes.slice(), source: getSource(), destination }),
+          close: async () => void this.listeners.delete(getEndpointKey(getSource())),
         };
       },
     };
+  }
+
+  /** Gives host a new address, as another network does. Its sockets stay open. */
+  moveHost(host: string, address: string): void {
+    const oldPrefix = `${this.addresses.get(host) ?? host}:`;
+    this.addresses.set(host, address);
+    for (const [key, listener] of [...this.listeners]) {
+      if (!key.startsWith(oldPrefix)) continue;
+      this.listeners.delete(key);
+      this.listeners.set(key.replace(oldPrefix, `${address}:`), listener);
+    }
   }
 
   sendDatagram(datagram: Datagram): void {

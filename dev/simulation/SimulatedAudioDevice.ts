@@ -26,19 +26,30 @@ export class SimulatedAudioDevice implements AudioDevice {
   microphoneGain = 0.5;
   isMicrophoneOpen = false;
   isMicrophoneBroken = false;
+  isOutputBroken = false;
+  /** How much faster than the clock the speaker plays. */
+  outputDriftPpm = 0;
+  /** How long a new output takes to start playing. */
+  outputStartDelayMs = 0;
 
   constructor(private readonly clock: Clock) {}
 
+  /** As on a phone, getQueuedMs counts each block in full until an event reports its end. */
   async openOutput(sampleRateHz: number): Promise<AudioOutput> {
+    if (this.isOutputBroken) throw new Error('The simulated speaker is broken');
     const { clock } = this;
-    let queueEndMs = 0;
+    let queueEndMs = clock.getMonotonicMs() + this.outputStartDelayMs;
+    let queuedSampleCount = 0;
     return {
       enqueue: (left, right) => {
         const startMs = Math.max(queueEndMs, clock.getMonotonicMs());
-        queueEndMs = startMs + (1000 * left.length) / sampleRateHz;
+        const { length } = left;
+        queueEndMs = startMs + (1000 * length) / sampleRateHz / (1 + this.outputDriftPpm / 1e6);
+        queuedSampleCount += length;
+        clock.setTimeout(() => (queuedSampleCount -= length), queueEndMs - clock.getMonotonicMs());
         this.playbackEmitter.emit({ left, right, sampleRateHz, startMs });
       },
-      getQueuedMs: () => Math.max(0, queueEndMs - clock.getMonotonicMs()),
+      getQueuedMs: () => (1000 * queuedSampleCount) / sampleRateHz,
       close: () => void (queueEndMs = 0),
     };
   }

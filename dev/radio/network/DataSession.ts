@@ -6,20 +6,33 @@ import {
   type AudioFormat,
   decodeAudio,
   encodeAudio,
+  getFrameSize,
 } from '../../../src/services/transport/network/audioCodec';
 import {
   decodeAudioPacket,
   decodeCivData,
   encodeAudioPacket,
   encodeCivData,
+  MAX_AUDIO_PAYLOAD_SIZE,
 } from '../../../src/services/transport/network/dataPackets';
 import { BAND_SAMPLE_RATE_HZ } from '../band/BandSignal';
 import type { RadioClient, RadioPort } from '../RadioPort';
 import type { EncodedSweep } from '../RigOutput';
 import type { ServerStream } from './ServerStream';
 
-const MAX_AUDIO_PAYLOAD_SIZE = 1364;
+/** At 48,000 bytes a second, a radio accepts the request and sends no audio. */
+const SILENT_FRAME_SIZE = 960;
+const MAX_TRANSMIT_BUFFER_MS = 500;
 const CIV_OPEN_OR_CLOSE_MARKER = 0xc0;
+
+interface StreamSettings {
+  receiveFormat: AudioFormat;
+  transmitFormat: AudioFormat;
+  transmitBufferMs: number;
+  /** The radio sends to these ports of the client, whichever port the client sends from. */
+  clientCivPort: number;
+  clientAudioPort: number;
+}
 
 function decodeFormat(codecId: number, sampleRateHz: number): AudioFormat {
   return {
@@ -29,16 +42,27 @@ function decodeFormat(codecId: number, sampleRateHz: number): AudioFormat {
   };
 }
 
+export function decodeStreamSettings(streamRequest: Uint8Array): StreamSettings {
+  const view = createDataView(streamRequest);
+  return {
+    receiveFormat: decodeFormat(view.getUint8(0x72), view.getUint32(0x74)),
+    transmitFormat: decodeFormat(view.getUint8(0x73), view.getUint32(0x78)),
+    transmitBufferMs: view.getUint32(0x84),
+    clientCivPort: view.getUint32(0x7c),
+    clientAudioPort: view.getUint32(0x80),
+  };
+}
+
 /** The CI-V and audio streams that one stream request was granted. */
 export class DataSession implements RadioClient {
-  private readonly receiveFormat: AudioFormat;
-  private readonly transmitFormat: AudioFormat;
-  private readonly transmitBufferMs: number;
+  /** While false, the CI-V stream sends idles and ignores commands. */
+  isCivOpen = false;
+  shouldIgnoreOpen = false;
+
   private readonly resamplers: Resampler[];
   private readonly detach: () => void;
   private civStream?: ServerStream;
   private audioStream?: ServerStream;
-  private isCivOpen = false;
   private civSequence = 0;
   private audioSequence = 0;
 
@@ -46,15 +70,12 @@ export class DataSession implements RadioClient {
     private readonly clock: Clock,
     private readonly radio: RadioPort,
     private readonly civAddress: number,
-    streamRequest: Uint8Array,
+    private readonly settings: StreamSettings,
   ) {
-    const view = createDataView(streamRequest);
-    this.receiveFormat = decodeFormat(view.getUint8(0x72), view.getUint32(0x74));
-    this.transmitFormat = decodeFormat(view.getUint8(0x73), view.getUint32(0x78));
-    this.transmitBufferMs = view.getUint32(0x84);
+    const { channelCount, sampleRateHz } = settings.receiveFormat;
     this.resamplers = Array.from(
-      { length: this.receiveFormat.channelCount },
-      () => new Resampler(BAND_SAMPLE_RATE_HZ, this.receiveFormat.sampleRateHz),
+      { length: channelCount },
+      () => new Resampler(BAND_SAMPLE_RATE_HZ, sampleRateHz),
     );
     this.detach = radio.attachClient(this);
   }
@@ -66,22 +87,35 @@ export class DataSession implements RadioClient {
       this.radio.receiveFrame(frame);
     });
     this.civStream = stream;
+    stream.destination = { ...stream.destination, port: this.settings.clientCivPort };
     stream.onData = (datagram) => {
       const bytes = decodeCivData(datagram);
       if (!bytes) return;
-      if (datagram[0x10] === CIV_OPEN_OR_CLOSE_MARKER) this.isCivOpen = bytes[0] !== 0;
-      else if (this.isCivOpen) splitter.addBytes(bytes);
+      if (datagram[0x10] === CIV_OPEN_OR_CLOSE_MARKER) {
+        this.isCivOpen = bytes[0] !== 0 && !this.shouldIgnoreOpen;
+        this.shouldIgnoreOpen = false;
+      } else if (this.isCivOpen) {
+        splitter.addBytes(bytes);
+      }
     };
   }
 
   attachAudioStream(stream: ServerStream): void {
-    const resampler = new Resampler(this.transmitFormat.sampleRateHz, BAND_SAMPLE_RATE_HZ);
-    stream.onReady = () => (this.audioStream = stream);
+    const { clientAudioPort, transmitBufferMs, transmitFormat } = this.settings;
+    const resampler = new Resampler(transmitFormat.sampleRateHz, BAND_SAMPLE_RATE_HZ);
+    const validSizes = [
+      MAX_AUDIO_PAYLOAD_SIZE,
+      getFrameSize(transmitFormat) % MAX_AUDIO_PAYLOAD_SIZE,
+    ];
+    this.audioStream = stream;
+    stream.destination = { ...stream.destination, port: clientAudioPort };
     stream.onData = (datagram) => {
       const payload = decodeAudioPacket(datagram);
-      if (!payload) return;
-      const samples = resampler.process(decodeAudio(payload, this.transmitFormat)[0]).slice();
-      this.clock.setTimeout(() => this.radio.receiveAudio(samples), this.transmitBufferMs);
+      // With other framing or a longer buffer, a radio keys but is not modulated.
+      const isFramed = payload && validSizes.includes(payload.length);
+      if (!isFramed || transmitBufferMs > MAX_TRANSMIT_BUFFER_MS) return;
+      const samples = resampler.process(decodeAudio(payload, transmitFormat)[0]).slice();
+      this.clock.setTimeout(() => this.radio.receiveAudio(samples), transmitBufferMs);
     };
   }
 
@@ -98,20 +132,22 @@ export class DataSession implements RadioClient {
   }
 
   sendAudio(channels: Float32Array[]): void {
-    if (!this.audioStream) return;
+    const { receiveFormat } = this.settings;
+    if (!this.audioStream || getFrameSize(receiveFormat) === SILENT_FRAME_SIZE) return;
     const resampled = this.resamplers.map((resampler, index) =>
       resampler.process(channels[index] ?? new Float32Array(channels[0].length)),
     );
-    const payload = encodeAudio(resampled, this.receiveFormat.encoding);
+    const payload = encodeAudio(resampled, receiveFormat.encoding);
     for (let offset = 0; offset < payload.length; offset += MAX_AUDIO_PAYLOAD_SIZE) {
       const part = payload.subarray(offset, offset + MAX_AUDIO_PAYLOAD_SIZE);
       this.audioStream.sendTracked(encodeAudioPacket(part, this.audioSequence++));
     }
   }
 
+  /** The streams fall silent, but answer pings until the client disconnects them. */
   close(): void {
     this.detach();
-    this.civStream?.close();
-    this.audioStream?.close();
+    if (this.civStream) this.civStream.isStalled = true;
+    if (this.audioStream) this.audioStream.isStalled = true;
   }
 }

@@ -54,6 +54,14 @@ export function createStatus(
   return reply;
 }
 
+/** The status that an IC-7610 sends at power-off, under the request type of a token removal. */
+export function createSessionEnd(lastRequest: Uint8Array): Uint8Array {
+  const status = createStatus(lastRequest, 0);
+  status[0x15] = 1;
+  status[0x40] = 1;
+  return status;
+}
+
 /** Without a holder, the notice says that the radio is free. */
 export function createNotice(
   request: Uint8Array,
