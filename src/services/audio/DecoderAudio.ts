@@ -2,10 +2,18 @@ import { Emitter } from '../common/Emitter';
 import { Resampler } from '../dsp/Resampler';
 import type { Clock } from '../platform/Clock';
 import type { RadioConnection } from '../radio/RadioConnection';
-import type { AudioFrame } from '../transport/RadioTransport';
+import { AUDIO_FRAME_MS, type AudioFrame } from '../transport/RadioTransport';
+import { TransitEstimator } from './TransitEstimator';
 
 export const DECODER_SAMPLE_RATE_HZ = 12_000;
-const MAX_TIMING_ERROR_MS = 1_000;
+/** A missing frame is awaited until the stream is this far past it. */
+const MAX_WAIT_FRAME_COUNT = 400 / AUDIO_FRAME_MS;
+/** A longer gap is an outage: it is not filled, and the time jumps over it. */
+const MAX_FILL_FRAME_COUNT = 2_000 / AUDIO_FRAME_MS;
+const TIMING_TOLERANCE_MS = 10;
+const MAX_TIMING_ERROR_MS = 250;
+/** 500 ppm, which outpaces the drift of the radio's clock and is an eighth of a sample. */
+const SLEW_PER_FRAME_MS = 0.01;
 
 export interface AudioBlock {
   /** Valid only during the call. */
@@ -14,30 +22,83 @@ export interface AudioBlock {
   startEpochMs: number;
 }
 
-/** The main receiver at DECODER_SAMPLE_RATE_HZ, with gaps filled and before the volume control. */
+/** The state that belongs to one run of frame indexes. */
+interface Stream {
+  resampler: Resampler;
+  transit: TransitEstimator;
+  heldFrames: Map<number, Float32Array>;
+  nextIndex: number;
+  minRoundTripMs: number;
+  /** The time of the frame with index 0. */
+  originEpochMs: number;
+}
+
+/**
+ * The main receiver at DECODER_SAMPLE_RATE_HZ, in order and with silence for lost frames. Unlike the
+ * speaker it adds or drops no sample and applies no volume.
+ */
 export class DecoderAudio {
   private readonly blockEmitter = new Emitter<AudioBlock>();
   readonly onBlock = this.blockEmitter.subscribe;
 
-  private resampler?: Resampler;
-  private nextEpochMs = -Infinity;
+  private stream?: Stream;
 
   constructor(
     private readonly clock: Clock,
-    connection: RadioConnection,
+    private readonly connection: RadioConnection,
   ) {
-    connection.onAudio((frame) => this.blockEmitter.hasListeners && this.addFrame(frame));
+    connection.onAudio((frame) => {
+      if (this.blockEmitter.hasListeners) this.addFrame(frame);
+      else this.stream = undefined;
+    });
+    connection.onAudioEnd(() => (this.stream = undefined));
   }
 
-  private addFrame({ sampleRateHz, channels: [samples] }: AudioFrame): void {
-    if (this.resampler?.inputRateHz !== sampleRateHz) {
-      this.resampler = new Resampler(sampleRateHz, DECODER_SAMPLE_RATE_HZ);
+  private addFrame({ index, sampleRateHz, channels: [samples] }: AudioFrame): void {
+    const stream = (this.stream ??= createStream(index, sampleRateHz));
+    stream.transit.addArrival(this.clock.getMonotonicMs(), index * AUDIO_FRAME_MS);
+    if (index < stream.nextIndex) return;
+    if (index - stream.nextIndex > MAX_FILL_FRAME_COUNT) {
+      stream.heldFrames.clear();
+      stream.nextIndex = index;
     }
-    const durationMs = (1000 * samples.length) / sampleRateHz;
-    const estimateMs = this.clock.getEpochMs() - durationMs;
-    const isContinuous = Math.abs(estimateMs - this.nextEpochMs) < MAX_TIMING_ERROR_MS;
-    const startEpochMs = isContinuous ? this.nextEpochMs : estimateMs;
-    this.nextEpochMs = startEpochMs + durationMs;
-    this.blockEmitter.emit({ samples: this.resampler.process(samples), startEpochMs });
+    stream.heldFrames.set(index, samples);
+
+    for (;;) {
+      const nextSamples = stream.heldFrames.get(stream.nextIndex);
+      if (!nextSamples && index - stream.nextIndex < MAX_WAIT_FRAME_COUNT) return;
+      this.correctOrigin(stream);
+      this.blockEmitter.emit({
+        samples: stream.resampler.process(nextSamples ?? new Float32Array(samples.length)),
+        startEpochMs: stream.originEpochMs + stream.nextIndex * AUDIO_FRAME_MS,
+      });
+      stream.heldFrames.delete(stream.nextIndex++);
+    }
   }
+
+  private correctOrigin(stream: Stream): void {
+    const { clock } = this;
+    const { roundTripMs } = this.connection.store.getState();
+    stream.minRoundTripMs = Math.min(stream.minRoundTripMs, roundTripMs ?? Infinity);
+    const pathDelayMs = Number.isFinite(stream.minRoundTripMs) ? stream.minRoundTripMs / 2 : 0;
+    // The radio sends a frame when it has received the frame's last sample.
+    const originMs = stream.transit.baseTransitMs - pathDelayMs - AUDIO_FRAME_MS;
+    const errorMs = originMs + clock.getEpochMs() - clock.getMonotonicMs() - stream.originEpochMs;
+    if (Math.abs(errorMs) > MAX_TIMING_ERROR_MS) {
+      stream.originEpochMs += errorMs;
+    } else if (Math.abs(errorMs) > TIMING_TOLERANCE_MS) {
+      stream.originEpochMs += Math.sign(errorMs) * SLEW_PER_FRAME_MS;
+    }
+  }
+}
+
+function createStream(firstIndex: number, sampleRateHz: number): Stream {
+  return {
+    resampler: new Resampler(sampleRateHz, DECODER_SAMPLE_RATE_HZ),
+    transit: new TransitEstimator(),
+    heldFrames: new Map(),
+    nextIndex: firstIndex,
+    minRoundTripMs: Infinity,
+    originEpochMs: 0,
+  };
 }

@@ -4,6 +4,7 @@ import type { Subscribe } from '../common/Emitter';
 export interface AudioOutput {
   /** Copies both channels, which have equal lengths and values from -1 to 1. */
   enqueue(left: Float32Array, right: Float32Array): void;
+  /** An upper bound: it counts whole blocks, until the JS thread has heard of their end. */
   getQueuedMs(): number;
   close(): void;
 }

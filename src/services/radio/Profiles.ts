@@ -2,8 +2,9 @@ import { createId } from '../common/createId';
 import type { Platform } from '../platform/Platform';
 import { adoptStation, type Settings } from '../settings/settings';
 import type { PersistentStore, PreferenceStore, Storage } from '../storage/Storage';
+import { getSavedSessionKey } from '../transport/network/SavedSession';
 import { createProfile, type ProfileForm } from './profileForm';
-import { type RadioProfile, radioProfileSchema } from './RadioProfile';
+import { type AudioQuality, type RadioProfile, radioProfileSchema } from './RadioProfile';
 
 function getPasswordKey(profileId: string): string {
   return `radio-password.${profileId}`;
@@ -29,7 +30,9 @@ export class Profiles {
   async saveProfile(form: ProfileForm, profileId?: string): Promise<RadioProfile> {
     const existing = this.findProfile(profileId);
     const id = existing?.id ?? createId(this.platform.random);
-    const profile = { ...createProfile(id, form), lastConnectedAt: existing?.lastConnectedAt };
+    const edited = createProfile(id, form);
+    const { audioQuality, lastConnectedAt } = existing ?? edited;
+    const profile = { ...edited, audioQuality, lastConnectedAt };
     if (profile.connection === 'usb') {
       await this.platform.secureStore.removeSecret(getPasswordKey(id));
     } else if (form.password !== '') {
@@ -44,6 +47,7 @@ export class Profiles {
   async deleteProfile(profileId: string): Promise<void> {
     this.store.save(this.store.getState().filter(({ id }) => id !== profileId));
     await this.platform.secureStore.removeSecret(getPasswordKey(profileId));
+    await this.platform.secureStore.removeSecret(getSavedSessionKey(profileId));
   }
 
   /** Resolves to undefined when the password is absent or unreadable, as after a restore. */
@@ -55,6 +59,12 @@ export class Profiles {
     const lastConnectedAt = new Date(this.platform.clock.getEpochMs()).toISOString();
     this.storage.reportWriteFailure('profiles', () =>
       this.updateProfile(profileId, { lastConnectedAt }),
+    );
+  }
+
+  saveAudioQuality(profileId: string, audioQuality: AudioQuality): void {
+    this.storage.reportWriteFailure('profiles', () =>
+      this.updateProfile(profileId, { audioQuality }),
     );
   }
 

@@ -1,23 +1,32 @@
 import type { CivClient } from '../civ/CivClient';
 import { COMMAND } from '../civ/commands';
+import type { Clock } from '../platform/Clock';
+import { waitForDelay } from '../scheduling/waitForDelay';
 import { ConnectionError } from '../transport/RadioTransport';
 import { MODELS } from './models';
 import type { RadioProfile } from './RadioProfile';
 
-const MAX_ATTEMPT_COUNT = 3;
+const REFUSAL_RETRY_DELAY_MS = 500;
 
 /**
- * Resolves once the radio answers as the model of profile. A radio in standby accepts a login but
- * does not answer, and the menu item numbers of another model would alter unrelated settings.
+ * Resolves to whether the radio identifies itself within timeoutMs; one in standby does not. Rejects
+ * for another model than that of profile, whose menu item numbers would alter unrelated settings.
  */
-export async function identifyRadio(civ: CivClient, profile: RadioProfile): Promise<void> {
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+export async function identifyRadio(
+  clock: Clock,
+  civ: CivClient,
+  profile: RadioProfile,
+  timeoutMs: number,
+): Promise<boolean> {
+  const deadlineMs = clock.getMonotonicMs() + timeoutMs;
+  while (clock.getMonotonicMs() < deadlineMs) {
     const result = await civ.read(COMMAND.identity);
     if (result.status === 'cancelled') throw new ConnectionError('cancelled', 'CI-V was detached');
+    if (result.status === 'refused') await waitForDelay(clock, REFUSAL_RETRY_DELAY_MS);
     if (result.status !== 'ok') continue;
     const [identity] = result.data;
-    if (identity === MODELS[profile.model].civAddress) return;
+    if (identity === MODELS[profile.model].civAddress) return true;
     throw new ConnectionError('wrongModel', `Identity ${identity} is not an ${profile.model}`);
   }
-  throw new ConnectionError('civSilent', `No reply from civAddress ${profile.civAddress}`);
+  return false;
 }

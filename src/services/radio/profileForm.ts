@@ -10,7 +10,7 @@ import {
 import type { Station } from '../settings/settings';
 import { MAX_CREDENTIAL_LENGTH } from '../transport/network/credentials';
 import { MODEL_NAMES, MODELS } from './models';
-import { DEFAULT_CONTROL_PORT, type RadioProfile } from './RadioProfile';
+import { DEFAULT_AUDIO_QUALITY, DEFAULT_CONTROL_PORT, type RadioProfile } from './RadioProfile';
 
 const CREDENTIAL_MESSAGE = `Use up to ${MAX_CREDENTIAL_LENGTH} characters, without accents.`;
 
@@ -29,6 +29,9 @@ export const profileFormSchema = z
     model: z.enum(MODEL_NAMES),
     host: z.string().trim(),
     controlPort: z.string().trim(),
+    /** When empty, the ports that the radio reports are used. */
+    civPort: z.string().trim(),
+    audioPort: z.string().trim(),
     username: z.string().trim(),
     /** When empty, the saved password is kept. */
     password: z.string(),
@@ -46,6 +49,8 @@ export const profileFormSchema = z
     if (model.connection !== 'network') return;
     checkField('host', isHost(form.host), HOST_MESSAGE);
     checkField('controlPort', isPort(form.controlPort), PORT_MESSAGE);
+    checkField('civPort', form.civPort === '' || isPort(form.civPort), PORT_MESSAGE);
+    checkField('audioPort', form.audioPort === '' || isPort(form.audioPort), PORT_MESSAGE);
     checkField('username', form.username !== '', 'Enter the user name.');
     checkField('username', isCredential(form.username), CREDENTIAL_MESSAGE);
     checkField('password', form.hasSavedPassword || form.password !== '', 'Enter the password.');
@@ -69,6 +74,8 @@ export function createProfileForm(
     model,
     host: profile?.host ?? '',
     controlPort: String(profile?.controlPort ?? DEFAULT_CONTROL_PORT),
+    civPort: String(profile?.civPort ?? ''),
+    audioPort: String(profile?.audioPort ?? ''),
     username: profile?.username ?? '',
     password: '',
     hasSavedPassword: profile?.connection === 'network',
@@ -81,6 +88,8 @@ export function createProfileForm(
 export function createProfile(id: string, form: ProfileForm): RadioProfile {
   const { connection } = MODELS[form.model];
   const isNetwork = connection === 'network';
+  const parseOverride = (port: string): number | undefined =>
+    isNetwork && port !== '' ? Number(port) : undefined;
   return {
     id,
     name: form.name || form.model,
@@ -88,6 +97,9 @@ export function createProfile(id: string, form: ProfileForm): RadioProfile {
     connection,
     host: isNetwork ? form.host : undefined,
     controlPort: isNetwork ? Number(form.controlPort) : DEFAULT_CONTROL_PORT,
+    civPort: parseOverride(form.civPort),
+    audioPort: parseOverride(form.audioPort),
+    audioQuality: DEFAULT_AUDIO_QUALITY,
     username: isNetwork ? form.username : undefined,
     civAddress: parseInt(form.civAddress, 16),
     callsign: form.callsign,

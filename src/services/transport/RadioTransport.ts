@@ -45,6 +45,10 @@ export type ConnectionErrorCode =
 
 export class ConnectionError extends CodedError<ConnectionErrorCode> {}
 
+export function getErrorCode(error: unknown): ConnectionErrorCode {
+  return error instanceof ConnectionError ? error.code : 'unexpected';
+}
+
 /** Marks the frames that start and stop a transmission. A release supersedes every earlier key. */
 export type FrameRole = 'key' | 'release';
 
@@ -62,6 +66,13 @@ export interface TrafficCounters {
   missedPacketCount: number;
   recoveredPacketCount: number;
 }
+
+export const NO_TRAFFIC: Readonly<TrafficCounters> = {
+  byteCount: 0,
+  expectedPacketCount: 0,
+  missedPacketCount: 0,
+  recoveredPacketCount: 0,
+};
 
 /** One connection to a radio. After close, create a new transport. */
 export interface RadioTransport {

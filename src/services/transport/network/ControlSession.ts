@@ -1,7 +1,7 @@
 import { createDataView } from '../../common/bytes';
 import { Emitter } from '../../common/Emitter';
 import type { CancelTimer } from '../../platform/Clock';
-import { ConnectionError } from '../RadioTransport';
+import { ConnectionError, type RadioHolder } from '../RadioTransport';
 import {
   type Capabilities,
   type ControlMessage,
@@ -16,14 +16,26 @@ import {
   RESULT,
   type StreamRequest,
 } from './controlPackets';
-import type { NetworkPlatform, PacketStream } from './PacketStream';
+import { ExchangeRunner } from './ExchangeRunner';
+import { PacketStream, type StreamContext, type StreamIdentity } from './PacketStream';
 
 const CLIENT_NAME = 'Fardial';
+const STREAM_OPTIONS = {
+  isOrdered: true,
+  firstSequence: 1,
+  shouldSendIdles: true,
+  maxResendAgeMs: Infinity,
+};
 const REPLY_TIMEOUT_MS = 5_000;
 const TOKEN_REQUEST_RETRY_INTERVAL_MS = 1_000;
-/** The radio ends a session 90 s after the last renewal that it accepted. */
-const RENEWAL_INTERVAL_MS = 30_000;
+const STREAM_REQUEST_RETRY_INTERVAL_MS = 3_000;
+const STREAM_REQUEST_TIMEOUT_MS = 14_000;
+/** The radio ends a session this long after the last renewal that it accepted. */
+export const TOKEN_LIFETIME_MS = 90_000;
+/** Leaves at least 70 s of the lifetime, so that a session outlasts a one-minute outage. */
+export const RENEWAL_INTERVAL_MS = 20_000;
 const RENEWAL_RETRY_INTERVAL_MS = 3_000;
+const RENEWAL_CHECK_INTERVAL_MS = 250;
 const LOGOUT_TIMEOUT_MS = 600;
 
 export interface StreamPorts {
@@ -31,36 +43,54 @@ export interface StreamPorts {
   audioPort: number;
 }
 
+/** Everything that is needed to log out of a session after its socket is gone. */
+export interface SessionRecord {
+  stream: StreamIdentity;
+  header: RequestHeader;
+  radioIdentity: number[];
+}
+
 /** The conversation on the control stream: login, token, stream request and logout. */
 export class ControlSession {
   private readonly messageEmitter = new Emitter<ControlMessage>();
-  private readonly endEmitter = new Emitter();
+  private readonly endEmitter = new Emitter<'closed' | 'expired'>();
+  private readonly recordEmitter = new Emitter<SessionRecord>();
   /** The radio has withdrawn the token or the streams. */
   readonly onEnd = this.endEmitter.subscribe;
+  /** Fires when the streams are granted, and at each renewal. */
+  readonly onRecord = this.recordEmitter.subscribe;
 
-  private readonly tokenRequestId: number;
-  private token?: number;
-  private nextInnerSequence = 0;
+  readonly stream: PacketStream;
+  /** Set while the radio says that its streams are taken. */
+  holder?: RadioHolder;
+
+  private readonly exchanges: ExchangeRunner;
+  private header: RequestHeader;
+  private isLoggedIn = false;
   private grantedIdentity?: Uint8Array;
-  private cancelRenewal?: CancelTimer;
+  private renewedAtMs = 0;
+  private nextRenewalAtMs = 0;
+  private cancelRenewals?: CancelTimer;
 
-  constructor(
-    private readonly platform: NetworkPlatform,
-    private readonly stream: PacketStream,
-  ) {
-    this.tokenRequestId = createDataView(platform.random.getBytes(2)).getUint16(0) || 1;
-    stream.onData((datagram) => {
+  constructor(private readonly context: StreamContext) {
+    const tokenRequestId = createDataView(context.random.getBytes(2)).getUint16(0) || 1;
+    this.header = { innerSequence: 0, tokenRequestId, token: 0 };
+    this.exchanges = new ExchangeRunner(context.clock);
+    this.stream = new PacketStream(context, STREAM_OPTIONS);
+    this.stream.onData(({ datagram }) => {
       const message = decodeControlMessage(datagram);
-      if (!message) return;
-      if (this.grantedIdentity) this.handleSessionMessage(message);
-      this.messageEmitter.emit(message);
+      if (message) this.handleMessage(message);
     });
   }
 
+  get isExpired(): boolean {
+    return this.context.clock.getMonotonicMs() - this.renewedAtMs >= TOKEN_LIFETIME_MS;
+  }
+
   async logIn(credentials: Credentials): Promise<Capabilities> {
-    const response = await this.stream.runExchange({
+    const response = await this.exchanges.run({
       sendRequest: () =>
-        this.stream.sendTracked(encodeLogin(this.createHeader(), credentials, CLIENT_NAME)),
+        this.stream.sendTracked(encodeLogin(this.takeHeader(), credentials, CLIENT_NAME)),
       onEvent: this.messageEmitter.subscribe,
       selectReply: (message) => (message.type === 'loginResponse' ? message : undefined),
       timeoutMs: REPLY_TIMEOUT_MS,
@@ -70,9 +100,10 @@ export class ControlSession {
       const code = response.result === RESULT.wrongCredentials ? 'loginRefused' : 'radioBusy';
       throw new ConnectionError(code, `Login result 0x${response.result.toString(16)}`);
     }
-    this.token = response.token;
+    this.header.token = response.token;
+    this.isLoggedIn = true;
 
-    const capabilities = await this.stream.runExchange({
+    const capabilities = await this.exchanges.run({
       sendRequest: () => this.sendTokenPacket(REQUEST_TYPE.tokenRequest),
       onEvent: this.messageEmitter.subscribe,
       selectReply: (message) =>
@@ -85,63 +116,116 @@ export class ControlSession {
   }
 
   async requestStreams(request: StreamRequest): Promise<StreamPorts> {
-    const status = await this.stream.runExchange({
-      sendRequest: () => this.stream.sendTracked(encodeStreamRequest(this.createHeader(), request)),
+    const status = await this.exchanges.run({
+      sendRequest: () => this.stream.sendTracked(encodeStreamRequest(this.takeHeader(), request)),
       onEvent: this.messageEmitter.subscribe,
-      selectReply: (message) => (message.type === 'status' ? message : undefined),
-      timeoutMs: REPLY_TIMEOUT_MS,
+      selectReply: (message) => {
+        if (message.type !== 'status') return undefined;
+        const isRadioStarting = message.result === RESULT.success && message.civPort === 0;
+        return isRadioStarting ? undefined : message;
+      },
+      retryIntervalMs: STREAM_REQUEST_RETRY_INTERVAL_MS,
+      timeoutMs: STREAM_REQUEST_TIMEOUT_MS,
     });
-    if (!status) throw new ConnectionError('loginTimeout', 'No reply to the stream request');
-    if (status.result !== RESULT.success || status.civPort === 0) {
+    if (!status) throw new ConnectionError('loginTimeout', 'No ports for the stream request');
+    if (status.result !== RESULT.success) {
       throw new ConnectionError('radioBusy', `Stream result 0x${status.result.toString(16)}`);
     }
     this.grantedIdentity = request.capabilities.radioIdentity;
-    this.scheduleRenewal(RENEWAL_INTERVAL_MS);
+    this.recordRenewal(this.grantedIdentity);
+    this.cancelRenewals = this.context.clock.setInterval(
+      () => this.renewIfDue(),
+      RENEWAL_CHECK_INTERVAL_MS,
+    );
     return status;
   }
 
-  /** Releases the streams and the token, so that the radio keeps no stale session. */
-  async logOut(): Promise<void> {
-    this.cancelRenewal?.();
-    if (this.grantedIdentity) {
-      this.stream.sendTracked(encodeStreamRelease(this.createHeader(), this.grantedIdentity));
-      this.grantedIdentity = undefined;
-    }
-    if (this.token === undefined) return;
-    await this.stream.runExchange({
-      sendRequest: () => this.sendTokenPacket(REQUEST_TYPE.tokenRemoval),
+  /** Resolves when the radio announces that its streams are free, or after timeoutMs. */
+  async waitUntilFree(timeoutMs: number): Promise<void> {
+    await this.exchanges.run({
       onEvent: this.messageEmitter.subscribe,
-      selectReply: (message) =>
-        message.type === 'acknowledgement' && message.requestType === REQUEST_TYPE.tokenRemoval
-          ? message
-          : undefined,
-      timeoutMs: LOGOUT_TIMEOUT_MS,
+      selectReply: (message) => (message.type === 'notice' && !message.isBusy) || undefined,
+      timeoutMs,
     });
   }
 
-  private handleSessionMessage(message: ControlMessage): void {
-    if (message.type === 'acknowledgement' && message.requestType === REQUEST_TYPE.tokenRenewal) {
-      if (message.result === RESULT.success) this.scheduleRenewal(RENEWAL_INTERVAL_MS);
-      else this.endEmitter.emit();
-    }
-    if (message.type === 'status' && message.isSessionEnded) this.endEmitter.emit();
-    if (message.type === 'notice' && !message.isBusy) this.endEmitter.emit();
+  /** Takes over the login of an earlier session, so that logOut ends it. */
+  adoptLogin({ header, radioIdentity }: SessionRecord): void {
+    this.header = header;
+    this.grantedIdentity = Uint8Array.from(radioIdentity);
+    this.isLoggedIn = true;
   }
 
-  private scheduleRenewal(delayMs: number): void {
-    this.cancelRenewal?.();
-    this.cancelRenewal = this.platform.clock.setTimeout(() => {
+  /** Rejects the pending and all later requests, except logOut. */
+  abortRequests(): void {
+    this.cancelRenewals?.();
+    this.exchanges.abort();
+  }
+
+  /** Releases the streams and the token, and resolves to whether the radio confirmed that. */
+  async logOut(): Promise<boolean> {
+    if (!this.isLoggedIn) return false;
+    if (this.grantedIdentity) {
+      this.stream.sendTracked(encodeStreamRelease(this.takeHeader(), this.grantedIdentity));
+      this.grantedIdentity = undefined;
+    }
+    const reply = await new ExchangeRunner(this.context.clock).run({
+      sendRequest: () => this.sendTokenPacket(REQUEST_TYPE.tokenRemoval),
+      onEvent: this.messageEmitter.subscribe,
+      selectReply: (message) => findResult(message, REQUEST_TYPE.tokenRemoval),
+      timeoutMs: LOGOUT_TIMEOUT_MS,
+    });
+    return reply !== undefined;
+  }
+
+  private handleMessage(message: ControlMessage): void {
+    if (message.type === 'notice') {
+      const holder = { name: message.holderName, address: message.holderAddress };
+      this.holder = message.isBusy ? holder : undefined;
+    }
+    this.messageEmitter.emit(message);
+    if (!this.grantedIdentity) return;
+
+    // Once the streams are open, any other status is a late or duplicated reply.
+    if (message.type === 'status' && message.isSessionEnded) return this.endEmitter.emit('closed');
+    if (message.type === 'notice' && !message.isBusy) return this.endEmitter.emit('expired');
+    const renewalResult = findResult(message, REQUEST_TYPE.tokenRenewal);
+    if (renewalResult === RESULT.success) this.recordRenewal(this.grantedIdentity);
+    else if (renewalResult !== undefined) this.endEmitter.emit('expired');
+  }
+
+  private recordRenewal(radioIdentity: Uint8Array): void {
+    this.renewedAtMs = this.context.clock.getMonotonicMs();
+    this.nextRenewalAtMs = this.renewedAtMs + RENEWAL_INTERVAL_MS;
+    this.recordEmitter.emit({
+      stream: this.stream.identity,
+      header: { ...this.header },
+      radioIdentity: Array.from(radioIdentity),
+    });
+  }
+
+  private renewIfDue(): void {
+    const nowMs = this.context.clock.getMonotonicMs();
+    if (this.stream.isSilent) {
+      // Renewing as soon as the radio is heard again tells whether the session has survived.
+      this.nextRenewalAtMs = nowMs;
+    } else if (nowMs >= this.nextRenewalAtMs) {
+      this.nextRenewalAtMs = nowMs + RENEWAL_RETRY_INTERVAL_MS;
       this.sendTokenPacket(REQUEST_TYPE.tokenRenewal);
-      this.scheduleRenewal(RENEWAL_RETRY_INTERVAL_MS);
-    }, delayMs);
+    }
   }
 
   private sendTokenPacket(requestType: number): void {
-    this.stream.sendTracked(encodeTokenPacket(this.createHeader(), requestType));
+    this.stream.sendTracked(encodeTokenPacket(this.takeHeader(), requestType));
   }
 
-  private createHeader(): RequestHeader {
-    const { tokenRequestId, token = 0 } = this;
-    return { innerSequence: this.nextInnerSequence++, tokenRequestId, token };
+  private takeHeader(): RequestHeader {
+    return { ...this.header, innerSequence: this.header.innerSequence++ };
   }
+}
+
+/** Returns the result in message, if it acknowledges a request of requestType. */
+function findResult(message: ControlMessage, requestType: number): number | undefined {
+  const isMatch = message.type === 'acknowledgement' && message.requestType === requestType;
+  return isMatch ? message.result : undefined;
 }

@@ -1,174 +1,130 @@
-import { FrameSplitter } from '../../civ/frames';
 import { Emitter } from '../../common/Emitter';
+import type { Platform } from '../../platform/Platform';
 import { MODELS } from '../../radio/models';
 import type { RadioProfile } from '../../radio/RadioProfile';
 import {
-  AUDIO_FRAME_MS,
   type AudioFrame,
   ConnectionError,
   type ConnectionStage,
   type FrameRole,
+  getErrorCode,
+  NO_TRAFFIC,
+  type RadioHolder,
   type RadioTransport,
-  TRANSMIT_SAMPLE_RATE_HZ,
 } from '../RadioTransport';
-import { type AudioFormat, decodeAudio, encodeAudio } from './audioCodec';
-import { ControlSession } from './ControlSession';
-import {
-  decodeAudioPacket,
-  decodeCivData,
-  encodeAudioPacket,
-  encodeCivClose,
-  encodeCivData,
-  encodeCivOpen,
-} from './dataPackets';
-import { type NetworkPlatform, PacketStream } from './PacketStream';
+import { TRANSMIT_BUFFER_MS } from './AudioChannel';
+import type { AudioFormat } from './audioCodec';
+import { getReceiveFormat } from './audioQuality';
+import { TOKEN_LIFETIME_MS } from './ControlSession';
+import { NetworkSession } from './NetworkSession';
+import type { NetworkPlatform } from './PacketStream';
+import { SavedSession } from './SavedSession';
 
-/** A radio may ignore a new client for about 10 s after a disconnect. */
-const CONTROL_HANDSHAKE_TIMEOUT_MS = 15_000;
-const DATA_HANDSHAKE_TIMEOUT_MS = 5_000;
-/** The radio's own jitter buffer. Above 500 ms a radio transmits no audio. */
-const TRANSMIT_BUFFER_MS = 150;
-const RECEIVE_SAMPLE_RATE_HZ = 16_000;
-const TRANSMIT_FORMAT: AudioFormat = {
-  encoding: 'pcm16',
-  channelCount: 1,
-  sampleRateHz: TRANSMIT_SAMPLE_RATE_HZ,
-};
+/** A radio that refuses the login itself sends no notice when it becomes free. */
+const BUSY_RETRY_INTERVAL_MS = 15_000;
+const UNKNOWN_HOLDER: RadioHolder = { name: '', address: '' };
 
-/** Icom's UDP protocol, with its control, CI-V and audio streams. */
+/** Icom's UDP protocol. It opens sessions until the radio grants one, or a refusal is final. */
 export class NetworkTransport implements RadioTransport {
   private readonly frameEmitter = new Emitter<Uint8Array>();
   private readonly audioEmitter = new Emitter<AudioFrame>();
   private readonly stageEmitter = new Emitter<ConnectionStage>();
+  private readonly busyEmitter = new Emitter<RadioHolder>();
   private readonly endEmitter = new Emitter<'closed' | 'expired'>();
   readonly onFrame = this.frameEmitter.subscribe;
   readonly onAudio = this.audioEmitter.subscribe;
   readonly onStage = this.stageEmitter.subscribe;
+  readonly onBusy = this.busyEmitter.subscribe;
   readonly onEnd = this.endEmitter.subscribe;
   readonly transmitDelayMs = TRANSMIT_BUFFER_MS;
+  readonly traffic = { ...NO_TRAFFIC };
 
-  private readonly control: PacketStream;
-  private readonly civ: PacketStream;
-  private readonly audio: PacketStream;
-  private readonly session: ControlSession;
-  private nextCivSequence = 0;
-  private nextAudioSequence = 0;
-  private hasReceivedCivData = false;
-  private closePromise?: Promise<void>;
+  private session?: NetworkSession;
+  private isClosed = false;
 
   constructor(
-    private readonly platform: NetworkPlatform,
+    private readonly platform: NetworkPlatform & Pick<Platform, 'secureStore'>,
     private readonly password: string,
-  ) {
-    this.control = new PacketStream(platform, { shouldSendIdles: true });
-    this.civ = new PacketStream(platform, { shouldSendIdles: true });
-    this.audio = new PacketStream(platform, { shouldSendIdles: false });
-    this.session = new ControlSession(platform, this.control);
-    this.session.onEnd(() => this.endEmitter.emit('expired'));
-    for (const stream of this.streams) stream.onDisconnect(() => this.endEmitter.emit('closed'));
+  ) {}
 
-    const frameSplitter = new FrameSplitter(this.frameEmitter.emit);
-    this.civ.onData((datagram) => {
-      const bytes = decodeCivData(datagram);
-      if (!bytes) return;
-      this.hasReceivedCivData = true;
-      frameSplitter.addBytes(bytes);
-    });
+  get announcedCivAddress(): number | undefined {
+    return this.session?.capabilities?.civAddress;
   }
 
+  /** A stale session ends with its token, so a holder that outlasts one is a live client. */
   async connect(profile: RadioProfile): Promise<void> {
-    const { host = '', controlPort, username = '' } = profile;
-    this.stageEmitter.emit('findingRadio');
-    const [, localCivPort, localAudioPort] = await Promise.all(
-      this.streams.map((stream) => stream.bind()),
-    );
-    const address = await this.control.performHandshake(
-      { host, port: controlPort },
-      CONTROL_HANDSHAKE_TIMEOUT_MS,
-    );
-    if (!address)
-      throw new ConnectionError('radioNotFound', `No reply from ${host}:${controlPort}`);
-
-    this.stageEmitter.emit('signingIn');
-    const capabilities = await this.session.logIn({ username, password: this.password });
-
-    this.stageEmitter.emit('startingStreams');
-    const receiveFormat: AudioFormat = {
-      encoding: 'pcm16',
-      channelCount: MODELS[profile.model].receiverCount,
-      sampleRateHz: RECEIVE_SAMPLE_RATE_HZ,
-    };
-    const { civPort, audioPort } = await this.session.requestStreams({
-      capabilities,
-      username,
-      receiveFormat,
-      transmitFormat: TRANSMIT_FORMAT,
-      localCivPort,
-      localAudioPort,
-      transmitBufferMs: TRANSMIT_BUFFER_MS,
-    });
-    this.forwardAudio(receiveFormat);
-    const dataAddresses = await Promise.all([
-      this.civ.performHandshake({ host: address, port: civPort }, DATA_HANDSHAKE_TIMEOUT_MS),
-      this.audio.performHandshake({ host: address, port: audioPort }, DATA_HANDSHAKE_TIMEOUT_MS),
-    ]);
-    if (dataAddresses.includes(undefined)) {
-      throw new ConnectionError('dataPortsSilent', `No reply on port ${civPort} or ${audioPort}`);
+    const { clock } = this.platform;
+    let deadlineMs: number | undefined;
+    for (;;) {
+      try {
+        return await this.openWithFallback(profile);
+      } catch (error) {
+        deadlineMs ??= clock.getMonotonicMs() + TOKEN_LIFETIME_MS;
+        if (getErrorCode(error) !== 'radioBusy' || clock.getMonotonicMs() >= deadlineMs)
+          throw error;
+      }
+      this.busyEmitter.emit(this.session?.control.holder ?? UNKNOWN_HOLDER);
+      await this.session?.control.waitUntilFree(BUSY_RETRY_INTERVAL_MS);
     }
   }
 
   send(frame: Uint8Array, role?: FrameRole): void {
-    // An open is never acknowledged, and an IC-9700 can ignore the first one.
-    if (!this.hasReceivedCivData) this.civ.sendTracked(encodeCivOpen(this.nextCivSequence++));
-    this.civ.sendTracked(encodeCivData(frame, this.nextCivSequence++), role);
+    this.session?.civ.send(frame, role);
   }
 
   sendAudio(samples: Float32Array): void {
-    const payload = encodeAudio([samples], TRANSMIT_FORMAT.encoding);
-    this.audio.sendTracked(encodeAudioPacket(payload, this.nextAudioSequence++));
+    this.session?.audio.send(samples);
   }
 
   getSilenceMs(): number {
-    const oldestMs = Math.min(...this.streams.map((stream) => stream.lastTrackedPacketAtMs));
-    return this.platform.clock.getMonotonicMs() - oldestMs;
+    return this.session?.silenceMs ?? Infinity;
   }
 
   getRoundTripMs(): number | undefined {
-    return this.control.roundTripMs;
+    return this.session?.control.stream.roundTripMs;
   }
 
-  close(): Promise<void> {
-    this.closePromise ??= this.closeStreams();
-    return this.closePromise;
+  async canResume(): Promise<boolean> {
+    return (await this.session?.canResume()) ?? false;
   }
 
-  private get streams(): PacketStream[] {
-    return [this.control, this.civ, this.audio];
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.session?.close();
   }
 
-  private forwardAudio(format: AudioFormat): void {
-    const { sampleRateHz, channelCount } = format;
-    let index = 0;
-    this.audio.onData((datagram) => {
-      const payload = decodeAudioPacket(datagram);
-      if (payload)
-        this.audioEmitter.emit({
-          index: index++,
-          sampleRateHz,
-          channels: decodeAudio(payload, format),
-        });
+  private async openWithFallback(profile: RadioProfile): Promise<void> {
+    const format = getReceiveFormat(profile.audioQuality, MODELS[profile.model]);
+    try {
+      await this.openSession(profile, format);
+    } catch (error) {
+      const code = getErrorCode(error);
+      // The clean disconnect clears what a stale session has left on the data ports.
+      if (code === 'dataPortsSilent') return this.openSession(profile, format);
+      // A radio refuses a format with the same result as when it is taken, but names no holder.
+      const isFormatRefused =
+        code === 'radioBusy' && this.session?.capabilities && !this.session.control.holder;
+      if (!isFormatRefused || format.channelCount === 1) throw error;
+      await this.openSession(profile, { ...format, channelCount: 1 });
+    }
+  }
+
+  /** A refused token is never used again, so each try is a new login. */
+  private async openSession(profile: RadioProfile, receiveFormat: AudioFormat): Promise<void> {
+    await this.session?.close();
+    if (this.isClosed) throw new ConnectionError('cancelled', 'The transport was closed');
+    const { clock, random, secureStore, udp } = this.platform;
+    const context = { clock, random, udp, traffic: this.traffic };
+    this.session = new NetworkSession(context, {
+      profile,
+      password: this.password,
+      receiveFormat,
+      savedSession: new SavedSession(context, secureStore, profile.id),
+      onStage: this.stageEmitter.emit,
+      onFrame: this.frameEmitter.emit,
+      onAudio: this.audioEmitter.emit,
+      onEnd: this.endEmitter.emit,
     });
-    // Silence of the same length keeps the timing of the stream.
-    const silence = new Float32Array((sampleRateHz * AUDIO_FRAME_MS) / 1000);
-    const silentFrame = { sampleRateHz, channels: new Array(channelCount).fill(silence) };
-    this.audio.onLoss(() => this.audioEmitter.emit({ ...silentFrame, index: index++ }));
-  }
-
-  private async closeStreams(): Promise<void> {
-    this.control.abortExchanges();
-    this.civ.sendTracked(encodeCivClose(this.nextCivSequence++));
-    await Promise.all([this.civ.close(), this.audio.close()]);
-    await this.session.logOut();
-    await this.control.close();
+    await this.session.open();
   }
 }

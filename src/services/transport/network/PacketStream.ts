@@ -1,103 +1,142 @@
 import { createDataView } from '../../common/bytes';
-import { Emitter, type Subscribe } from '../../common/Emitter';
+import { Emitter } from '../../common/Emitter';
 import type { CancelTimer } from '../../platform/Clock';
 import type { Platform } from '../../platform/Platform';
 import type { Endpoint, UdpSocket } from '../../platform/UdpSocket';
-import { ConnectionError, type FrameRole } from '../RadioTransport';
+import {
+  ConnectionError,
+  type FrameRole,
+  type TrafficCounters,
+  UNSTABLE_SILENCE_MS,
+} from '../RadioTransport';
+import { ExchangeRunner } from './ExchangeRunner';
 import {
   decodeHeader,
   decodePing,
   decodeRetransmitRequest,
   encodePing,
   HEADER_SIZE,
+  IP_AND_UDP_HEADER_SIZE,
   PACKET_TYPE,
   type PacketHeader,
   wrapSequence,
   writeHeader,
 } from './packets';
-import { ReceiveWindow } from './ReceiveWindow';
+import { type ReceiveOptions, ReceiveWindow } from './ReceiveWindow';
 import { SendHistory } from './SendHistory';
 
 const HANDSHAKE_RETRY_INTERVAL_MS = 500;
 const PING_INTERVAL_MS = 500;
 /** The radio notices a lost packet only when a later one arrives, so this bounds the repair time. */
-const IDLE_INTERVAL_MS = 100;
+export const IDLE_INTERVAL_MS = 100;
 /** A disconnect is never acknowledged. */
 const DISCONNECT_COPY_COUNT = 3;
+const ROUND_TRIP_SAMPLE_COUNT = 8;
 
 export type NetworkPlatform = Pick<Platform, 'clock' | 'random' | 'udp'>;
 
-export interface Exchange<TEvent, TReply> {
-  sendRequest(): void;
-  onEvent: Subscribe<TEvent>;
-  /** Returns undefined for an event that is not the reply. */
-  selectReply(event: TEvent): TReply | undefined;
-  timeoutMs: number;
-  retryIntervalMs?: number;
+/** What all the streams of one transport share. */
+export interface StreamContext extends NetworkPlatform {
+  traffic: TrafficCounters;
+}
+
+export interface StreamOptions extends ReceiveOptions {
+  shouldSendIdles: boolean;
+  /** A packet older than this is not resent. */
+  maxResendAgeMs: number;
+}
+
+/** What the radio knows a stream by. */
+export interface StreamIdentity {
+  localPort: number;
+  localId: number;
+  remoteId: number;
+  nextSequence: number;
 }
 
 /** One of the three UDP streams: its socket, handshake, keep-alive and retransmission. */
 export class PacketStream {
-  private readonly dataEmitter = new Emitter<Uint8Array>();
-  private readonly lossEmitter = new Emitter();
+  private readonly dataEmitter = new Emitter<{ datagram: Uint8Array; index: number }>();
   private readonly disconnectEmitter = new Emitter();
   private readonly handshakeEmitter = new Emitter<PacketHeader>();
-  private readonly abortEmitter = new Emitter();
-  /** Delivers each data packet once, in order. */
+  /** Delivers each data packet once. */
   readonly onData = this.dataEmitter.subscribe;
-  /** Reports, in order with onData, a packet that retransmission did not recover. */
-  readonly onLoss = this.lossEmitter.subscribe;
   readonly onDisconnect = this.disconnectEmitter.subscribe;
 
-  roundTripMs?: number;
-  /** A radio answers pings after the session has expired, so only tracked packets count. */
-  lastTrackedPacketAtMs = 0;
-
-  private readonly localId: number;
-  private readonly history = new SendHistory();
+  private readonly history: SendHistory;
   private readonly receiveWindow: ReceiveWindow;
+  private readonly exchanges: ExchangeRunner;
   private socket?: UdpSocket;
   private remote?: Endpoint;
+  private localId: number;
   private remoteId = 0;
   private state: 'opening' | 'ready' | 'closed' = 'opening';
   // A radio never answers a login numbered 0.
   private nextSequence = 1;
   private nextPingSequence = 0;
+  private isLastPacketIdle = false;
+  private lastTrackedPacketAtMs = 0;
+  /** The newest comes first. */
+  private roundTripsMs: number[] = [];
   private cancelPings?: CancelTimer;
-  private cancelIdle?: CancelTimer;
+  private cancelIdles?: CancelTimer;
 
   constructor(
-    private readonly platform: NetworkPlatform,
-    private readonly options: { shouldSendIdles: boolean },
+    private readonly context: StreamContext,
+    private readonly options: StreamOptions,
   ) {
-    this.localId = createDataView(platform.random.getBytes(4)).getUint32(0) || 1;
+    const { clock, random, traffic } = context;
+    this.localId = createDataView(random.getBytes(4)).getUint32(0) || 1;
+    this.history = new SendHistory(clock, options.maxResendAgeMs);
+    this.exchanges = new ExchangeRunner(clock);
     this.receiveWindow = new ReceiveWindow({
-      clock: platform.clock,
+      ...options,
+      clock,
+      traffic,
+      // The minimum, because a ping that a stall held up says nothing about the next request.
+      getRoundTripMs: () => Math.min(this.roundTripMs ?? 0, ...this.roundTripsMs),
       requestRetransmit: (sequence) => this.sendPacket(PACKET_TYPE.retransmitRequest, sequence),
-      deliverPacket: (datagram) => {
-        if (!datagram) this.lossEmitter.emit();
-        else if (datagram.length > HEADER_SIZE) this.dataEmitter.emit(datagram);
+      deliverPacket: (datagram, index) => {
+        if (datagram.length > HEADER_SIZE) this.dataEmitter.emit({ datagram, index });
       },
     });
   }
 
-  /** Opens the socket and returns its local port. */
-  async bind(): Promise<number> {
-    const socket = await this.platform.udp.openSocket((datagram, sender) =>
-      this.handleDatagram(datagram, sender),
+  get identity(): StreamIdentity {
+    const { localId, remoteId, nextSequence } = this;
+    return { localPort: this.socket?.localPort ?? 0, localId, remoteId, nextSequence };
+  }
+
+  get roundTripMs(): number | undefined {
+    return this.roundTripsMs[0];
+  }
+
+  /** A radio answers pings after the session has expired, so only tracked packets count. */
+  get silenceMs(): number {
+    return this.context.clock.getMonotonicMs() - this.lastTrackedPacketAtMs;
+  }
+
+  get isSilent(): boolean {
+    return this.silenceMs >= UNSTABLE_SILENCE_MS;
+  }
+
+  async bind(remoteHost: string, localPort?: number): Promise<void> {
+    const socket = await this.context.udp.openSocket(
+      (datagram, sender) => this.handleDatagram(datagram, sender),
+      localPort,
+      remoteHost,
     );
     if (this.state === 'closed') {
       await socket.close();
       throw new ConnectionError('cancelled', 'The stream was closed while binding');
     }
     this.socket = socket;
-    return socket.localPort;
   }
 
   /** Resolves to the radio's numeric address, or to undefined when it does not answer in time. */
   async performHandshake(remote: Endpoint, timeoutMs: number): Promise<string | undefined> {
     const exchangePackets = (type: number, sequence: number, replyType: number): Promise<unknown> =>
-      this.runExchange({
+      this.exchanges.run({
         sendRequest: () => this.sendPacket(type, sequence),
         onEvent: this.handshakeEmitter.subscribe,
         selectReply: (header) => (header.type === replyType ? header : undefined),
@@ -111,32 +150,13 @@ export class PacketStream {
     return this.remote.host;
   }
 
-  /** Resolves to the reply, or to undefined on timeout. Rejects after abortExchanges or close. */
-  runExchange<TEvent, TReply>(exchange: Exchange<TEvent, TReply>): Promise<TReply | undefined> {
-    const { clock } = this.platform;
-    const { sendRequest, timeoutMs, retryIntervalMs = Infinity } = exchange;
-    return new Promise((resolve, reject) => {
-      const abortError = new ConnectionError('cancelled', 'The exchange was aborted');
-      if (this.state === 'closed') return reject(abortError);
-      const finish = (settle: () => void): void => {
-        disposers.forEach((dispose) => dispose());
-        settle();
-      };
-      const disposers = [
-        exchange.onEvent((event) => {
-          const reply = exchange.selectReply(event);
-          if (reply !== undefined) finish(() => resolve(reply));
-        }),
-        clock.setTimeout(() => finish(() => resolve(undefined)), timeoutMs),
-        clock.setInterval(sendRequest, retryIntervalMs),
-        this.abortEmitter.subscribe(() => finish(() => reject(abortError))),
-      ];
-      sendRequest();
-    });
-  }
-
-  abortExchanges(): void {
-    this.abortEmitter.emit();
+  /** Continues a stream of an earlier session, instead of a handshake. */
+  adoptIdentity(identity: StreamIdentity, remote: Endpoint): void {
+    this.remote = remote;
+    this.localId = identity.localId;
+    this.remoteId = identity.remoteId;
+    this.nextSequence = identity.nextSequence;
+    this.startKeepAlive();
   }
 
   /** Numbers and sends datagram, and keeps it for retransmission. Does nothing unless ready. */
@@ -145,7 +165,13 @@ export class PacketStream {
     const sequence = wrapSequence(this.nextSequence++);
     this.history.add(sequence, datagram, role);
     this.sendPacket(PACKET_TYPE.tracked, sequence, datagram);
-    this.scheduleIdle();
+    this.isLastPacketIdle = datagram.length === HEADER_SIZE;
+    this.restartIdles();
+  }
+
+  /** Sends an idle for a packet that is gone: until a gap is filled, the radio executes nothing. */
+  resendPacket(sequence: number): void {
+    this.sendPacket(PACKET_TYPE.tracked, sequence, this.history.find(sequence));
   }
 
   async close(): Promise<void> {
@@ -155,9 +181,9 @@ export class PacketStream {
     }
     this.state = 'closed';
     this.cancelPings?.();
-    this.cancelIdle?.();
+    this.cancelIdles?.();
     this.receiveWindow.clear();
-    this.abortExchanges();
+    this.exchanges.abort();
     await this.socket?.close();
   }
 
@@ -168,11 +194,12 @@ export class PacketStream {
   ): void {
     if (!this.remote || this.state === 'closed') return;
     writeHeader(datagram, { type, sequence, senderId: this.localId, receiverId: this.remoteId });
+    this.context.traffic.byteCount += IP_AND_UDP_HEADER_SIZE + datagram.length;
     this.socket?.send(datagram, this.remote);
   }
 
   private startKeepAlive(): void {
-    const { clock } = this.platform;
+    const { clock } = this.context;
     const sendPing = (): void => {
       const ping = encodePing({ isReply: false, timestampMs: clock.getMonotonicMs() });
       this.sendPacket(PACKET_TYPE.ping, wrapSequence(this.nextPingSequence++), ping);
@@ -181,16 +208,20 @@ export class PacketStream {
     this.lastTrackedPacketAtMs = clock.getMonotonicMs();
     this.cancelPings = clock.setInterval(sendPing, PING_INTERVAL_MS);
     sendPing();
-    this.scheduleIdle();
+    this.restartIdles();
   }
 
-  private scheduleIdle(): void {
+  private restartIdles(): void {
     if (!this.options.shouldSendIdles) return;
-    this.cancelIdle?.();
-    this.cancelIdle = this.platform.clock.setTimeout(
-      () => this.sendTracked(new Uint8Array(HEADER_SIZE)),
-      IDLE_INTERVAL_MS,
-    );
+    this.cancelIdles?.();
+    this.cancelIdles = this.context.clock.setInterval(() => {
+      // A new number during an outage would lengthen the gap that the radio must repair afterwards.
+      if (this.isSilent && this.isLastPacketIdle) {
+        this.resendPacket(wrapSequence(this.nextSequence - 1));
+      } else {
+        this.sendTracked(new Uint8Array(HEADER_SIZE));
+      }
+    }, IDLE_INTERVAL_MS);
   }
 
   private handleDatagram(datagram: Uint8Array, sender: Endpoint): void {
@@ -202,15 +233,15 @@ export class PacketStream {
       this.remote = { host: sender.host, port: this.remote.port };
     }
     if (header.senderId !== this.remoteId) return;
+    this.context.traffic.byteCount += IP_AND_UDP_HEADER_SIZE + datagram.length;
 
     switch (header.type) {
       case PACKET_TYPE.tracked:
-        this.lastTrackedPacketAtMs = this.platform.clock.getMonotonicMs();
+        this.lastTrackedPacketAtMs = this.context.clock.getMonotonicMs();
         return this.receiveWindow.addPacket(header.sequence, datagram);
       case PACKET_TYPE.retransmitRequest:
-        // Always answer: until a gap is filled, if only by an idle, the radio executes nothing.
         return decodeRetransmitRequest(datagram, header).forEach((sequence) =>
-          this.sendPacket(PACKET_TYPE.tracked, sequence, this.history.find(sequence)),
+          this.resendPacket(sequence),
         );
       case PACKET_TYPE.ping:
         return this.handlePing(datagram, header.sequence);
@@ -229,7 +260,8 @@ export class PacketStream {
     if (!ping) return;
     if (ping.isReply) {
       // The timestamp has 32 bits, so the difference is taken modulo 2^32.
-      this.roundTripMs = (this.platform.clock.getMonotonicMs() - ping.timestampMs) >>> 0;
+      const roundTripMs = (this.context.clock.getMonotonicMs() - ping.timestampMs) >>> 0;
+      this.roundTripsMs = [roundTripMs, ...this.roundTripsMs].slice(0, ROUND_TRIP_SAMPLE_COUNT);
     } else {
       this.sendPacket(PACKET_TYPE.ping, sequence, encodePing({ ...ping, isReply: true }));
     }

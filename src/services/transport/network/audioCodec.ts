@@ -1,5 +1,6 @@
 import { mulaw } from 'alawmulaw';
 import { createDataView } from '../../common/bytes';
+import { AUDIO_FRAME_MS } from '../RadioTransport';
 
 const { max, min, round } = Math;
 const PCM_FULL_SCALE = 32_767;
@@ -17,21 +18,27 @@ export const CODEC_IDS = {
 
 const BYTES_PER_SAMPLE = { mulaw: 1, pcm16: 2 } as const;
 
-/** Splits interleaved samples into one array per channel. */
+/** Returns the number of bytes in one frame. */
+export function getFrameSize({ encoding, channelCount, sampleRateHz }: AudioFormat): number {
+  return (BYTES_PER_SAMPLE[encoding] * channelCount * sampleRateHz * AUDIO_FRAME_MS) / 1000;
+}
+
+/** Splits interleaved samples into one array per channel. payload holds whole samples. */
 export function decodeAudio(payload: Uint8Array, format: AudioFormat): Float32Array[] {
-  const sampleSize = BYTES_PER_SAMPLE[format.encoding];
-  const stride = sampleSize * format.channelCount;
-  const isPcm = format.encoding === 'pcm16';
-  const view = createDataView(payload);
-  return Array.from({ length: format.channelCount }, (_, channelIndex) => {
-    const samples = new Float32Array(Math.floor(payload.length / stride));
-    let offset = channelIndex * sampleSize;
-    for (let index = 0; index < samples.length; index++, offset += stride) {
-      const pcm = isPcm ? view.getInt16(offset, true) : mulaw.decodeSample(payload[offset]);
-      samples[index] = pcm / PCM_FULL_SCALE;
+  const { encoding, channelCount } = format;
+  // The copy aligns the samples. Every phone is little-endian, like the radio.
+  const pcm = encoding === 'pcm16' ? new Int16Array(payload.slice().buffer) : mulaw.decode(payload);
+  const sampleCount = pcm.length / channelCount;
+  const scale = 1 / PCM_FULL_SCALE;
+  const channels: Float32Array[] = [];
+  for (let channelIndex = 0; channelIndex < channelCount; channelIndex++) {
+    const samples = new Float32Array(sampleCount);
+    for (let index = 0; index < sampleCount; index++) {
+      samples[index] = pcm[index * channelCount + channelIndex] * scale;
     }
-    return samples;
-  });
+    channels.push(samples);
+  }
+  return channels;
 }
 
 /** Interleaves the channels, clipping each sample to the range -1 to 1. */

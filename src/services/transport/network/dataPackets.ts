@@ -1,7 +1,9 @@
 import { createDataView } from '../../common/bytes';
 
 const CIV_PAYLOAD_OFFSET = 0x15;
-const AUDIO_PAYLOAD_OFFSET = 0x18;
+export const AUDIO_PAYLOAD_OFFSET = 0x18;
+/** A longer frame is cut into several packets. */
+export const MAX_AUDIO_PAYLOAD_SIZE = 1364;
 const CIV_MARKER = { openOrClose: 0xc0, data: 0xc1 } as const;
 const CIV_OPEN = 0x04;
 const CIV_CLOSE = 0x00;

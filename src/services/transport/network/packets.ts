@@ -1,6 +1,7 @@
 import { createDataView } from '../../common/bytes';
 
 export const HEADER_SIZE = 16;
+export const IP_AND_UDP_HEADER_SIZE = 28;
 const PING_SIZE = 21;
 const MAX_RETRANSMIT_COUNT = 512;
 
