@@ -20,6 +20,7 @@ export * from './ProgressBar';
 export * from './Screen';
 export * from './Section';
 export * from './SegmentedControl';
+export * from './SelectField';
 export * from './Sheet';
 export * from './Slider';
 export * from './Spinner';

@@ -19,6 +19,7 @@ import { TransmitBar } from './components/transmit/TransmitBar';
 import { TransmitFrame } from './components/transmit/TransmitFrame';
 import { ServicesContext } from './hooks/useServices';
 import { useSettings } from './hooks/useSettings';
+import { QuickLogSheet } from './screens/qsoEditor/QuickLogSheet';
 import { AppNotices } from './screens/root/AppNotices';
 import { CrashBoundary } from './screens/root/CrashBoundary';
 import { RootNavigator } from './screens/root/RootNavigator';
@@ -65,6 +66,7 @@ function ThemedApp(): ReactNode {
                   <SheetBannerContext value={<TransmitBar />}>
                     <BottomSheetModalProvider>
                       <RootNavigator />
+                      <QuickLogSheet />
                       <AppNotices />
                     </BottomSheetModalProvider>
                   </SheetBannerContext>

@@ -4,7 +4,8 @@ import type { Preview } from './createPreview';
 import { FaultSwitch } from './FaultSwitch';
 
 export function PhonePanel({ preview }: { preview: Preview }): ReactNode {
-  const { audioDevice, files, internet, keyValueStore, lifecycle, permissions } = preview.platform;
+  const { audioDevice, database, files, internet, keyValueStore, lifecycle, permissions } =
+    preview.platform;
   return (
     <Section title="Phone">
       <ListCard>
@@ -23,7 +24,7 @@ export function PhonePanel({ preview }: { preview: Preview }): ReactNode {
         <FaultSwitch
           label="Storage full"
           onChange={(isFull) =>
-            [keyValueStore, files].forEach((store) => Object.assign(store, { isFull }))
+            [keyValueStore, database, files].forEach((store) => Object.assign(store, { isFull }))
           }
         />
         <FaultSwitch

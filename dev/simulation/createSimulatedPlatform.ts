@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/services/platform/Clock';
 import type { Platform } from '../../src/services/platform/Platform';
 import type { HapticEffect, Haptics, KeepAwake } from '../../src/services/platform/system';
+import { MemoryDatabase } from './MemoryDatabase';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryInternet } from './MemoryInternet';
 import { MemoryNetwork } from './MemoryNetwork';
@@ -17,6 +18,7 @@ export const PHONE_HOST = '192.0.2.2';
 export interface SimulatedPlatform extends Platform {
   audioDevice: SimulatedAudioDevice;
   backgroundSession: SimulatedBackgroundSession;
+  database: MemoryDatabase;
   files: MemoryFiles;
   haptics: Haptics & { lastEffect?: HapticEffect };
   internet: MemoryInternet;
@@ -38,6 +40,7 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
     audioDevice: new SimulatedAudioDevice(clock),
     backgroundSession: new SimulatedBackgroundSession(),
     clock,
+    database: new MemoryDatabase(),
     files: new MemoryFiles(),
     haptics: {
       play(effect) {

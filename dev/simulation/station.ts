@@ -5,6 +5,7 @@ import type { FakeRadio } from '../FakeRadio';
 import type { Band } from '../radio/band/BandSignal';
 import { createSimulatedPlatform, type SimulatedPlatform } from './createSimulatedPlatform';
 import { createFakeRadioForm, installFakeRadio } from './installFakeRadio';
+import { loadSqlite } from './MemoryDatabase';
 import { VirtualClock } from './VirtualClock';
 
 export const RADIO_HOST = '192.0.2.10';
@@ -31,6 +32,8 @@ export async function createStation({
   band,
   seed,
 }: StationOptions = {}): Promise<Station> {
+  // Hermes has no WebAssembly, so a station has no logbook there.
+  if ('WebAssembly' in globalThis) await loadSqlite();
   const clock = new VirtualClock();
   const platform = createSimulatedPlatform(clock, seed);
   const fakeRadio = await installFakeRadio(platform, { model, host: RADIO_HOST }, band);

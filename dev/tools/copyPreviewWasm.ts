@@ -1,7 +1,10 @@
 import { copyFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-const WASM_MODULES = ['canvaskit-wasm/bin/full/canvaskit.wasm'];
+const WASM_MODULES = [
+  'canvaskit-wasm/bin/full/canvaskit.wasm',
+  'sql.js/dist/sql-wasm-browser.wasm',
+];
 
 /** Copies the WebAssembly files that the preview loads at run time. */
 export function copyPreviewWasm(outputDirectory: string): void {

@@ -1,4 +1,5 @@
+import { parseAdifFile } from './parseAdifFile';
 import { parseMemories } from './parseMemories';
 import { runSubcommand } from './runSubcommand';
 
-runSubcommand({ memories: parseMemories });
+runSubcommand({ adif: parseAdifFile, memories: parseMemories });

@@ -4,6 +4,7 @@ import { SystemClock } from '../scheduling/SystemClock';
 import { createTcpNetwork } from '../tcp/createTcpNetwork';
 import { createDeviceAudio } from './createDeviceAudio';
 import { createDeviceBackgroundSession } from './createDeviceBackgroundSession';
+import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDeviceHttp } from './createDeviceHttp';
 import { createDeviceMidi } from './createDeviceMidi';
 import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
@@ -26,6 +27,7 @@ export function createDevicePlatform(): Platform {
     ...createDeviceUsb(clock, createDeviceAudio(clock, lifecycle)),
     backgroundSession: createDeviceBackgroundSession(clock),
     clock,
+    database: createDeviceDatabase(),
     files: deviceFiles,
     haptics: deviceHaptics,
     http: createDeviceHttp(clock),

@@ -7,11 +7,11 @@ import { decodeText } from './decodeText';
 export class FileError extends CodedError<'fileTooLarge' | 'fileUnreadable'> {}
 
 /** Rejects with FileError. Decoding holds the JS thread, so it waits for a transmission to end. */
-export async function readTextFile(
+export async function readFileBytes(
   file: PickedFile,
   maxSizeBytes: number,
   transmitStore: ReadableStore<TransmitState>,
-): Promise<string> {
+): Promise<Uint8Array> {
   if (file.sizeBytes > maxSizeBytes) {
     throw new FileError(
       'fileTooLarge',
@@ -22,5 +22,9 @@ export async function readTextFile(
     throw new FileError('fileUnreadable', `Could not read ${file.name}`, { cause });
   });
   await waitForState(transmitStore, ({ phase }) => phase === 'idle');
-  return decodeText(bytes);
+  return bytes;
+}
+
+export async function readTextFile(...args: Parameters<typeof readFileBytes>): Promise<string> {
+  return decodeText(await readFileBytes(...args));
 }

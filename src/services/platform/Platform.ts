@@ -1,5 +1,6 @@
 import type { AudioDevice } from './AudioDevice';
 import type { Clock } from './Clock';
+import type { Database } from './Database';
 import type { Files } from './Files';
 import type { HttpClient } from './HttpClient';
 import type { MidiHost } from './MidiHost';
@@ -22,6 +23,7 @@ export interface Platform {
   audioDevice: AudioDevice;
   backgroundSession: BackgroundSession;
   clock: Clock;
+  database: Database;
   files: Files;
   haptics: Haptics;
   http: HttpClient;
