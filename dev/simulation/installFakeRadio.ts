@@ -8,6 +8,7 @@ import { DEFAULT_CONTROL_PORT } from '../../src/services/radio/RadioProfile';
 import { FakeRadio } from '../FakeRadio';
 import type { Band } from '../radio/band/BandSignal';
 import { TEST_CREDENTIALS } from '../radio/network/NetworkServer';
+import { UsbInterface } from '../radio/usb/UsbInterface';
 import type { SimulatedPlatform } from './createSimulatedPlatform';
 
 const TEST_STATION = { callsign: 'DL1XYZ', locator: 'JO62' };
@@ -17,14 +18,19 @@ export interface RadioLocation {
   host: string;
 }
 
-/** Puts a fake radio where the simulated phone can reach it. */
+/** Puts a fake radio where the simulated phone can reach it: at host, or on the USB cable. */
 export async function installFakeRadio(
-  { clock, random, network }: SimulatedPlatform,
+  { clock, random, network, usb }: SimulatedPlatform,
   { model, host }: RadioLocation,
   band?: Band,
 ): Promise<FakeRadio> {
   const fakeRadio = new FakeRadio({ clock, random, udp: network.createHost(host) }, model, band);
-  await fakeRadio.network.listen(DEFAULT_CONTROL_PORT);
+  const { civAddress, connection } = MODELS[model];
+  if (connection === 'usb') {
+    usb.radio = new UsbInterface(clock, fakeRadio, civAddress, () => fakeRadio.rig.setPtt(true));
+  } else {
+    await fakeRadio.network.listen(DEFAULT_CONTROL_PORT);
+  }
   return fakeRadio;
 }
 

@@ -25,6 +25,8 @@ export class UsbInterface {
   isEchoOn = false;
   baudRate: number | 'auto' = SCOPE_BAUD_RATE;
   sendLine?: 'DTR' | 'RTS';
+  /** The serial port stays attached but carries nothing, as with RF on the cable. */
+  isLinkDown = false;
 
   private readonly audioEmitter = new Emitter<Float32Array>();
   /** Delivers the receiver's audio at BAND_SAMPLE_RATE_HZ, while the serial port is open. */
@@ -49,10 +51,11 @@ export class UsbInterface {
     if (this.sendLine && (this.sendLine === 'DTR' ? isDtrAsserted : isRtsAsserted))
       this.onSendAsserted();
     const output = new SerialOutput(this.clock, baudRate);
-    const isRateMatched = (): boolean => this.baudRate === 'auto' || this.baudRate === baudRate;
+    const canCommunicate = (): boolean =>
+      !this.isLinkDown && (this.baudRate === 'auto' || this.baudRate === baudRate);
     const detachClient = this.radio.attachClient({
-      sendFrame: (frame) => isRateMatched() && output.sendFrame(frame),
-      sendSweep: (sweep) => isRateMatched() && output.sendDivisions(this.encodeDivisions(sweep)),
+      sendFrame: (frame) => canCommunicate() && output.sendFrame(frame),
+      sendSweep: (sweep) => canCommunicate() && output.sendDivisions(this.encodeDivisions(sweep)),
       sendAudio: ([samples]) => this.audioEmitter.emit(samples),
     });
 
@@ -70,7 +73,7 @@ export class UsbInterface {
     });
     return {
       onData: output.onData,
-      write: (bytes) => isOpen && isRateMatched() && splitter.addBytes(bytes),
+      write: (bytes) => isOpen && canCommunicate() && splitter.addBytes(bytes),
       close: async () => {
         if (isOpen) detachClient();
         isOpen = false;
