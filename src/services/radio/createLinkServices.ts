@@ -6,6 +6,7 @@ import { watchStore } from '../common/stores';
 import type { Platform } from '../platform/Platform';
 import type { PreferenceStore } from '../storage/Storage';
 import type { TransmitRecovery } from '../transmit/TransmitRecovery';
+import { connectOnUsbAttach } from './connectOnUsbAttach';
 import { createTransport } from './createTransport';
 import { LinkMonitor } from './LinkMonitor';
 import type { Profiles } from './Profiles';
@@ -57,13 +58,15 @@ function connectToSystem(
 
 /** Builds the connection to the radio and the consumers of its audio. */
 export function createLinkServices(dependencies: LinkDependencies): LinkServices {
-  const { audioPreferences, civ, getRadioState, platform, profiles } = dependencies;
+  const { audioPreferences, civ, getRadioState, platform, profiles, recovery } = dependencies;
   const { clock } = platform;
   const connection = new RadioConnection({
     civ,
     clock,
-    createTransport: (profile) => createTransport(platform, profiles, profile),
+    createTransport: (profile) =>
+      createTransport(platform, profiles, profile, recovery.getRecord(profile.id).isReleasePending),
   });
+  connectOnUsbAttach(platform.usb, connection, profiles);
   const speaker = new Speaker(platform, audioPreferences, getRadioState, connection);
   connectToSystem(connection, platform);
   return {
