@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSubscription } from '../../hooks/useSubscription';
+import { useScopeContrastPercent } from '../../hooks/useTuning';
+import { applyCalibration, type Calibration } from '../../services/common/numbers';
 import { SpectrumTrace } from '../../services/dsp/SpectrumTrace';
 import { WaterfallHistory } from '../../services/dsp/WaterfallHistory';
 import { AXIS_HEIGHT } from './axis';
@@ -11,8 +13,11 @@ import { LiveCanvas } from './LiveCanvas';
 import { useLivePicture } from './useLivePicture';
 
 const ROW_COUNT = 160;
-/** 50 dB, in the scope's amplitude steps. */
-const DYNAMIC_RANGE = 100;
+/** From the contrast to the displayed range, in amplitude steps of about 0.5 dB. */
+const DYNAMIC_RANGES: Calibration = [
+  [0, 160],
+  [100, 40],
+];
 
 interface ScopeCanvasProps {
   pointCount: number;
@@ -30,13 +35,14 @@ export function ScopeCanvas({
 }: ScopeCanvasProps): ReactNode {
   const { scope, platform } = useServices();
   const isFocused = useIsFocused();
+  const dynamicRange = applyCalibration(DYNAMIC_RANGES, useScopeContrastPercent());
   const [picture, redraw] = useLivePicture();
   const [history] = useState(() => new WaterfallHistory(pointCount, ROW_COUNT));
   const [trace] = useState(() => new SpectrumTrace(pointCount));
 
   useSubscription(scope.onSweep, ({ amplitudes, range }) => {
     if (!isFocused || platform.lifecycle.getState() === 'background') return;
-    trace.addRow(history.addRow(amplitudes, range, DYNAMIC_RANGE));
+    trace.addRow(history.addRow(amplitudes, range, dynamicRange));
     const waterfallTop = spectrumHeight + AXIS_HEIGHT;
     redraw((canvas) => {
       drawSpectrum(canvas, trace.levels, { x: 0, y: 0, width, height: spectrumHeight });

@@ -20,6 +20,8 @@ export function VfoMarker({ axis, frequencyHz, passband, color }: VfoMarkerProps
     lowerHz: frequencyHz + passband.lowerHz,
     upperHz: frequencyHz + passband.upperHz,
   };
+  if (Math.max(range.upperHz, frequencyHz) < axis.lowerHz) return null;
+  if (Math.min(range.lowerHz, frequencyHz) > axis.upperHz) return null;
   return (
     <>
       <View

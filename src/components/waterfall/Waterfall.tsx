@@ -4,22 +4,20 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import {
   HEATMAP_COLORS,
   Row,
+  SPACING,
   Spinner,
   Text,
   ThemeContext,
   useLayoutSize,
 } from '../../../components';
 import { useRadioModel } from '../../hooks/useConnection';
-import { useRadioState } from '../../hooks/useRadioState';
-import { useIsOnAir } from '../../hooks/useTransmit';
-import { useFilterWidthHz, useScopeRange } from '../../hooks/useTuning';
-import { getPassband } from '../../services/radio/radioModes';
-import type { Axis } from './axis';
+import { useIsScopeRefused, useScopeRange } from '../../hooks/useTuning';
+import { type Axis, AXIS_HEIGHT } from './axis';
 import { AxisLabels } from './AxisLabels';
 import { BandPlanOverlay } from './BandPlanOverlay';
 import { ScopeCanvas } from './ScopeCanvas';
 import { useScopeGesture } from './useScopeGesture';
-import { VfoMarker } from './VfoMarker';
+import { VfoMarkers } from './VfoMarkers';
 
 const SPECTRUM_HEIGHT_RATIO = 0.36;
 const MAX_SPECTRUM_HEIGHT = 160;
@@ -39,12 +37,7 @@ export function Waterfall({ children }: { children?: ReactNode }): ReactNode {
             pointCount={model.scope.pointCount}
           />
         ) : (
-          <Row justify="center" isFlexible>
-            <Spinner />
-            <Text variant="caption" color="textSecondary">
-              Waiting for the scope…
-            </Text>
-          </Row>
+          <ScopeStatus isUsb={model?.connection === 'usb'} />
         )}
         {children}
       </View>
@@ -72,7 +65,7 @@ function ScopeView({
         spectrumHeight={spectrumHeight}
       />
       <BandPlanOverlay axis={axis} stripTop={spectrumHeight} />
-      <VfoMarkers axis={axis} />
+      <VfoMarkers axis={axis} labelTop={spectrumHeight + AXIS_HEIGHT} />
       <AxisLabels
         axis={axis}
         top={spectrumHeight}
@@ -85,22 +78,23 @@ function ScopeView({
   );
 }
 
-function VfoMarkers({ axis }: { axis: Axis }): ReactNode {
-  const frequencyHz = useRadioState((state) => state.frequencyHz);
-  const passband = getPassband(
-    useRadioState((state) => state.mode.name),
-    useFilterWidthHz(),
-  );
+function ScopeStatus({ isUsb }: { isUsb: boolean }): ReactNode {
+  const isRefused = useIsScopeRefused();
+  const remedy = isUsb
+    ? 'Set its CI-V USB Port to “Unlink from [REMOTE]” and the baud rate to 115200, then reconnect.'
+    : 'Reconnect to try again.';
   return (
-    <VfoMarker
-      axis={axis}
-      frequencyHz={frequencyHz}
-      passband={passband}
-      color={useIsOnAir() ? 'danger' : 'accent'}
-    />
+    <Row justify="center" isFlexible style={styles.status}>
+      {!isRefused && <Spinner />}
+      <Text variant="caption" color="textSecondary" align="center" style={styles.statusText}>
+        {isRefused ? `The radio won’t send its scope. ${remedy}` : 'Waiting for the scope…'}
+      </Text>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: HEATMAP_COLORS[0] },
+  status: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  statusText: { flexShrink: 1 },
 });

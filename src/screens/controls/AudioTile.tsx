@@ -3,8 +3,10 @@ import { Notice, Slider } from '../../../components';
 import { formatSigned } from '../../components/format';
 import { useAudioPreferences } from '../../hooks/useAudioPreferences';
 import { useHasTransmitter } from '../../hooks/useConnection';
+import { useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { MAX_MICROPHONE_GAIN_DB } from '../../services/audio/audioPreferences';
+import { DualWatchControls } from './DualWatchControls';
 import { SheetTile } from './SheetTile';
 
 export function VolumeSlider({ isLabelHidden }: { isLabelHidden?: boolean }): ReactNode {
@@ -24,10 +26,12 @@ export function VolumeSlider({ isLabelHidden }: { isLabelHidden?: boolean }): Re
 export function AudioTile(): ReactNode {
   const { audioPreferences } = useServices();
   const { volumePercent, isMuted, microphoneGainDb } = useAudioPreferences();
+  const isDualWatch = useRadioState((state) => state.isDualWatch);
   const hasTransmitter = useHasTransmitter();
   return (
     <SheetTile label="Volume" sheetTitle="Audio" value={isMuted ? 'Muted' : `${volumePercent}%`}>
       <VolumeSlider />
+      {isDualWatch && <DualWatchControls />}
       {hasTransmitter && (
         <>
           <Slider

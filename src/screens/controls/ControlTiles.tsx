@@ -1,19 +1,72 @@
-import type { ReactNode } from 'react';
-import { Grid } from '../../../components';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Grid, Tile } from '../../../components';
+import { formatPercent } from '../../components/formatControls';
+import { DUPLEX_OPTIONS } from '../../components/repeaterFields';
 import { useHasTransmitter } from '../../hooks/useConnection';
+import { useHasParameter, useRadioState } from '../../hooks/useRadioState';
+import type { RadioState } from '../../services/radio/RadioState';
 import { AudioTile } from './AudioTile';
-import { AgcTile, FilterTile, ModeTile, PowerTile, SquelchTile } from './radioTiles';
+import { type MorePage, MoreSheet } from './MoreSheet';
+import { AgcTile, AntennaTile, FilterTile, ModeTile, SquelchTile } from './radioTiles';
+import { PowerTile, TunerTile } from './transmitTiles';
+
+/** Beyond this, a tile's value no longer fits a quarter of a phone's width. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+
+function summarizeActiveControls(state: RadioState): string {
+  const labels = Object.entries({
+    NR: state.isNoiseReductionOn,
+    NB: state.isNoiseBlankerOn,
+    AN: state.isAutoNotchOn,
+    MN: state.isManualNotchOn,
+    PRE: state.preampIndex > 0,
+    ATT: state.attenuatorDb > 0,
+    RFG: state.rfGainPercent < 100,
+  }).flatMap(([label, isActive]) => (isActive ? label : []));
+  if (labels.length > 2) return `${labels[0]} +${labels.length - 1}`;
+  return labels.join(' · ') || 'All off';
+}
 
 export function ControlTiles(): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [morePage, setMorePage] = useState<MorePage>();
   const hasTransmitter = useHasTransmitter();
+  const hasTuner = useHasParameter('tunerState');
+  const rfGainPercent = useRadioState((state) => state.rfGainPercent);
+  const duplex = useRadioState((state) =>
+    DUPLEX_OPTIONS.find(({ value }) => value === state.duplex),
+  );
+  const summary = useRadioState(summarizeActiveControls);
   return (
-    <Grid columnCount={3}>
-      <ModeTile />
-      <FilterTile />
-      <AgcTile />
-      {hasTransmitter && <PowerTile />}
-      <AudioTile />
-      <SquelchTile />
-    </Grid>
+    <>
+      <Grid columnCount={fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4}>
+        <ModeTile />
+        <FilterTile />
+        <AgcTile />
+        {hasTransmitter ? (
+          <PowerTile />
+        ) : (
+          <Tile
+            label="RF gain"
+            value={formatPercent(rfGainPercent)}
+            onPress={() => setMorePage('RF')}
+          />
+        )}
+        <AudioTile />
+        <SquelchTile />
+        {hasTuner && <TunerTile />}
+        {hasTransmitter && !hasTuner && (
+          <Tile
+            label="Repeater"
+            value={duplex?.label ?? ''}
+            onPress={() => setMorePage('Repeater')}
+          />
+        )}
+        {!hasTransmitter && <AntennaTile />}
+        <Tile label="More" value={summary} onPress={() => setMorePage('Noise')} />
+      </Grid>
+      {morePage && <MoreSheet initialPage={morePage} onClose={() => setMorePage(undefined)} />}
+    </>
   );
 }

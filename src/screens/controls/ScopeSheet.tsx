@@ -1,28 +1,41 @@
 import type { ReactNode } from 'react';
-import { OptionGrid, Section, Sheet, type SheetProps } from '../../../components';
+import { Column, OptionGrid, Sheet, type SheetProps, Slider } from '../../../components';
 import { formatHertz } from '../../components/format';
+import { formatPercent } from '../../components/formatControls';
 import { useRadioModel } from '../../hooks/useConnection';
-import { useRadioState } from '../../hooks/useRadioState';
+import { useParameter } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
+import { useScopeContrastPercent } from '../../hooks/useTuning';
+import { ParameterChoice } from './parameterControls';
+import { SPEED_OPTIONS } from './radioTiles';
 
 export function ScopeSheet({ onClose }: SheetProps): ReactNode {
-  const { parameters } = useServices();
-  const halfSpanHz = useRadioState((state) => state.scopeHalfSpanHz);
+  const { scopePreferences } = useServices();
+  const [halfSpanHz, setHalfSpanHz] = useParameter('scopeHalfSpanHz');
+  const contrastPercent = useScopeContrastPercent();
   const options = (useRadioModel()?.scope.halfSpansHz ?? []).map((value) => ({
     value,
     label: `±${formatHertz(value)}`,
   }));
   return (
     <Sheet title="Scope" onClose={onClose}>
-      <Section title="Span">
+      <Column gap="none">
         <OptionGrid
           label="Span"
           columnCount={4}
           options={options}
           value={halfSpanHz}
-          onChange={(value) => void parameters.write('scopeHalfSpanHz', value)}
+          onChange={setHalfSpanHz}
         />
-      </Section>
+        <ParameterChoice name="scopeSpeed" label="Speed" options={SPEED_OPTIONS} />
+        <Slider
+          label="Contrast"
+          step={5}
+          value={contrastPercent}
+          valueText={formatPercent(contrastPercent)}
+          onChange={(value) => scopePreferences.update({ contrastPercent: value })}
+        />
+      </Column>
     </Sheet>
   );
 }

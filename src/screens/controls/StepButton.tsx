@@ -1,24 +1,27 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
-  createStyles,
   OptionGrid,
   RADIUS,
   Sheet,
   SPACING,
+  SwitchRow,
   Text,
   TOUCH_TARGET_SIZE,
   Touchable,
+  useControlFill,
   useDisclosure,
 } from '../../../components';
 import { formatHertz } from '../../components/format';
 import { useServices } from '../../hooks/useServices';
-import { useTuningStepHz } from '../../hooks/useTuning';
+import { useIsTuningLocked, useTuningStepHz } from '../../hooks/useTuning';
 import { TUNING_STEPS_HZ } from '../../services/radio/Tuning';
 
 const STEP_OPTIONS = TUNING_STEPS_HZ.map((value) => ({ value, label: formatHertz(value) }));
 
 export function StepButton(): ReactNode {
-  const styles = useStyles();
+  const backgroundColor = useControlFill();
+  const isLocked = useIsTuningLocked();
   const sheet = useDisclosure();
   const { tuning } = useServices();
   const stepHz = useTuningStepHz();
@@ -31,7 +34,7 @@ export function StepButton(): ReactNode {
       <Touchable
         label={`Tuning step: ${formatHertz(stepHz)}`}
         onPress={sheet.open}
-        style={styles.button}
+        style={[styles.button, { backgroundColor }]}
       >
         <Text variant="caption" weight="semibold">
           {formatHertz(stepHz)}
@@ -46,13 +49,19 @@ export function StepButton(): ReactNode {
             value={stepHz}
             onChange={selectStep}
           />
+          <SwitchRow
+            label="Lock tuning"
+            description="Ignores the dial, the waterfall and MIDI knobs"
+            isOn={isLocked}
+            onChange={(isOn) => tuning.preferences.update({ isLocked: isOn })}
+          />
         </Sheet>
       )}
     </>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   button: {
     minWidth: 84,
     height: TOUCH_TARGET_SIZE,
@@ -60,6 +69,5 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.field,
-    backgroundColor: colors.surface,
   },
-}));
+});

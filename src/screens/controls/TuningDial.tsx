@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -16,11 +16,10 @@ import {
   RADIUS,
   TOUCH_TARGET_SIZE,
   useColors,
+  useControlFill,
   useLayoutSize,
 } from '../../../components';
-import { formatHertz } from '../../components/format';
 import { useServices } from '../../hooks/useServices';
-import { useTuningStepHz } from '../../hooks/useTuning';
 
 /** The distance between ticks, which is also the drag distance of one tuning step. */
 const TICK_SPACING = 8;
@@ -37,17 +36,24 @@ function createTickPath(width: number): string {
   }).join('');
 }
 
+interface TuningDialProps {
+  label: string;
+  valueText: string;
+  onTurn: (stepCount: number) => void;
+}
+
 /** Moves like the scale under a pointer: dragging left raises the frequency, as on the waterfall. */
-export function TuningDial(): ReactNode {
+export function TuningDial({ label, valueText, onTurn }: TuningDialProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { tuning, platform } = useServices();
-  const stepHz = useTuningStepHz();
+  const { platform } = useServices();
+  const backgroundColor = useControlFill();
+  const gradientId = useId();
   const [{ width }, handleLayout] = useLayoutSize();
   const offset = useSharedValue(0);
 
   const turnDial = (stepCount: number): void => {
-    tuning.tuneBySteps(stepCount);
+    onTurn(stepCount);
     platform.haptics.play('step');
   };
   useAnimatedReaction(
@@ -73,9 +79,9 @@ export function TuningDial(): ReactNode {
   return (
     <GestureDetector gesture={drag}>
       <View
-        {...getAdjustableProps('Tuning dial', `Steps of ${formatHertz(stepHz)}`, turnDial)}
+        {...getAdjustableProps(label, valueText, turnDial)}
         onLayout={handleLayout}
-        style={styles.dial}
+        style={[styles.dial, { backgroundColor }]}
       >
         <Animated.View style={[styles.ticks, ticksStyle]}>
           <Svg width={ticksWidth} height={TOUCH_TARGET_SIZE}>
@@ -84,13 +90,13 @@ export function TuningDial(): ReactNode {
         </Animated.View>
         <Svg width={width} height={TOUCH_TARGET_SIZE} style={StyleSheet.absoluteFill}>
           <Defs>
-            <LinearGradient id="dialFade">
-              <Stop offset={0.01} stopColor={colors.surface} />
-              <Stop offset={0.5} stopColor={colors.surface} stopOpacity={0} />
-              <Stop offset={0.99} stopColor={colors.surface} />
+            <LinearGradient id={gradientId}>
+              <Stop offset={0.01} stopColor={backgroundColor} />
+              <Stop offset={0.5} stopColor={backgroundColor} stopOpacity={0} />
+              <Stop offset={0.99} stopColor={backgroundColor} />
             </LinearGradient>
           </Defs>
-          <Rect width={width} height={TOUCH_TARGET_SIZE} fill="url(#dialFade)" />
+          <Rect width={width} height={TOUCH_TARGET_SIZE} fill={`url(#${gradientId})`} />
         </Svg>
         <View style={styles.pointer} />
       </View>
@@ -106,7 +112,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.field,
-    backgroundColor: colors.surface,
   },
   ticks: { position: 'absolute', left: 0, top: 0 },
   pointer: { width: 2, height: 28, borderRadius: RADIUS.round, backgroundColor: colors.accent },

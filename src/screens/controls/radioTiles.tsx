@@ -1,24 +1,36 @@
 import type { ReactNode } from 'react';
-import { type Option, OptionGrid, SegmentedControl, Slider } from '../../../components';
-import { formatHertz, formatMode } from '../../components/format';
-import { useRadioModel } from '../../hooks/useConnection';
-import { useRadioState } from '../../hooks/useRadioState';
+import {
+  Button,
+  Column,
+  Notice,
+  OptionGrid,
+  Section,
+  SegmentedControl,
+  Slider,
+  SwitchRow,
+} from '../../../components';
+import { formatHertz, formatMode, formatSigned } from '../../components/format';
+import { formatPercent } from '../../components/formatControls';
+import { useHasTransmitter, useRadioModel } from '../../hooks/useConnection';
+import { useParameter, useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { useFilterWidthHz } from '../../hooks/useTuning';
-import { getRatedPowerWatts } from '../../services/radio/models';
-import type { AgcSpeed } from '../../services/radio/RadioState';
+import { getFilterWidthsHz, isDataCapableMode } from '../../services/radio/radioModes';
+import { ParameterSlider } from './parameterControls';
 import { SheetTile } from './SheetTile';
 
-const FILTER_OPTIONS = [1, 2, 3].map((value) => ({ value, label: `FIL${value}` }));
-const AGC_OPTIONS: Option<AgcSpeed>[] = [
+export const FILTER_OPTIONS = [1, 2, 3].map((value) => ({ value, label: `FIL${value}` }));
+export const SPEED_OPTIONS = [
   { value: 'fast', label: 'Fast' },
   { value: 'mid', label: 'Mid' },
   { value: 'slow', label: 'Slow' },
-];
+] as const;
 
 export function ModeTile(): ReactNode {
   const { tuning } = useServices();
   const mode = useRadioState((state) => state.mode);
+  const isSatelliteMode = useRadioState((state) => state.isSatelliteMode);
+  const hasDataMode = useHasTransmitter() && !isSatelliteMode;
   const options = (useRadioModel()?.modes ?? []).map((name) => ({ value: name, label: name }));
   return (
     <SheetTile label="Mode" value={formatMode(mode)}>
@@ -29,76 +41,140 @@ export function ModeTile(): ReactNode {
         value={mode.name}
         onChange={(name) => void tuning.setMode({ name, isData: false })}
       />
+      {hasDataMode && (
+        <SwitchRow
+          label="Data mode"
+          description="For digital signals in LSB, USB, AM or FM"
+          isOn={mode.isData}
+          isDisabled={!isDataCapableMode(mode.name)}
+          onChange={(isData) => void tuning.setMode({ isData })}
+        />
+      )}
     </SheetTile>
   );
 }
 
 export function FilterTile(): ReactNode {
-  const { tuning } = useServices();
-  const filterNumber = useRadioState((state) => state.mode.filterNumber);
+  const { parameters, tuning } = useServices();
+  const { name, filterNumber } = useRadioState((state) => state.mode);
+  const widthsHz = getFilterWidthsHz(name);
+  const widthHz = useFilterWidthHz();
   return (
-    <SheetTile
-      label={`Filter ${filterNumber}`}
-      sheetTitle="Filter"
-      value={formatHertz(useFilterWidthHz())}
-    >
+    <SheetTile label={`Filter ${filterNumber}`} sheetTitle="Filter" value={formatHertz(widthHz)}>
       <SegmentedControl
         label="Filter"
         options={FILTER_OPTIONS}
         value={filterNumber}
         onChange={(value) => void tuning.setMode({ filterNumber: value })}
       />
+      {widthsHz.length > 0 ? (
+        <>
+          <Slider
+            label={`Width of FIL${filterNumber}`}
+            maximum={widthsHz.length - 1}
+            value={widthsHz.indexOf(widthHz)}
+            valueText={formatHertz(widthHz)}
+            onChange={(widthIndex) => void parameters.write('filterWidthIndex', widthIndex)}
+          />
+          <PassbandTuning />
+        </>
+      ) : (
+        <Notice text={`The filters of ${name} have fixed widths.`} />
+      )}
     </SheetTile>
+  );
+}
+
+function formatPassbandShift(percent: number): string {
+  return percent === 0 ? 'Centre' : `${formatSigned(percent)}%`;
+}
+
+function PassbandTuning(): ReactNode {
+  const [pbt1Percent, setPbt1Percent] = useParameter('pbt1Percent');
+  const [pbt2Percent, setPbt2Percent] = useParameter('pbt2Percent');
+  const centerPassband = (): void => {
+    setPbt1Percent(0);
+    setPbt2Percent(0);
+  };
+  return (
+    <Section title="Passband tuning">
+      <Column gap="none">
+        <ParameterSlider
+          name="pbt1Percent"
+          label="PBT 1"
+          minimum={-100}
+          formatValue={formatPassbandShift}
+        />
+        <ParameterSlider
+          name="pbt2Percent"
+          label="PBT 2"
+          minimum={-100}
+          formatValue={formatPassbandShift}
+        />
+      </Column>
+      <Button
+        label="Centre both"
+        variant="secondary"
+        isCompact
+        isDisabled={pbt1Percent === 0 && pbt2Percent === 0}
+        onPress={centerPassband}
+      />
+    </Section>
   );
 }
 
 export function AgcTile(): ReactNode {
-  const { parameters } = useServices();
-  const agcSpeed = useRadioState((state) => state.agcSpeed);
+  const [agcSpeed, setAgcSpeed] = useParameter('agcSpeed');
   return (
-    <SheetTile label="AGC" value={AGC_OPTIONS.find(({ value }) => value === agcSpeed)?.label ?? ''}>
+    <SheetTile
+      label="AGC"
+      value={SPEED_OPTIONS.find(({ value }) => value === agcSpeed)?.label ?? ''}
+    >
       <SegmentedControl
         label="AGC"
-        options={AGC_OPTIONS}
+        options={SPEED_OPTIONS}
         value={agcSpeed}
-        onChange={(value) => void parameters.write('agcSpeed', value)}
+        onChange={setAgcSpeed}
       />
+      <ParameterSlider name="rfGainPercent" label="RF gain" />
     </SheetTile>
   );
 }
 
-export function PowerTile(): ReactNode {
-  const { parameters } = useServices();
-  const model = useRadioModel();
-  const percent = useRadioState((state) => state.rfPowerPercent);
-  const ratedWatts = useRadioState((state) =>
-    model ? getRatedPowerWatts(model, state.frequencyHz) : 0,
-  );
-  // At 0% a radio still transmits, at its minimum power.
-  const power = percent === 0 ? 'Min' : `${Math.round((percent * ratedWatts) / 10) / 10} W`;
-  return (
-    <SheetTile label="RF power" value={power}>
-      <Slider
-        label="Output"
-        value={percent}
-        valueText={power}
-        onChange={(value) => void parameters.write('rfPowerPercent', value)}
-      />
-    </SheetTile>
-  );
+function formatSquelch(percent: number): string {
+  return percent === 0 ? 'Off' : formatPercent(percent);
 }
 
 export function SquelchTile(): ReactNode {
-  const { parameters } = useServices();
   const percent = useRadioState((state) => state.squelchPercent);
-  const level = percent === 0 ? 'Off' : `${percent}%`;
+  const isDualWatch = useRadioState((state) => state.isDualWatch);
   return (
-    <SheetTile label="Squelch" value={level}>
-      <Slider
-        label="Threshold"
-        value={percent}
-        valueText={level}
-        onChange={(value) => void parameters.write('squelchPercent', value)}
+    <SheetTile label="Squelch" value={formatSquelch(percent)}>
+      <ParameterSlider
+        name="squelchPercent"
+        label={isDualWatch ? 'Main' : 'Threshold'}
+        formatValue={formatSquelch}
+      />
+      {isDualWatch && (
+        <ParameterSlider name="subSquelchPercent" label="Sub" formatValue={formatSquelch} />
+      )}
+    </SheetTile>
+  );
+}
+
+export function AntennaTile(): ReactNode {
+  const [antennaIndex, setAntennaIndex] = useParameter('antennaIndex');
+  const options = (useRadioModel()?.antennas ?? []).map(({ name }, value) => ({
+    value,
+    label: name,
+  }));
+  return (
+    <SheetTile label="Antenna" value={options[antennaIndex]?.label ?? ''}>
+      <SegmentedControl
+        label="Antenna"
+        options={options}
+        value={antennaIndex}
+        onChange={setAntennaIndex}
       />
     </SheetTile>
   );

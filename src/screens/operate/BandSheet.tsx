@@ -13,17 +13,22 @@ export function BandSheet({ onClose }: SheetProps): ReactNode {
   const model = useRadioModel();
   const region = useRegion();
   const currentBand = useRadioState((state) => findBand(state.frequencyHz));
-  const options = (model ? getAvailableBands(model, region) : []).map((band) => ({
+  if (!model) return null;
+  const options = getAvailableBands(model, region).map((band) => ({
     value: band,
     label: formatBandName(band.name),
-    description: `${((band.defaultHz ?? 0) / 1e6).toFixed(3)}`,
+    description: (tuning.bandStack.getEntry(band, model, region).frequencyHz / 1e6).toFixed(3),
   }));
   const selectBand = (band: Band): void => {
     tuning.selectBand(band, region);
     onClose();
   };
   return (
-    <Sheet title="Band" subtitle={`IARU Region ${region}`} onClose={onClose}>
+    <Sheet
+      title="Band"
+      subtitle={`Each returns to where you left it · IARU Region ${region}`}
+      onClose={onClose}
+    >
       <OptionGrid
         label="Band"
         columnCount={4}

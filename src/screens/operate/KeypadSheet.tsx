@@ -15,33 +15,51 @@ import {
   Touchable,
 } from '../../../components';
 import { describeOutOfCoverage, formatFrequency } from '../../components/format';
-import { useRadioModel } from '../../hooks/useConnection';
-import { useRadioState } from '../../hooks/useRadioState';
-import { useServices } from '../../hooks/useServices';
+import { isInCoverage, type RadioModel } from '../../services/radio/models';
 import { parseFrequencyHz } from '../../services/radio/parseFrequency';
 
 const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0'];
 const MAX_ENTRY_LENGTH = 12;
 
-export function KeypadSheet({ onClose }: SheetProps): ReactNode {
+interface KeypadSheetProps extends SheetProps {
+  title: string;
+  currentHz: number;
+  /** Returns why frequencyHz is refused, in the operator's words. */
+  findProblem: (frequencyHz: number) => string | undefined;
+  onSubmit: (frequencyHz: number) => void;
+}
+
+export function findCoverageProblem(
+  model: RadioModel | undefined,
+  frequencyHz: number,
+): string | undefined {
+  return model && !isInCoverage(model, frequencyHz)
+    ? describeOutOfCoverage(model, frequencyHz)
+    : undefined;
+}
+
+export function KeypadSheet({
+  title,
+  currentHz,
+  findProblem,
+  onSubmit,
+  onClose,
+}: KeypadSheetProps): ReactNode {
   const styles = useStyles();
-  const { tuning } = useServices();
-  const model = useRadioModel();
-  const currentHz = useRadioState((state) => state.frequencyHz);
   const [{ text, error }, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
 
   const submitEntry = (unitHz: number): void => {
     const frequencyHz = parseFrequencyHz(text, unitHz);
-    if (frequencyHz === undefined || !model)
+    if (frequencyHz === undefined)
       return setEntry({ text, error: 'Enter a frequency, like 14.225 MHz.' });
-    if (!tuning.canTuneTo(frequencyHz))
-      return setEntry({ text, error: describeOutOfCoverage(model, frequencyHz) });
-    void tuning.setFrequency(frequencyHz);
+    const problem = findProblem(frequencyHz);
+    if (problem) return setEntry({ text, error: problem });
+    onSubmit(frequencyHz);
     onClose();
   };
 
   return (
-    <Sheet title="Enter frequency" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Column>
         <Text
           variant="display"

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useLayoutSize } from '../../../components';
 import { useConnection } from '../../hooks/useConnection';
 import { LinkLostCard } from '../connection/LinkLostCard';
+import { Indicators } from './Indicators';
 import { OperateHeader } from './OperateHeader';
 import type { OperateTab } from './operateTabs';
 import { RadioMeters } from './RadioMeters';
@@ -11,6 +12,7 @@ import { VfoARow } from './VfoARow';
 import { VfoBRow } from './VfoBRow';
 
 const TWO_COLUMN_MIN_WIDTH = 620;
+const MAX_SIDE_COLUMN_WIDTH = 440;
 const COMPACT_DISPLAY_HEIGHT = 104;
 const MIN_DISPLAY_HEIGHT = 132;
 /** The tab bar, two rows of tiles, the dial and PTT. */
@@ -29,6 +31,7 @@ export function OperateLayout({
   const isLost = useConnection((state) => state.link === 'lost');
   const isWide = width >= TWO_COLUMN_MIN_WIDTH;
   const isCompact = tab.isCompact && !isWide;
+  const stackedStyle = isCompact ? styles.flexible : styles.controls;
 
   return (
     <View
@@ -47,6 +50,7 @@ export function OperateLayout({
             {!isCompact && <VfoBRow />}
             {!isCompact && <RadioMeters />}
           </View>
+          <Indicators />
           <View
             style={[
               styles.display,
@@ -62,7 +66,7 @@ export function OperateLayout({
       </View>
       <View
         aria-hidden={isLost}
-        style={[isWide || isCompact ? styles.flexible : styles.controls, isLost && styles.inactive]}
+        style={[isWide ? styles.sideColumn : stackedStyle, isLost && styles.inactive]}
       >
         {children}
       </View>
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
   compactDisplay: { height: COMPACT_DISPLAY_HEIGHT },
   wideDisplay: { height: 0 },
   controls: { flexShrink: 1, height: CONTROLS_HEIGHT },
+  sideColumn: { width: '48%', maxWidth: MAX_SIDE_COLUMN_WIDTH },
   inactive: { opacity: 0.3, pointerEvents: 'none' },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { formatSignal } from '../../components/format';
 import { Meter } from '../../components/Meter';
-import { useRadioModel } from '../../hooks/useConnection';
-import { useRadioState } from '../../hooks/useRadioState';
+import { useConnection } from '../../hooks/useConnection';
+import { useRadioState, useSignalDb } from '../../hooks/useRadioState';
 import { useIsOnAir } from '../../hooks/useTransmit';
+import { useRatedPowerWatts } from '../../hooks/useTuning';
 import { applyCalibration, type Calibration } from '../../services/common/numbers';
-import { getRatedPowerWatts } from '../../services/radio/models';
 import { S0_SIGNAL_DB } from '../../services/radio/RadioState';
 
 const S9_POSITION = 0.55;
@@ -30,13 +30,12 @@ export function RadioMeters(): ReactNode {
 }
 
 function SignalMeter(): ReactNode {
-  // Rounding to about one segment avoids a render for every reading.
-  const signalDb = useRadioState((state) => 2 * Math.round(state.signalDb / 2));
+  const signalDb = useSignalDb();
   return (
     <Meter
       label="Signal"
-      fraction={applyCalibration(SIGNAL_SCALE, signalDb)}
-      valueText={formatSignal(signalDb)}
+      fraction={applyCalibration(SIGNAL_SCALE, signalDb ?? S0_SIGNAL_DB)}
+      valueText={signalDb === undefined ? '–' : formatSignal(signalDb)}
       marks={SIGNAL_MARKS}
       color="success"
       accentPosition={S9_POSITION}
@@ -45,11 +44,9 @@ function SignalMeter(): ReactNode {
 }
 
 function PowerMeter(): ReactNode {
-  const model = useRadioModel();
+  const isLost = useConnection((state) => state.link === 'lost');
   const fraction = useRadioState((state) => state.outputPowerPercent / 100);
-  const ratedWatts = useRadioState((state) =>
-    model ? getRatedPowerWatts(model, state.frequencyHz) : 0,
-  );
+  const ratedWatts = useRatedPowerWatts();
   const marks = [0, 0.2, 0.4, 0.6, 0.8, 1].map((position) => ({
     position,
     label: position === 1 ? `${ratedWatts} W` : String(Math.round(position * ratedWatts)),
@@ -59,7 +56,7 @@ function PowerMeter(): ReactNode {
     <Meter
       label="Output power"
       fraction={fraction}
-      valueText={`${watts} W`}
+      valueText={isLost ? '–' : `${watts} W`}
       marks={marks}
       color="danger"
     />

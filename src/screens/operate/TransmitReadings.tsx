@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, SPACING, Text } from '../../../components';
 import { formatSigned } from '../../components/format';
+import { formatVolts } from '../../components/formatControls';
+import { useConnection } from '../../hooks/useConnection';
 import { useRadioState } from '../../hooks/useRadioState';
 import { useTransmit, useVoice } from '../../hooks/useTransmit';
 import { MAX_SAFE_SWR } from '../../services/transmit/watchTransmitSafety';
@@ -10,16 +12,12 @@ const MAX_GOOD_SWR = 2;
 
 export function TransmitReadings(): ReactNode {
   const { owner } = useTransmit();
-  const swr = useRadioState((state) => state.swr);
+  const supply = useRadioState((state) => formatVolts(state.supplyVolts));
   const alcPercent = useRadioState((state) => Math.round(state.alcPercent));
   const microphoneLevelDb = useVoice((state) => Math.round(state.microphoneLevelDb));
   return (
-    <Row gap="lg" style={styles.row}>
-      <Reading
-        label="SWR"
-        value={swr > MAX_SAFE_SWR ? `> ${MAX_SAFE_SWR}` : swr.toFixed(1)}
-        isHigh={swr > MAX_GOOD_SWR}
-      />
+    <Row gap="md" isWrapping style={styles.row}>
+      <SwrReading />
       <Reading label="ALC" value={`${alcPercent}%`} isHigh={alcPercent >= 100} />
       {(owner === 'voice' || owner === 'midi') && (
         <Reading
@@ -28,7 +26,19 @@ export function TransmitReadings(): ReactNode {
           isHigh={microphoneLevelDb >= 0}
         />
       )}
+      <Reading label="Vd" value={supply} />
     </Row>
+  );
+}
+
+export function SwrReading(): ReactNode {
+  const swr = useRadioState((state) => state.swr);
+  return (
+    <Reading
+      label="SWR"
+      value={swr > MAX_SAFE_SWR ? `> ${MAX_SAFE_SWR}` : swr.toFixed(1)}
+      isHigh={swr > MAX_GOOD_SWR}
+    />
   );
 }
 
@@ -39,8 +49,9 @@ function Reading({
 }: {
   label: string;
   value: string;
-  isHigh: boolean;
+  isHigh?: boolean;
 }): ReactNode {
+  const isLost = useConnection((state) => state.link === 'lost');
   return (
     <Text
       variant="caption"
@@ -56,13 +67,13 @@ function Reading({
         color={isHigh ? 'danger' : 'success'}
         maxFontSizeMultiplier={1.2}
       >
-        {value}
+        {isLost ? '–' : value}
       </Text>
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  row: { rowGap: 0, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   reading: { minWidth: 64 },
 });

@@ -13,19 +13,26 @@ import {
 } from '../../../components';
 import { formatBandName, formatMode, formatSignal } from '../../components/format';
 import { FrequencyDisplay } from '../../components/FrequencyDisplay';
-import { useRadioState } from '../../hooks/useRadioState';
+import { useRadioModel } from '../../hooks/useConnection';
+import { useRadioState, useSignalDb } from '../../hooks/useRadioState';
+import { useServices } from '../../hooks/useServices';
 import { useIsOnAir } from '../../hooks/useTransmit';
 import { findBand } from '../../services/bandPlan/bands';
+import { getTransmitVfo } from '../../services/controls/SecondaryVfos';
 import { BandSheet } from './BandSheet';
-import { KeypadSheet } from './KeypadSheet';
+import { findCoverageProblem, KeypadSheet } from './KeypadSheet';
+import { SwrReading } from './TransmitReadings';
 
 export function VfoARow({ isCompact }: { isCompact: boolean }): ReactNode {
   const keypad = useDisclosure();
   const bandPicker = useDisclosure();
-  const isSplit = useRadioState((state) => state.isSplit);
-  const isTransmitVfo = useIsOnAir() && !isSplit;
+  const { tuning } = useServices();
+  const model = useRadioModel();
+  const isOnAir = useIsOnAir();
+  const isTransmitVfo = useRadioState(getTransmitVfo) === 'A' && isOnAir;
   const mode = formatMode(useRadioState((state) => state.mode));
-  const bandName = useRadioState((state) => findBand(state.frequencyHz)?.name);
+  const frequencyHz = useRadioState((state) => state.frequencyHz);
+  const bandName = findBand(frequencyHz)?.name;
   const band = bandName ? formatBandName(bandName) : 'Band';
   const color = isTransmitVfo ? 'danger' : 'accent';
   return (
@@ -42,7 +49,7 @@ export function VfoARow({ isCompact }: { isCompact: boolean }): ReactNode {
           {mode}
         </Text>
         {isCompact ? (
-          <SignalText />
+          <CompactMeter isOnAir={isOnAir} />
         ) : (
           <Row gap="none">
             <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
@@ -52,13 +59,23 @@ export function VfoARow({ isCompact }: { isCompact: boolean }): ReactNode {
           </Row>
         )}
       </Touchable>
-      {keypad.isOpen && <KeypadSheet onClose={keypad.close} />}
+      {keypad.isOpen && (
+        <KeypadSheet
+          title="Enter frequency"
+          currentHz={frequencyHz}
+          findProblem={(valueHz) => findCoverageProblem(model, valueHz)}
+          onSubmit={(valueHz) => void tuning.setFrequency(valueHz)}
+          onClose={keypad.close}
+        />
+      )}
       {bandPicker.isOpen && <BandSheet onClose={bandPicker.close} />}
     </Row>
   );
 }
 
-function SignalText(): ReactNode {
+function CompactMeter({ isOnAir }: { isOnAir: boolean }): ReactNode {
+  const signalDb = useSignalDb();
+  if (isOnAir) return <SwrReading />;
   return (
     <Text
       variant="caption"
@@ -68,7 +85,7 @@ function SignalText(): ReactNode {
       maxFontSizeMultiplier={1.2}
       style={styles.signal}
     >
-      {useRadioState((state) => formatSignal(state.signalDb))}
+      {signalDb === undefined ? '–' : formatSignal(signalDb)}
     </Text>
   );
 }

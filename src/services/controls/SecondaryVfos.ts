@@ -1,6 +1,7 @@
 import { findBand } from '../bandPlan/bands';
 import type { CoreServices } from '../createCoreServices';
 import type { RadioMode } from '../radio/radioModes';
+import type { RadioState } from '../radio/RadioState';
 
 /** The parameters of each VFO besides A. "Sub" exists only where it is separate from B. */
 export const SECONDARY_VFOS = {
@@ -9,6 +10,11 @@ export const SECONDARY_VFOS = {
 } as const;
 
 export type SecondaryVfo = keyof typeof SECONDARY_VFOS;
+
+export function getTransmitVfo({ isSatelliteMode, isSplit }: RadioState): 'A' | SecondaryVfo {
+  if (isSatelliteMode) return 'Sub';
+  return isSplit ? 'B' : 'A';
+}
 
 /** Tunes VFO B and the Sub receiver without disturbing VFO A. */
 export class SecondaryVfos {

@@ -20,24 +20,24 @@ const groupField = z
   .min(1, 'Enter a group name.')
   .max(MAX_GROUP_LENGTH, `Use ${MAX_GROUP_LENGTH} characters or fewer.`);
 
-const fieldsSchema = memoryChannelSchema
-  .pick({ mode: true, isData: true, filterNumber: true, duplex: true })
-  .extend({
-    name: z.string().trim().max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
-    group: groupField,
-    number: z
-      .string()
-      .trim()
-      .regex(/^(0?[1-9]|[1-9]\d)$/, `Use 1 to ${MAX_CHANNEL_NUMBER}.`),
-    frequency: z
-      .string()
-      .refine(
-        (text) => containsFrequency(CHANNEL_RANGE, parseFrequencyHz(text) ?? 0),
-        'Enter 0.01 to 3000 MHz, like 145.500.',
-      ),
-    offset: z.string(),
-    tone: z.custom<Required<ToneSetting>>(),
-  });
+const fieldsSchema = memoryChannelSchema.pick({ mode: true, isData: true, duplex: true }).extend({
+  name: z.string().trim().max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  group: groupField,
+  number: z
+    .string()
+    .trim()
+    .regex(/^(0?[1-9]|[1-9]\d)$/, `Use 1 to ${MAX_CHANNEL_NUMBER}.`),
+  frequency: z
+    .string()
+    .refine(
+      (text) => containsFrequency(CHANNEL_RANGE, parseFrequencyHz(text) ?? 0),
+      'Enter 0.01 to 3000 MHz, like 145.500.',
+    ),
+  /** 0 keeps the radio's filter. */
+  filterNumber: z.int(),
+  offset: z.string(),
+  tone: z.custom<Required<ToneSetting>>(),
+});
 
 export type ChannelForm = z.infer<typeof fieldsSchema>;
 
@@ -47,6 +47,7 @@ function createDraft({ frequency, number, offset, tone, ...form }: ChannelForm):
     number: Number(number),
     freqHz: parseFrequencyHz(frequency) ?? 0,
     isData: form.isData && isDataCapableMode(form.mode),
+    filterNumber: form.filterNumber || undefined,
     offsetHz: form.duplex === 'simplex' ? 0 : (parseFrequencyHz(offset) ?? NaN),
     ...normalizeToneSetting(tone),
   };
@@ -89,7 +90,7 @@ export function formatMegahertz(frequencyHz: number): string {
 }
 
 export function createChannelForm(channel: ChannelDraft): ChannelForm {
-  const { name, group, mode, isData, filterNumber, duplex, toneMode } = channel;
+  const { name, group, mode, isData, filterNumber = 0, duplex, toneMode } = channel;
   const { toneHz = INITIAL_RADIO_STATE.toneHz, dtcs = INITIAL_RADIO_STATE.dtcs } = channel;
   return {
     name,

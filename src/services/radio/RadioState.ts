@@ -167,6 +167,10 @@ export function getDuplexShiftHz(duplex: Duplex, offsetHz: number): number {
   return { simplex: 0, minus: -offsetHz, plus: offsetHz }[duplex];
 }
 
+export function getReceiveFrequencyHz(state: RadioState): number {
+  return state.frequencyHz + (state.isRitOn ? state.ritOffsetHz : 0);
+}
+
 export function getTransmitFrequencyHz(state: RadioState): number {
   if (state.isSatelliteMode) return state.frequencySubHz;
   const xitOffsetHz = state.isXitOn ? state.ritOffsetHz : 0;

@@ -9,10 +9,16 @@ import { watchStore } from '../common/stores';
 import type { RadioConnection } from './RadioConnection';
 import type { RadioParameters } from './RadioParameters';
 
+interface ScopeState {
+  range?: FrequencyRange;
+  /** A radio on USB refuses to send its scope unless its port is unlinked and at 115200 baud. */
+  isRefused?: boolean;
+}
+
 /** Turns the radio's spectrum scope on for each connection and publishes its sweeps. */
 export class Scope {
   /** Changes only when the frequency axis does, so React may subscribe to it. */
-  readonly store = createStore<{ range?: FrequencyRange }>(() => ({}));
+  readonly store = createStore<ScopeState>(() => ({}));
   private readonly sweepEmitter = new Emitter<Sweep>();
   readonly onSweep = this.sweepEmitter.subscribe;
 
@@ -30,12 +36,14 @@ export class Scope {
       this.sweepEmitter.emit(sweep);
     });
     connection.onLinkChange((link) => {
-      if (link === 'connecting') this.store.setState({ range: undefined });
+      if (link === 'connecting') this.store.setState({}, true);
       if (link !== 'connected') return;
       this.showMainScope();
-      for (const command of [COMMAND.scopeOn, COMMAND.scopeCenterMode, COMMAND.scopeOutputOn]) {
-        void civ.write(command);
-      }
+      void civ.write(COMMAND.scopeOn);
+      void civ.write(COMMAND.scopeCenterMode);
+      void civ
+        .write(COMMAND.scopeOutputOn)
+        .then(({ status }) => this.store.setState({ isRefused: status === 'refused' }));
     });
     // The radio's scope follows the selection on its panel.
     watchStore(

@@ -21,7 +21,7 @@ import {
   type RadioMode,
 } from './radioModes';
 import type { RadioParameters, WritableParameterName } from './RadioParameters';
-import type { RadioState } from './RadioState';
+import { MAX_RIT_OFFSET_HZ, type RadioState } from './RadioState';
 
 export const TUNING_STEPS_HZ = [
   1, 10, 50, 100, 500, 1_000, 5_000, 9_000, 10_000, 12_500, 25_000, 100_000,
@@ -121,6 +121,12 @@ export class Tuning {
     const { stepHz } = this.preferences.getState();
     const position = frequencyHz / stepHz;
     return ((stepCount > 0 ? Math.floor(position) : Math.ceil(position)) + stepCount) * stepHz;
+  }
+
+  shiftRitOffset(changeHz: number): void {
+    const { parameters } = this.dependencies;
+    const offsetHz = parameters.store.getState().ritOffsetHz + changeHz;
+    void parameters.write('ritOffsetHz', clamp(offsetHz, -MAX_RIT_OFFSET_HZ, MAX_RIT_OFFSET_HZ));
   }
 
   setMode(changes: Partial<ModeSetting>): Promise<boolean> {

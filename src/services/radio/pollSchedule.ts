@@ -60,7 +60,7 @@ export const DEPENDENCIES: [(state: RadioState) => unknown, readonly ParameterNa
   [(state) => state.isSplit, ['duplex', 'frequencyBHz']],
   [(state) => state.duplex, ['isSplit']],
   [(state) => state.isDualWatch, ['frequencySubHz', 'modeSub', 'subSquelchPercent']],
-  [(state) => state.isTransmitting, TRANSMIT_METERS],
+  [(state) => state.isTransmitting, [...TRANSMIT_METERS, 'tunerState']],
   [(state) => state.isSubSelected, PARAMETER_NAMES],
   [(state) => state.isSatelliteMode, PARAMETER_NAMES],
 ];

@@ -78,6 +78,11 @@ export function isRepeaterMode(mode: RadioMode): boolean {
   return REPEATER_MODES.includes(mode);
 }
 
+/** Returns the share of the rated power that the power control reaches: a quarter in AM. */
+export function getCarrierPowerRatio(mode: RadioMode): number {
+  return mode === 'AM' ? 0.25 : 1;
+}
+
 /** Returns the selectable widths by CI-V width index; empty for a mode with fixed filters. */
 export function getFilterWidthsHz(mode: RadioMode): readonly number[] {
   return FILTER_WIDTHS_HZ[mode] ?? [];
