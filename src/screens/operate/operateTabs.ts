@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { ControlsTab } from '../controls/ControlsTab';
 import { FaxDisplay } from '../fax/FaxDisplay';
 import { FaxTab } from '../fax/FaxTab';
+import { MemoriesTab } from '../memories/MemoriesTab';
 import type { OperateTabParams } from '../root/routes';
 import { ScopeDisplay } from './ScopeDisplay';
 
@@ -17,4 +18,5 @@ export interface OperateTab {
 export const OPERATE_TABS: readonly OperateTab[] = [
   { name: 'Controls', Content: ControlsTab, Display: ScopeDisplay, isCompact: false },
   { name: 'Fax', Content: FaxTab, Display: FaxDisplay, isCompact: true },
+  { name: 'Memories', Content: MemoriesTab, Display: ScopeDisplay, isCompact: true },
 ];

@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useHasSession } from '../../hooks/useConnection';
-import { FaxChartScreen } from '../fax/FaxChartScreen';
-import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
 import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
+import { FaxChartScreen } from '../fax/FaxChartScreen';
+import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
+import { MemoryEditorScreen } from '../memories/MemoryEditorScreen';
 import { OperateScreen } from '../operate/OperateScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
 import { RadiosScreen } from '../radios/RadiosScreen';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactNode {
       <RootStack.Group screenLayout={({ children }) => <DetailLayout>{children}</DetailLayout>}>
         <RootStack.Screen name="FaxChart" component={FaxChartScreen} />
         <RootStack.Screen name="FaxGallery" component={FaxGalleryScreen} />
+        <RootStack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licences" component={LicencesScreen} />

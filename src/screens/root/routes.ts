@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type OperateTabParams = {
   Controls: undefined;
+  Memories: undefined;
   Fax: undefined;
 };
 
@@ -22,6 +23,7 @@ export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   FaxChart: { imageId: string };
   FaxGallery: undefined;
+  MemoryEditor: { channelId?: string; group?: string };
   RadioEditor: { profileId?: string };
   About: undefined;
   Licences: undefined;
