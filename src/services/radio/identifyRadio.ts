@@ -20,7 +20,10 @@ export async function identifyRadio(
 ): Promise<boolean> {
   const deadlineMs = clock.getMonotonicMs() + timeoutMs;
   while (clock.getMonotonicMs() < deadlineMs) {
-    const result = await civ.read(COMMAND.identity);
+    // An unanswered release keeps repeating, and would hold this read in the queue for ever.
+    const deadline = waitForDelay(clock, deadlineMs - clock.getMonotonicMs());
+    const result = await Promise.race([civ.read(COMMAND.identity), deadline]);
+    if (!result) break;
     if (result.status === 'cancelled') throw new ConnectionError('cancelled', 'CI-V was detached');
     if (result.status === 'refused') await waitForDelay(clock, REFUSAL_RETRY_DELAY_MS);
     if (result.status !== 'ok') continue;
