@@ -1,0 +1,71 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import type { ReactNode } from 'react';
+import { Button, EmptyState, Row, useDisclosure } from '../../../components';
+import { formatFrequency } from '../../components/format';
+import { useHasTransmitter } from '../../hooks/useConnection';
+import { useFtxChannel } from '../../hooks/useDigital';
+import { useRadioState } from '../../hooks/useRadioState';
+import { useServices } from '../../hooks/useServices';
+import { findNearestDialFrequency } from '../../services/bandPlan/dialFrequencies';
+import type { FtxModeName } from '../../services/modes/ftx/ftxModes';
+import { ClockNotice } from './ClockNotice';
+import { DecodeList } from './DecodeList';
+import { DialSheet } from './DialSheet';
+import { SlotBar } from './SlotBar';
+import { TransmitPanel } from './TransmitPanel';
+
+export function FtxPanel({ modeName }: { modeName: FtxModeName }): ReactNode {
+  const channel = useFtxChannel();
+  const hasTransmitter = useHasTransmitter();
+  const dialSheet = useDisclosure();
+  return (
+    <>
+      {channel ? (
+        <>
+          <SlotBar channel={channel} onChooseBand={dialSheet.open} />
+          <ClockNotice />
+          <DecodeList channel={channel} />
+          {hasTransmitter && <TransmitPanel mode={channel.mode} />}
+        </>
+      ) : (
+        <TunePrompt modeName={modeName} onChooseBand={dialSheet.open} />
+      )}
+      {dialSheet.isOpen && <DialSheet modeName={modeName} onClose={dialSheet.close} />}
+    </>
+  );
+}
+
+function TunePrompt({
+  modeName,
+  onChooseBand,
+}: {
+  modeName: FtxModeName;
+  onChooseBand: () => void;
+}): ReactNode {
+  const { digitalTuning } = useServices();
+  const frequencyHz = useRadioState((state) => state.frequencyHz);
+  const dial = findNearestDialFrequency(digitalTuning.getAvailableDials(modeName), frequencyHz);
+  return (
+    <EmptyState
+      icon={AudioLines}
+      title={`Go to the ${modeName} frequency`}
+      message="Decoding starts there by itself, and continues while you use other tabs."
+    >
+      {dial && (
+        <Button
+          label={`Tune to ${formatFrequency(dial.frequencyHz)}`}
+          onPress={() => digitalTuning.tuneToDial(dial.frequencyHz)}
+        />
+      )}
+      <Row gap="none" justify="center" isWrapping>
+        <Button isCompact variant="link" label="Other band" onPress={onChooseBand} />
+        <Button
+          isCompact
+          variant="link"
+          label="Decode here"
+          onPress={() => digitalTuning.tuneToDial(frequencyHz)}
+        />
+      </Row>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,194 @@
+import { createStore } from 'zustand/vanilla';
+import { watchStore } from '../../common/stores';
+import type { CoreServices } from '../../createCoreServices';
+import type { LogbookServices } from '../../logbook/createLogbookServices';
+import { getTransmitFrequencyHz } from '../../radio/RadioState';
+import { packMessage } from '../ftx/message/messageCodec';
+import type { ReceivedMessage } from './activity';
+import { createQsoDraft, type QsoCircumstances } from './createQsoDraft';
+import type { DigitalTuning } from './DigitalTuning';
+import { composeMessage } from './qsoMessages';
+import {
+  isOpeningCall,
+  isRunning,
+  receiveMessage,
+  resumeSequence,
+  type Sequence,
+  type SequenceSettings,
+  startCq,
+  startReply,
+  stopSequence,
+} from './sequencer';
+import { SlotTransmitter, type SlotTransmitterDependencies } from './SlotTransmitter';
+
+/** A caller that has been silent for longer has given up. */
+const CALLER_TIMEOUT_SLOT_COUNT = 8;
+
+/** Why a sequence did not start. TransmitController reports its own refusals. */
+export type StartProblem = 'callsignMissing' | 'callsignUnsupported' | 'splitIsOn';
+
+export type LogStatus = 'saving' | 'logged' | 'duplicate' | 'failed';
+
+export interface FtxOperatorState {
+  /** The running sequence, or the last one until it is dismissed. */
+  sequence?: Sequence;
+  /** The latest call of each station that is waiting for an answer, oldest first. */
+  callers: readonly ReceivedMessage[];
+  logStatus?: LogStatus;
+}
+
+export interface FtxOperatorDependencies
+  extends
+    SlotTransmitterDependencies,
+    Pick<LogbookServices, 'logbook'>,
+    Pick<CoreServices, 'getStation' | 'parameters' | 'tuning'> {
+  digitalTuning: DigitalTuning;
+}
+
+function canEncode(sequence: Sequence): boolean {
+  return ([sequence.step, 'rogerReport', 'RR73'] as const).every((step) =>
+    packMessage(composeMessage(sequence, step)),
+  );
+}
+
+/** Runs the operator's FT8 or FT4 QSO. Only its public methods start a transmission. */
+export class FtxOperator {
+  readonly store = createStore<FtxOperatorState>(() => ({ callers: [] }));
+  private transmitter?: SlotTransmitter;
+  private circumstances?: QsoCircumstances;
+
+  constructor(private readonly dependencies: FtxOperatorDependencies) {
+    const { digitalTuning, ftxReceiver, parameters, transmit } = dependencies;
+    const stopAfterRetune = (): void => {
+      if (this.transmitter) transmit.stop('retuned');
+    };
+    ftxReceiver.onMessage((message) => this.handleMessage(message));
+    transmit.onStop(() => this.sequence && this.setSequence(stopSequence(this.sequence)));
+    watchStore(parameters.store, getTransmitFrequencyHz, stopAfterRetune);
+    digitalTuning.store.subscribe(() => {
+      stopAfterRetune();
+      this.store.setState({ callers: [] });
+      // A QSO that still waits to be logged stays on the screen.
+      if (!this.sequence?.isConfirmed) this.dismissSequence();
+    });
+  }
+
+  callCq(): StartProblem | undefined {
+    return this.startSequence(
+      startCq(this.getSettings(), this.dependencies.digitalPreferences.getState().cqParity),
+    );
+  }
+
+  /** Calls or answers the sender of message. With the current partner, the QSO continues where it was. */
+  replyTo(message: ReceivedMessage): StartProblem | undefined {
+    const { sequence } = this;
+    if (message.sender === undefined) return 'callsignUnsupported';
+    const isPartner = sequence?.partner?.callsign === message.sender;
+    if (isPartner && isRunning(sequence)) return undefined;
+    if (isPartner && message.isForOperator && !sequence.isConfirmed) {
+      return this.startSequence(receiveMessage(resumeSequence(sequence), message, this.txOffsetHz));
+    }
+    return this.startSequence(startReply(this.getSettings(), message.sender, message));
+  }
+
+  retrySequence(): StartProblem | undefined {
+    return this.sequence?.partner
+      ? this.startSequence(resumeSequence(this.sequence))
+      : this.callCq();
+  }
+
+  dismissSequence(): void {
+    if (this.sequence) this.setSequence(stopSequence(this.sequence));
+    this.store.setState({ sequence: undefined, logStatus: undefined });
+  }
+
+  /** Does nothing unless the QSO is confirmed. */
+  async logQso(): Promise<void> {
+    const { circumstances, sequence } = this;
+    if (!circumstances || !sequence?.isConfirmed || !sequence.partner) return;
+    this.store.setState({ logStatus: 'saving' });
+    const logStatus = await this.dependencies.logbook
+      .logQso(createQsoDraft(sequence.partner, circumstances, this.txOffsetHz), {
+        shouldSkipDuplicate: true,
+      })
+      .then<LogStatus, LogStatus>(
+        (qso) => (qso ? 'logged' : 'duplicate'),
+        () => 'failed',
+      );
+    if (circumstances === this.circumstances) this.store.setState({ logStatus });
+  }
+
+  private get sequence(): Sequence | undefined {
+    return this.store.getState().sequence;
+  }
+
+  private get txOffsetHz(): number {
+    return this.dependencies.digitalPreferences.getState().txOffsetHz;
+  }
+
+  private getSettings(): SequenceSettings {
+    const { callsign, locator } = this.dependencies.getStation();
+    const { cqModifier, maxAttemptCount } = this.dependencies.digitalPreferences.getState();
+    return { ownCallsign: callsign, ownGrid: locator.slice(0, 4), cqModifier, maxAttemptCount };
+  }
+
+  private startSequence(sequence: Sequence): StartProblem | undefined {
+    const { digitalTuning, ftxReceiver, parameters, transmit, tuning } = this.dependencies;
+    const { channel } = digitalTuning.store.getState();
+    const radioState = parameters.store.getState();
+    if (!channel) return undefined;
+    if (sequence.ownCallsign === '') return 'callsignMissing';
+    if (!canEncode(sequence)) return 'callsignUnsupported';
+    if (getTransmitFrequencyHz(radioState) !== channel.dialHz) return 'splitIsOn';
+    const refusal = this.transmitter ? undefined : transmit.findRefusal();
+    if (refusal) return void transmit.refuse('ftx', refusal);
+
+    // Data mode bypasses the radio's speech processing.
+    if (!radioState.mode.isData) void tuning.setMode({ isData: true });
+    this.transmitter?.close();
+    this.transmitter = new SlotTransmitter(this.dependencies, channel.mode, {
+      getSequence: () => this.sequence ?? sequence,
+      setSequence: (next) => this.setSequence(next),
+    });
+    const epochMs = ftxReceiver.getEpochMs();
+    this.circumstances = { channel, startEpochMs: epochMs, endEpochMs: epochMs };
+    this.store.setState({ sequence: undefined, logStatus: undefined });
+    this.setSequence(sequence);
+    return undefined;
+  }
+
+  private handleMessage(message: ReceivedMessage): void {
+    const { sequence, callers } = this.store.getState();
+    const isCalling = isOpeningCall(this.dependencies.getStation().callsign, message);
+    const otherCallers = callers.filter(
+      ({ sender, slotIndex }) =>
+        sender !== message.sender && message.slotIndex - slotIndex <= CALLER_TIMEOUT_SLOT_COUNT,
+    );
+    if (isCalling || otherCallers.length < callers.length) {
+      this.store.setState({ callers: isCalling ? [...otherCallers, message] : otherCallers });
+    }
+    const next = sequence && receiveMessage(sequence, message, this.txOffsetHz);
+    if (next && next !== sequence && canEncode(next)) this.setSequence(next);
+  }
+
+  private setSequence(sequence: Sequence): void {
+    const { digitalPreferences, ftxReceiver } = this.dependencies;
+    const { sequence: previous, callers } = this.store.getState();
+    if (sequence === previous || !this.circumstances) return;
+    if (!isRunning(sequence)) {
+      this.transmitter?.close();
+      this.transmitter = undefined;
+    }
+    ftxReceiver.partner = isRunning(sequence) ? sequence.partner : undefined;
+    this.store.setState({
+      sequence,
+      callers: callers.filter(({ sender }) => sender !== sequence.partner?.callsign),
+    });
+
+    if (!previous?.partner) this.circumstances.startEpochMs = ftxReceiver.getEpochMs();
+    if (sequence.isConfirmed && !previous?.isConfirmed) {
+      this.circumstances.endEpochMs = ftxReceiver.getEpochMs();
+      if (digitalPreferences.getState().autoLog) void this.logQso();
+    }
+  }
+}

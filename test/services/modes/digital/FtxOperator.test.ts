@@ -1,0 +1,156 @@
+import { createCallingStation, createCqStation } from '../../../../dev/radio/band/ftxStations';
+import { NETWORK_PROFILES } from '../../../../dev/simulation/MemoryNetwork';
+import { recordEvents } from '../../../support/events';
+import {
+  createFtxStation,
+  createReceivedMessage,
+  getSentMessages,
+  waitForMessage,
+} from '../../../support/ftx';
+
+const K1ABC = ['K1ABC', 'FN42', 1_240, -2];
+const W9XYZ = ['W9XYZ', 'EN37', 700, -8];
+
+const getSequence = ({ ftxOperator }) => ftxOperator.store.getState().sequence;
+
+async function finishSequence(station) {
+  await station.clock.waitUntil(() => getSequence(station).status === 'finished', 120_000);
+}
+
+/** Answers a report from K1ABC, which is the shortest way to a complete QSO. */
+async function completeShortQso(station) {
+  station.ftxOperator.replyTo(createReceivedMessage('DL1XYZ K1ABC -05', { slotIndex: 1 }));
+  await station.clock.waitUntil(() => getSequence(station).isConfirmed, 60_000);
+  await station.clock.advanceTimeMs(20);
+}
+
+async function createSendingStation() {
+  const station = await createFtxStation();
+  station.ftxOperator.callCq();
+  await station.clock.waitUntil(() => station.fakeRadio.isTransmitting, 20_000);
+  return station;
+}
+
+it('completes an FT8 QSO from a tap on a CQ, and logs it once with grid and reports', async () => {
+  const station = await createFtxStation({
+    modeName: 'FT8',
+    stations: [createCqStation(K1ABC, 0)],
+  });
+
+  station.ftxOperator.replyTo(await waitForMessage(station, 'CQ K1ABC FN42'));
+  await finishSequence(station);
+
+  const rstSent = getSentMessages(station)[1].slice(-3);
+  expect(await station.logbook.listQsos()).toMatchObject([
+    { call: 'K1ABC', mode: 'FT8', grid: 'FN42', freqHz: 14_075_650, rstSent, rstRcvd: '-05' },
+  ]);
+});
+
+it('works one caller after a CQ over LTE, and only lists the other', async () => {
+  const stations = [K1ABC, W9XYZ].map(createCallingStation);
+  const station = await createFtxStation({ stations, networkProfile: NETWORK_PROFILES.lte });
+
+  station.ftxOperator.callCq();
+  await finishSequence(station);
+
+  const loggedCalls = (await station.logbook.listQsos()).map(({ call }) => call);
+  const waitingCalls = station.ftxOperator.store.getState().callers.map(({ sender }) => sender);
+  expect([loggedCalls, waitingCalls].sort()).toEqual([['K1ABC'], ['W9XYZ']]);
+});
+
+it('does not log the same station twice within 2 minutes', async () => {
+  const station = await createFtxStation({ stations: [createCallingStation(K1ABC)] });
+  await completeShortQso(station);
+  station.ftxOperator.dismissSequence();
+
+  await completeShortQso(station);
+
+  expect(await station.logbook.listQsos()).toHaveLength(1);
+});
+
+it('logs only on request while auto-log is off', async () => {
+  const station = await createFtxStation({ stations: [createCallingStation(K1ABC)] });
+  station.digitalPreferences.update({ autoLog: false });
+  await completeShortQso(station);
+  expect(await station.logbook.listQsos()).toEqual([]);
+
+  await station.ftxOperator.logQso();
+
+  expect(await station.logbook.listQsos()).toMatchObject([{ call: 'K1ABC', submode: 'FT4' }]);
+});
+
+it('reports a QSO that could not be logged', async () => {
+  const station = await createFtxStation({ stations: [createCallingStation(K1ABC)] });
+  station.platform.database.isFull = true;
+
+  await completeShortQso(station);
+
+  expect(station.ftxOperator.store.getState().logStatus).toBe('failed');
+});
+
+describe.each([
+  ['during a transmission', 0],
+  ['between transmissions', 6_000],
+])('%s', (_, delayMs) => {
+  it.each([
+    ['Stop', ({ transmit }) => transmit.stop('stopped')],
+    ['a turn of the radio’s dial', ({ fakeRadio }) => fakeRadio.rig.turnDial(14_080_100)],
+    ['a change of digital mode', ({ digitalTuning }) => digitalTuning.selectMode('FT8')],
+    [
+      'a moment in the background',
+      ({ platform }) =>
+        ['background', 'active'].forEach((state) => platform.lifecycle.setState(state)),
+    ],
+    [
+      'a link loss',
+      async ({ platform, clock, connection }) => {
+        platform.network.shouldDrop = () => true;
+        await clock.waitUntil(() => connection.store.getState().link === 'lost');
+        platform.network.shouldDrop = undefined;
+      },
+    ],
+  ])('never transmits again after %s', async (_name, interrupt) => {
+    const station = await createSendingStation();
+    await station.clock.advanceTimeMs(delayMs);
+    const pttStates = recordEvents(station.fakeRadio.rig.pttEmitter.subscribe);
+
+    await interrupt(station);
+    await station.clock.advanceTimeMs(16_000 - delayMs);
+
+    expect([pttStates.includes(true), getSequence(station)?.status ?? 'stopped']).toEqual([
+      false,
+      'stopped',
+    ]);
+  });
+});
+
+it('changes to a station that is tapped at the start of a transmission, within the slot', async () => {
+  const station = await createFtxStation({
+    modeName: 'FT8',
+    stations: [createCqStation(K1ABC, 1)],
+  });
+  station.ftxOperator.callCq();
+  await station.clock.advanceTimeMs(300);
+
+  station.ftxOperator.replyTo(createReceivedMessage('CQ K1ABC FN42', { slotIndex: 1 }));
+  await waitForMessage(station, 'DL1XYZ K1ABC -05');
+
+  expect(getSentMessages(station)).toEqual(['K1ABC DL1XYZ JO62']);
+});
+
+it('selects data mode before it transmits', async () => {
+  const { clock, fakeRadio, ftxOperator, tuning } = await createFtxStation();
+  await clock.waitForPromise(tuning.setMode({ isData: false }));
+
+  ftxOperator.callCq();
+  await clock.waitUntil(() => fakeRadio.isTransmitting, 20_000);
+
+  expect(fakeRadio.rig.transmitVfo.mode.isData).toBe(true);
+});
+
+it('refuses to start while split is on', async () => {
+  const { clock, ftxOperator, parameters } = await createFtxStation();
+  await clock.waitForPromise(parameters.write('isSplit', true));
+
+  expect(ftxOperator.callCq()).toBe('splitIsOn');
+});
