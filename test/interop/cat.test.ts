@@ -12,7 +12,11 @@ async function startServer(model = 'IC-705') {
   const options = ['-m', '2', '-r', `${CAT_HOST}:${catPort}`, '--vfo'];
   /** Resolves to the lines that rigctl prints. Without "set_cache 0" it would answer reads itself. */
   const runRigctl = async (commands) => {
-    const output = await workspace.runProgram('rigctl', [...options, '--', ...`set_cache 0 ${commands}`.split(' ')]);
+    const output = await workspace.runProgram('rigctl', [
+      ...options,
+      '--',
+      ...`set_cache 0 ${commands}`.split(' '),
+    ]);
     return output.trim().split('\n');
   };
   return { cat, options, rig: fakeRadio.rig, runRigctl };
@@ -25,21 +29,32 @@ const TRANSCEIVERS = [
   ['IC-9700', 144_174_000],
 ];
 
-describe.each([...TRANSCEIVERS, ['IC-R8600', 2_400_100_000]])('rigctl -m 2 with an %s', (model, frequencyHz) => {
-  it('sets the frequency and mode', async () => {
-    const { rig, runRigctl } = await startServer(model);
+describe.each([...TRANSCEIVERS, ['IC-R8600', 2_400_100_000]])(
+  'rigctl -m 2 with an %s',
+  (model, frequencyHz) => {
+    it('sets the frequency and mode', async () => {
+      const { rig, runRigctl } = await startServer(model);
 
-    await runRigctl(`F VFOA ${frequencyHz} M VFOA CW 300`);
+      await runRigctl(`F VFOA ${frequencyHz} M VFOA CW 300`);
 
-    expect(rig.getTuning(rig.selectedVfo)).toMatchObject({ frequencyHz, mode: 'CW', filterWidthHz: 300 });
-  });
+      expect(rig.getTuning(rig.selectedVfo)).toMatchObject({
+        frequencyHz,
+        mode: 'CW',
+        filterWidthHz: 300,
+      });
+    });
 
-  it('reads the frequency and mode', async () => {
-    const { rig, runRigctl } = await startServer(model);
+    it('reads the frequency and mode', async () => {
+      const { rig, runRigctl } = await startServer(model);
 
-    expect(await runRigctl('f VFOA m VFOA')).toEqual([String(rig.selectedVfo.frequencyHz), 'USB', '2400']);
-  });
-});
+      expect(await runRigctl('f VFOA m VFOA')).toEqual([
+        String(rig.selectedVfo.frequencyHz),
+        'USB',
+        '2400',
+      ]);
+    });
+  },
+);
 
 describe.each(TRANSCEIVERS)('rigctl -m 2 with an %s', (model, frequencyHz) => {
   const splitCommands = `S VFOA 1 VFOB I VFOA ${frequencyHz} X VFOA PKTUSB -1`;
@@ -49,13 +64,20 @@ describe.each(TRANSCEIVERS)('rigctl -m 2 with an %s', (model, frequencyHz) => {
 
     await runRigctl(splitCommands);
 
-    expect(rig).toMatchObject({ isSplit: true, transmitVfo: { frequencyHz, mode: { name: 'USB', isData: true } } });
+    expect(rig).toMatchObject({
+      isSplit: true,
+      transmitVfo: { frequencyHz, mode: { name: 'USB', isData: true } },
+    });
   });
 
   it('reads split', async () => {
     const { runRigctl } = await startServer(model);
 
-    expect(await runRigctl(`${splitCommands} s VFOA i VFOA`)).toEqual(['1', 'VFOB', String(frequencyHz)]);
+    expect(await runRigctl(`${splitCommands} s VFOA i VFOA`)).toEqual([
+      '1',
+      'VFOB',
+      String(frequencyHz),
+    ]);
   });
 
   it('keys and releases the radio', async () => {
@@ -76,10 +98,14 @@ describe.each(TRANSCEIVERS)('rigctl -m 2 with an %s', (model, frequencyHz) => {
 
 it('rigctl sets and reads levels, functions and RIT', async () => {
   const { runRigctl } = await startServer();
-  const writes = 'L VFOA RFPOWER 0.25 L VFOA RF 0.5 L VFOA NR 0.2 L VFOA KEYSPD 28 L VFOA CWPITCH 700 U VFOA ANF 1 J VFOA 120';
-  const reads = 'l VFOA RFPOWER l VFOA RF l VFOA NR l VFOA KEYSPD l VFOA CWPITCH u VFOA ANF j VFOA l VFOA RFPOWER_METER_WATTS';
+  const writes =
+    'L VFOA RFPOWER 0.25 L VFOA RF 0.5 L VFOA NR 0.2 L VFOA KEYSPD 28 L VFOA CWPITCH 700 U VFOA ANF 1 J VFOA 120';
+  const reads =
+    'l VFOA RFPOWER l VFOA RF l VFOA NR l VFOA KEYSPD l VFOA CWPITCH u VFOA ANF j VFOA l VFOA RFPOWER_METER_WATTS';
 
-  expect((await runRigctl(`${writes} ${reads}`)).map(Number)).toEqual([0.25, 0.5, 0.2, 28, 700, 1, 120, 0]);
+  expect((await runRigctl(`${writes} ${reads}`)).map(Number)).toEqual([
+    0.25, 0.5, 0.2, 28, 700, 1, 120, 0,
+  ]);
 });
 
 it.each([
@@ -109,8 +135,7 @@ it('PTT is released when rigctl is killed while transmitting', async () => {
   const { options, rig } = await startServer();
   const pttChanges = recordEvents(rig.pttEmitter.subscribe);
   const rigctl = workspace.startProgram('rigctl', options);
-  rigctl.stdin.write('T VFOA 1
-');
+  rigctl.stdin.write('T VFOA 1\n');
   await waitUntil(() => rig.isTransmitting);
 
   rigctl.kill('SIGKILL');
