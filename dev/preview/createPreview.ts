@@ -2,6 +2,7 @@ import { createServices, type Services } from '../../src/services/createServices
 import type { ModelName } from '../../src/services/radio/models';
 import { SystemClock } from '../../src/services/scheduling/SystemClock';
 import type { FakeRadio } from '../FakeRadio';
+import { addFtxStations } from '../radio/band/addFtxStations';
 import { createBusyBand } from '../radio/band/createBusyBand';
 import { createVoiceSignal } from '../radio/band/createVoiceSignal';
 import {
@@ -31,6 +32,7 @@ export async function createPreview(scenario: string | null): Promise<Preview> {
   for (const location of SAMPLE_RADIOS) {
     fakeRadios[location.model] = await installFakeRadio(platform, location, createBusyBand());
   }
+  for (const fakeRadio of Object.values(fakeRadios)) addFtxStations(fakeRadio, platform.clock);
 
   const services = createServices(platform);
   if (scenario !== 'empty') {

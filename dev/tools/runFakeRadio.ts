@@ -5,6 +5,7 @@ import { DEFAULT_CONTROL_PORT } from '../../src/services/radio/RadioProfile';
 import { SystemClock } from '../../src/services/scheduling/SystemClock';
 import { FakeRadio } from '../FakeRadio';
 import { createNodeUdp } from '../node/createNodeUdp';
+import { addFtxStations } from '../radio/band/addFtxStations';
 import { createBusyBand } from '../radio/band/createBusyBand';
 import { TEST_CREDENTIALS } from '../radio/network/NetworkServer';
 import { SeededRandom } from '../simulation/SeededRandom';
@@ -28,7 +29,9 @@ runTool(async () => {
     random: new SeededRandom(Date.now()),
     udp: createNodeUdp(host),
   };
-  await new FakeRadio(platform, model, createBusyBand()).network.listen(port);
+  const fakeRadio = new FakeRadio(platform, model, createBusyBand());
+  addFtxStations(fakeRadio, platform.clock);
+  await fakeRadio.network.listen(port);
   const { username, password } = TEST_CREDENTIALS;
   console.log(`Fake ${model} on ${host}:${port}. User name "${username}", password "${password}".`);
 });

@@ -5,6 +5,7 @@ import {
   type ExternalControlServices,
 } from './createExternalControlServices';
 import { createLogbookServices, type LogbookServices } from './logbook/createLogbookServices';
+import { createDigitalServices, type DigitalServices } from './modes/digital/createDigitalServices';
 import { createFaxServices, type FaxServices } from './modes/fax/createFaxServices';
 import type { Platform } from './platform/Platform';
 import { createSpotServices, type SpotServices } from './spots/createSpotServices';
@@ -13,6 +14,7 @@ export type Services = CoreServices &
   LogbookServices &
   ControlServices &
   SpotServices &
+  DigitalServices &
   FaxServices &
   ExternalControlServices;
 
@@ -22,6 +24,7 @@ export function createServices(platform: Platform): Services {
   const logbook = createLogbookServices(core);
   const controls = createControlServices(core);
   const spots = createSpotServices(core);
+  const digital = createDigitalServices({ ...core, ...logbook, ...spots });
   const fax = createFaxServices(core);
   const externalControl = createExternalControlServices(core);
   return {
@@ -29,6 +32,7 @@ export function createServices(platform: Platform): Services {
     ...logbook,
     ...controls,
     ...spots,
+    ...digital,
     ...fax,
     ...externalControl,
   };

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { ControlsTab } from '../controls/ControlsTab';
+import { DigitalDisplay } from '../digital/DigitalDisplay';
+import { DigitalTab } from '../digital/DigitalTab';
 import { FaxDisplay } from '../fax/FaxDisplay';
 import { FaxTab } from '../fax/FaxTab';
 import { MemoriesTab } from '../memories/MemoriesTab';
@@ -17,6 +19,7 @@ export interface OperateTab {
 
 export const OPERATE_TABS: readonly OperateTab[] = [
   { name: 'Controls', Content: ControlsTab, Display: ScopeDisplay, isCompact: false },
+  { name: 'Digital', Content: DigitalTab, Display: DigitalDisplay, isCompact: true },
   { name: 'Fax', Content: FaxTab, Display: FaxDisplay, isCompact: true },
   { name: 'Memories', Content: MemoriesTab, Display: ScopeDisplay, isCompact: true },
 ];

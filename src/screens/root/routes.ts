@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type OperateTabParams = {
   Controls: undefined;
+  Digital: undefined;
   Memories: undefined;
   Fax: undefined;
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen, ScrollContent } from '../../../components';
+import { FtxSettingsSection } from '../digital/FtxSettingsSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { StationSection } from './StationSection';
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <StationSection />
         <DisplaySection />
+        <FtxSettingsSection />
         <AboutSection />
       </ScrollContent>
     </Screen>
