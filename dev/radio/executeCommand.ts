@@ -28,9 +28,9 @@ function accessAntenna(rig: Rig, data: Uint8Array): CommandOutcome {
   const { maxAntennaData } = rig.specification;
   if (!maxAntennaData) return false;
   if (data.length === 0) return rig.antennaData;
-  if (data.length !== maxAntennaData.length) return false;
+  if (data.length > maxAntennaData.length) return false;
   if (data.some((byte, index) => byte > maxAntennaData[index])) return false;
-  rig.antennaData = [...data];
+  rig.antennaData = rig.antennaData.map((byte, index) => data[index] ?? byte);
   return true;
 }
 

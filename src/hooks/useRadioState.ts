@@ -23,6 +23,17 @@ export function useHasParameter(name: ParameterName): boolean {
   return useStore(useServices().parameters.capabilities, ({ table }) => name in table);
 }
 
+/** Returns the formatted value of a parameter, or a dash until the radio has reported it. */
+export function useParameterText<Name extends ParameterName>(
+  name: Name,
+  formatValue: (value: RadioState[Name]) => string,
+): string {
+  const isKnown = useStore(useServices().parameters.capabilities, ({ knownNames }) =>
+    knownNames.includes(name),
+  );
+  return useRadioState((state) => (isKnown ? formatValue(state[name]) : '–'));
+}
+
 /** True while the radio refuses to report a parameter that its model has. */
 export function useIsParameterRefused(name: ParameterName): boolean {
   return useStore(useServices().parameters.capabilities, ({ refusalCounts }) =>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card, Column, Row, SPACING, useLayoutSize } from '../../../components';
 import { MuteButton } from '../../components/MuteButton';
+import { QuickLogButton } from '../../components/QuickLogButton';
 import { PttButton } from '../../components/transmit/PttButton';
 import { useHasTransmitter } from '../../hooks/useConnection';
 import { VolumeSlider } from './AudioTile';
@@ -39,6 +40,7 @@ export function ControlsTab(): ReactNode {
             <VolumeSlider isLabelHidden />
           </Column>
         )}
+        <QuickLogButton />
       </Row>
     </Column>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChoiceRow, type Option, Slider, SwitchRow } from '../../../components';
 import { formatPercent } from '../../components/formatControls';
-import { useHasParameter, useParameter } from '../../hooks/useRadioState';
+import { useHasParameter, useParameter, useParameterText } from '../../hooks/useRadioState';
 import type { WritableParameterName } from '../../services/radio/RadioParameters';
 import type { ParameterNameOf, RadioState } from '../../services/radio/RadioState';
 
@@ -21,8 +21,9 @@ export function ParameterSlider({
   ...props
 }: ParameterSliderProps): ReactNode {
   const [value, setValue] = useParameter(name);
+  const valueText = useParameterText(name, formatValue);
   if (!useHasParameter(name)) return null;
-  return <Slider {...props} value={value} valueText={formatValue(value)} onChange={setValue} />;
+  return <Slider {...props} value={value} valueText={valueText} onChange={setValue} />;
 }
 
 interface ParameterSwitchProps {

@@ -12,7 +12,7 @@ import {
 import { formatHertz, formatMode, formatSigned } from '../../components/format';
 import { formatPercent } from '../../components/formatControls';
 import { useHasTransmitter, useRadioModel } from '../../hooks/useConnection';
-import { useParameter, useRadioState } from '../../hooks/useRadioState';
+import { useParameter, useParameterText, useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { useFilterWidthHz } from '../../hooks/useTuning';
 import { getFilterWidthsHz, isDataCapableMode } from '../../services/radio/radioModes';
@@ -125,11 +125,12 @@ function PassbandTuning(): ReactNode {
 
 export function AgcTile(): ReactNode {
   const [agcSpeed, setAgcSpeed] = useParameter('agcSpeed');
+  const speedText = useParameterText(
+    'agcSpeed',
+    (speed) => SPEED_OPTIONS.find(({ value }) => value === speed)?.label ?? '',
+  );
   return (
-    <SheetTile
-      label="AGC"
-      value={SPEED_OPTIONS.find(({ value }) => value === agcSpeed)?.label ?? ''}
-    >
+    <SheetTile label="AGC" value={speedText}>
       <SegmentedControl
         label="AGC"
         options={SPEED_OPTIONS}
@@ -146,10 +147,10 @@ function formatSquelch(percent: number): string {
 }
 
 export function SquelchTile(): ReactNode {
-  const percent = useRadioState((state) => state.squelchPercent);
+  const levelText = useParameterText('squelchPercent', formatSquelch);
   const isDualWatch = useRadioState((state) => state.isDualWatch);
   return (
-    <SheetTile label="Squelch" value={formatSquelch(percent)}>
+    <SheetTile label="Squelch" value={levelText}>
       <ParameterSlider
         name="squelchPercent"
         label={isDualWatch ? 'Main' : 'Threshold'}

@@ -9,7 +9,12 @@ import {
   useToast,
 } from '../../../components';
 import { formatVolts } from '../../components/formatControls';
-import { useIsParameterRefused, useParameter, useRadioState } from '../../hooks/useRadioState';
+import {
+  useIsParameterRefused,
+  useParameter,
+  useParameterText,
+  useRadioState,
+} from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useIsOnAir, useTransmit } from '../../hooks/useTransmit';
@@ -27,7 +32,6 @@ const TUNER_APPEARANCES: Record<TunerState, { value: string; color: ColorName }>
 };
 
 export function PowerTile(): ReactNode {
-  const percent = useRadioState((state) => state.rfPowerPercent);
   const maxWatts =
     useRatedPowerWatts() * useRadioState((state) => getCarrierPowerRatio(state.mode.name));
   const supply = useRadioState((state) => formatVolts(state.supplyVolts));
@@ -35,7 +39,11 @@ export function PowerTile(): ReactNode {
   const formatPower = (value: number): string =>
     value === 0 ? 'Min' : `${Math.ceil((value * maxWatts) / 10) / 10} W`;
   return (
-    <SheetTile label="RF power" sheetTitle="Transmit" value={formatPower(percent)}>
+    <SheetTile
+      label="RF power"
+      sheetTitle="Transmit"
+      value={useParameterText('rfPowerPercent', formatPower)}
+    >
       <Column gap="none">
         <ParameterSlider name="rfPowerPercent" label="RF power" formatValue={formatPower} />
         <ParameterSwitch
@@ -60,6 +68,7 @@ export function TunerTile(): ReactNode {
   const { tuner } = useServices();
   const showToast = useToast();
   const tunerState = useRadioState((state) => state.tunerState);
+  const value = useParameterText('tunerState', (state) => TUNER_APPEARANCES[state].value);
   const isMissing = useIsParameterRefused('tunerState');
   useSubscription(tuner.onResult, ({ isMatched }) => {
     if (isMatched) showToast('Antenna tuned');
@@ -73,7 +82,7 @@ export function TunerTile(): ReactNode {
     );
   }
   return (
-    <SheetTile label="Tuner" {...TUNER_APPEARANCES[tunerState]}>
+    <SheetTile label="Tuner" value={value} color={TUNER_APPEARANCES[tunerState].color}>
       <TunerControls />
     </SheetTile>
   );

@@ -32,7 +32,8 @@ export function MemoriesTab(): ReactNode {
   const [chosenGroup, setChosenGroup] = useState<string>();
   const group =
     chosenGroup !== undefined && channelsByGroup.has(chosenGroup) ? chosenGroup : undefined;
-  const addChannel = (): void => navigation.navigate('MemoryEditor', { group });
+  const addChannel = (): void =>
+    navigation.navigate('MemoryEditor', { group: group ?? channels[0]?.group });
 
   return (
     <Column gap="none" isFlexible>

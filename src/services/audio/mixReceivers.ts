@@ -1,4 +1,4 @@
-import { INITIAL_RADIO_STATE, isSquelchInUse, type RadioState } from '../radio/RadioState';
+import { isSquelchInUse, type RadioState } from '../radio/RadioState';
 import type { AudioPreferences } from './audioPreferences';
 
 /** Keeps the sum of two receivers about as loud as one. */
@@ -14,7 +14,7 @@ export function mixReceivers(
   channels: readonly Float32Array[],
   preferences: AudioPreferences,
   { left, right }: StereoBlock,
-  radio: RadioState = INITIAL_RADIO_STATE,
+  radio: RadioState,
 ): void {
   // Muting plays silence, because iOS suspends a background app whose audio stops.
   const isSilent = preferences.isMuted || (!radio.isSquelchOpen && isSquelchInUse(radio));

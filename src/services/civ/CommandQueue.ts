@@ -4,6 +4,9 @@ import type { FrameRole } from '../transport/RadioTransport';
 import { REPLY_OK, REPLY_REFUSED } from './frames';
 
 const REPLY_TIMEOUT_MS = 1_000;
+/** Far longer than the few milliseconds in which a radio executes a command. */
+const PIPELINE_INTERVAL_MS = 50;
+const MAX_PIPELINE_LENGTH = 8;
 
 interface Selection {
   selectBody: readonly number[];
@@ -36,11 +39,16 @@ interface Entry {
   cancelTimeout?: CancelTimer;
 }
 
-/** Keeps one command outstanding, because the OK and refused replies do not name their command. */
+/**
+ * Keeps one command outstanding, because the OK and refused replies do not name their command.
+ * Only the successive values of one dragged control are pipelined, as their replies mean the same.
+ */
 export class CommandQueue {
   private queued: Entry[] = [];
-  /** In the order sent. Only a release makes it longer than one. */
+  /** In the order sent. */
   private outstanding: Entry[] = [];
+  /** Set for PIPELINE_INTERVAL_MS after each command with a replacementKey. */
+  private cancelPipelineDelay?: CancelTimer;
 
   constructor(
     private readonly clock: Clock,
@@ -103,10 +111,28 @@ export class CommandQueue {
   }
 
   private sendNext(): void {
-    if (this.outstanding.length > 0) return;
+    if (this.outstanding.length > 0 && !this.canPipeline(this.queued[0]?.command)) return;
     const entry = this.queued.shift();
     if (entry?.command.selection) this.sendWithSelection(entry, entry.command.selection);
     else if (entry) this.send(entry);
+  }
+
+  private canPipeline(next: Command | undefined): boolean {
+    if (!next?.replacementKey || next.selection || this.cancelPipelineDelay) return false;
+    return (
+      this.outstanding.length < MAX_PIPELINE_LENGTH &&
+      this.outstanding.every(
+        ({ command }) => command.replacementKey === next.replacementKey && !command.selection,
+      )
+    );
+  }
+
+  private restartPipelineDelay(): void {
+    this.cancelPipelineDelay?.();
+    this.cancelPipelineDelay = this.clock.setTimeout(() => {
+      this.cancelPipelineDelay = undefined;
+      this.sendNext();
+    }, PIPELINE_INTERVAL_MS);
   }
 
   /** Without a confirmed selection the command is not sent: it would reach the wrong receiver. */
@@ -134,6 +160,7 @@ export class CommandQueue {
       () => this.settle(entry, { status: 'timeout' }),
       REPLY_TIMEOUT_MS,
     );
+    if (entry.command.replacementKey) this.restartPipelineDelay();
     this.sendCommand(entry.command);
   }
 

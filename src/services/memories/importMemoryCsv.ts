@@ -22,7 +22,7 @@ export const MAX_MEMORY_FILE_BYTES = 5_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header must start within this many characters, which leaves room for title rows. */
 const HEADER_SEARCH_LENGTH = 8_192;
-const ROWS_PER_STEP = 40;
+const ROWS_PER_STEP = 20;
 
 export class MemoryFileError extends CodedError<'missingHeader'> {}
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 /** The characters parsed at once, which bounds both the length of a row and the time of a step. */
-const WINDOW_LENGTH = 8_192;
+const WINDOW_LENGTH = 4_096;
 
 export interface CsvDialect {
   delimiter: string;

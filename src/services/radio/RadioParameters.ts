@@ -25,12 +25,18 @@ interface Capabilities {
   table: ParameterTable;
   /** How many consecutive reads of each parameter the radio has refused. */
   refusalCounts: Partial<Record<ParameterName, number>>;
+  /** The parameters that have been read or written. The others still hold their initial value. */
+  knownNames: readonly ParameterName[];
 }
 
 /** Reads and writes the radio's parameters, and holds their latest values. */
 export class RadioParameters {
   readonly store = createStore<RadioState>(() => INITIAL_RADIO_STATE);
-  readonly capabilities = createStore<Capabilities>(() => ({ table: {}, refusalCounts: {} }));
+  readonly capabilities = createStore<Capabilities>(() => ({
+    table: {},
+    refusalCounts: {},
+    knownNames: [],
+  }));
   private readonly refusalEmitter = new Emitter<ParameterName>();
   /** The radio has refused a write. The store returns to the real value. */
   readonly onRefusal = this.refusalEmitter.subscribe;
@@ -110,6 +116,7 @@ export class RadioParameters {
     const body = [...prefix, ...writeCommand, ...codec.encode(value)];
     // The store changes first, so that a safety release that it causes precedes the write.
     this.store.setState({ [name]: value });
+    this.markKnown(name);
     const pendingWrite = this.civ.write(body, { replacementKey: name, selection });
     this.pendingWrites.set(name, pendingWrite);
     const { status } = await pendingWrite;
@@ -129,6 +136,7 @@ export class RadioParameters {
   /** Not shown during a write, because the report predates it and would move the control back. */
   applyReportedValue<Name extends ParameterName>(name: Name, value: RadioState[Name]): void {
     this.confirmedState[name] = value;
+    this.markKnown(name);
     if (this.pendingWrites.has(name) || shallow(value, this.store.getState()[name])) return;
     this.store.setState({ [name]: value });
   }
@@ -143,6 +151,12 @@ export class RadioParameters {
     this.capabilities.setState({ refusalCounts: { ...refusalCounts, [name]: count } });
   }
 
+  private markKnown(name: ParameterName): void {
+    const { knownNames } = this.capabilities.getState();
+    if (!knownNames.includes(name))
+      this.capabilities.setState({ knownNames: [...knownNames, name] });
+  }
+
   private get table(): ParameterTable {
     return this.capabilities.getState().table;
   }
@@ -151,7 +165,7 @@ export class RadioParameters {
     const { model } = this.connection;
     if (!model) return;
     const table = createParameterTable(model, this.store.getState().isSatelliteMode);
-    this.capabilities.setState({ table, refusalCounts: {} });
+    this.capabilities.setState({ table, refusalCounts: {}, knownNames: [] });
   }
 
   private getRoute(name: ParameterName): CommandRoute {
