@@ -9,7 +9,7 @@ function createBusyQueue() {
   const sent = [];
   const queue = new CommandQueue(clock, ({ body }) => sent.push(body[0]));
   const write = (code, options) => queue.enqueue({ body: [code], isRead: false, ...options });
-  const acknowledgeAll = () => [1, 2, 3, 4].forEach(() => queue.handleReply(OK));
+  const acknowledgeAll = () => [1, 2, 3, 4, 5].forEach(() => queue.handleReply(OK));
   return { clock, sent, queue, write, acknowledgeAll, firstResult: write(1) };
 }
 
@@ -48,6 +48,54 @@ it('sends only the newest value of one replacement key', () => {
 
   expect(sent).toEqual([1, 4]);
 });
+
+it('keeps a value that a later command without a key depends on', () => {
+  const { write, sent, acknowledgeAll } = createBusyQueue();
+  write(2, { replacementKey: 'frequency' });
+  write(3, { role: 'key' });
+  write(4, { replacementKey: 'frequency' });
+
+  acknowledgeAll();
+
+  expect(sent).toEqual([1, 2, 3, 4]);
+});
+
+it('sends nothing between a selection, its command and the restoring write', () => {
+  const { write, sent, acknowledgeAll } = createBusyQueue();
+  write(3, { selection: { selectBody: [2], restoreBody: [4] } });
+  write(5);
+
+  acknowledgeAll();
+
+  expect(sent).toEqual([1, 2, 3, 4, 5]);
+});
+
+it('omits a command whose selection is refused', () => {
+  const { write, sent, queue } = createBusyQueue();
+  write(3, { selection: { selectBody: [2], restoreBody: [4] } });
+  queue.handleReply(OK);
+
+  queue.handleReply(Uint8Array.of(0xfa));
+
+  expect(sent).toEqual([1, 2, 4]);
+});
+
+it.each([
+  ['frequency', [1, 2, 3]],
+  ['mode', [1, 2]],
+])(
+  'after 50 ms without a reply to a frequency, a %s leaves the commands %j sent',
+  async (replacementKey, expected) => {
+    const { clock, queue, write, sent } = createBusyQueue();
+    write(2, { replacementKey: 'frequency' });
+    queue.handleReply(OK);
+    write(3, { replacementKey });
+
+    await clock.advanceTimeMs(50);
+
+    expect(sent).toEqual(expected);
+  },
+);
 
 it('sends a command before a poll that was queued earlier', () => {
   const { write, sent, acknowledgeAll } = createBusyQueue();

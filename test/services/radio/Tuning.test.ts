@@ -1,4 +1,5 @@
 import { createToneSignal } from '../../../dev/radio/band/BandSignal';
+import { NETWORK_PROFILES } from '../../../dev/simulation/MemoryNetwork';
 import { createConnectedStation } from '../../../dev/simulation/station';
 import { findBand } from '../../../src/services/bandPlan/bands';
 import { parseFrequencyHz } from '../../../src/services/radio/parseFrequency';
@@ -73,6 +74,65 @@ it('selects LSB with the 40 m band', async () => {
     mode: { name: 'LSB' },
   });
 });
+
+it('returns to the last frequency and mode of a band', async () => {
+  const { tuning, clock, fakeRadio } = await createConnectedStation();
+  await clock.waitForPromise(tuning.tuneTo(7_074_000, 'USB', true));
+  await clock.waitForPromise(tuning.tuneTo(21_030_000, 'CW'));
+
+  tuning.selectBand(findBand(7_000_000), 1);
+  await clock.advanceTimeMs(100);
+
+  expect(fakeRadio.rig.selectedVfo).toMatchObject({
+    frequencyHz: 7_074_000,
+    mode: { name: 'USB', isData: true },
+  });
+});
+
+it.each([
+  [14_225_000, 1, 18_130_000],
+  [14_225_000, -1, 10_120_000],
+  [9_410_000, 1, 10_120_000],
+  [432_200_000, 1, 1_850_000],
+])('steps from %i Hz by %i band to %i Hz', async (frequencyHz, direction, expectedHz) => {
+  const { tuning, parameters } = await createConnectedStation();
+  void tuning.setFrequency(frequencyHz);
+
+  tuning.stepBand(direction, 1);
+
+  expect(parameters.store.getState().frequencyHz).toBe(expectedHz);
+});
+
+it.each([
+  ['the dial', (tuning) => tuning.tuneBySteps(3)],
+  ['a waterfall drag', (tuning) => tuning.tuneNear(14_230_000)],
+  ['a waterfall tap', (tuning) => tuning.centerPassbandOn(14_234_700, 128)],
+  ['a band step', (tuning) => tuning.stepBand(1, 1)],
+])('ignores %s while tuning is locked', async (_input, applyInput) => {
+  const { tuning, clock, fakeRadio } = await createConnectedStation();
+  tuning.preferences.update({ isLocked: true });
+
+  applyInput(tuning);
+  await clock.advanceTimeMs(100);
+
+  expect(fakeRadio.rig.selectedVfo.frequencyHz).toBe(14_225_000);
+});
+
+it.each([1, 2, 3])(
+  'is on the final frequency 400 ms after a drag over LTE, with seed %i',
+  async (seed) => {
+    const { tuning, clock, fakeRadio, platform } = await createConnectedStation({ seed });
+    platform.network.profile = NETWORK_PROFILES.lte;
+    for (let touchIndex = 0; touchIndex < 60; touchIndex++) {
+      await clock.advanceTimeMs(16);
+      tuning.tuneBySteps(1);
+    }
+
+    await clock.advanceTimeMs(400);
+
+    expect(fakeRadio.rig.selectedVfo.frequencyHz).toBe(14_231_000);
+  },
+);
 
 it('tunes to the carrier of a tapped USB signal', async () => {
   const { tuning, parameters } = await createConnectedStation();
