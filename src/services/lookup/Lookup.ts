@@ -1,11 +1,44 @@
+import { parseCallsign } from '@ham2k/lib-callsigns';
 import type { CoreServices } from '../createCoreServices';
-import { getLocatorCenter } from '../geo/locator';
-import { LookupCache } from './LookupCache';
+import { type Coordinates, getLocatorCenter } from '../geo/locator';
+import type { LogbookServices } from '../logbook/createLogbookServices';
+import type { Qso } from '../logbook/Qso';
+import { type Country, findCountry } from './countries';
+import { LookupAccount } from './LookupAccount';
+import { LookupCache, type LookupRecord } from './LookupCache';
+import { LookupError, type StationDetails } from './LookupProvider';
 
+export interface LookupResult {
+  call: string;
+  /** Absent when call is not found. */
+  record?: LookupRecord;
+  /** Why no callbook could answer. record is then from the cache. */
+  problem?: 'offline' | LookupError['code'];
+  prefixCountry?: Country;
+  /** From record, or else the centre of prefixCountry. */
+  position?: Coordinates;
+  isPositionApproximate: boolean;
+}
+
+type LookupDependencies = Pick<CoreServices, 'platform' | 'storage' | 'taskRunner'> &
+  Pick<LogbookServices, 'logbook'>;
+
+function getBaseCall(call: string): string {
+  return parseCallsign(call).baseCall ?? call;
+}
+
+function getRecordPosition({ lat, lon, grid = '' }: StationDetails): Coordinates | undefined {
+  if (lat === undefined || lon === undefined) return getLocatorCenter(grid);
+  return { latitude: lat, longitude: lon };
+}
+
+/** Finds out who and where a station is. Every call is in upper case. */
 export class Lookup {
+  readonly account: LookupAccount;
   private readonly cache: LookupCache;
 
-  constructor(dependencies: Pick<CoreServices, 'platform' | 'storage' | 'taskRunner'>) {
+  constructor(private readonly dependencies: LookupDependencies) {
+    this.account = new LookupAccount(dependencies);
     this.cache = new LookupCache(dependencies);
   }
 
@@ -13,5 +46,55 @@ export class Lookup {
   learnGrid(call: string, grid: string): void {
     // The FT8 sign-off RR73 is also a valid locator.
     if (grid !== 'RR73' && getLocatorCenter(grid)) this.cache.addDetails(call, { grid }, 'decode');
+  }
+
+  /** Asks the callbook if the operator has an account, and falls back to the cache. Never rejects. */
+  async lookUpCall(call: string): Promise<LookupResult> {
+    const problem = await this.refreshRecord(getBaseCall(call));
+    if (!this.findRecord(call)) await this.learnFromLog(call);
+    return { ...this.getCachedResult(call), problem };
+  }
+
+  getCachedResult(call: string): LookupResult {
+    const record = this.findRecord(call);
+    const prefixCountry = findCountry(call);
+    const recordPosition = record && getRecordPosition(record);
+    const position = recordPosition ?? prefixCountry;
+    return { call, record, prefixCountry, position, isPositionApproximate: !recordPosition };
+  }
+
+  private learnQso({ call, name, grid, state, country }: Qso): void {
+    if (name || grid || state) this.cache.addDetails(call, { name, grid, state, country }, 'log');
+  }
+
+  /** An imported log can exceed the cache, so its QSOs are learned on demand. */
+  private async learnFromLog(call: string): Promise<void> {
+    const history = await this.dependencies.logbook.getCallHistory(call).catch(() => undefined);
+    history?.recentQsos.reverse().forEach((qso) => this.learnQso(qso));
+  }
+
+  private findRecord(call: string): LookupRecord | undefined {
+    const baseCall = getBaseCall(call);
+    const record = this.cache.getRecord(call);
+    const homeRecord = this.cache.getRecord(baseCall);
+    if (!homeRecord) return record;
+    const { name, source, fetchedAt } = homeRecord;
+    if (record) return { ...record, name: record.name ?? name };
+    const isAbroad = findCountry(call) !== findCountry(baseCall);
+    return isAbroad ? { call, name, source, fetchedAt } : homeRecord;
+  }
+
+  private async refreshRecord(call: string): Promise<LookupResult['problem']> {
+    if (!this.dependencies.platform.networkStatus.getState().isOnline) return 'offline';
+    const { callbookName } = this.account.store.getState();
+    if (!callbookName) return undefined;
+    try {
+      const provider = await this.account.getProvider();
+      const details = await provider.lookup(call);
+      if (details) this.cache.addDetails(call, details, callbookName);
+      return undefined;
+    } catch (error) {
+      return error instanceof LookupError ? error.code : 'unavailable';
+    }
   }
 }

@@ -3,34 +3,110 @@ import { findBand } from '../bandPlan/bands';
 import type { CoreServices } from '../createCoreServices';
 import { Throttle } from '../scheduling/Throttle';
 import { getRegion } from '../settings/settings';
-import type { Spot, SpotReport } from './Spot';
-import { inferMode } from './spotModes';
+import type { Alerts } from './Alerts';
+import { createSpotId, type Spot, type SpotReport, spotReportSchema } from './Spot';
+import { getModeGroup, inferMode } from './spotModes';
 
-const MAX_SPOT_COUNT = 1_000;
+export const MAX_SPOT_COUNT = 1_000;
+/** A decoder hears an active station again within minutes; the cluster reports it only once. */
+const LIFETIMES_MS = { cluster: 30 * 60_000, ft8: 5 * 60_000, psk: 10 * 60_000 };
 const PUBLISH_INTERVAL_MS = 1_000;
+const EXPIRY_INTERVAL_MS = 15_000;
+const MAX_SAVED_SPOT_COUNT = 100;
+const STORAGE_KEY = 'spots';
+
+interface SpotStoreDependencies extends Pick<CoreServices, 'platform' | 'settings' | 'storage'> {
+  alerts: Alerts;
+}
+
+function isExpired({ at, source }: SpotReport, nowMs: number): boolean {
+  return nowMs - at >= LIFETIMES_MS[source];
+}
 
 /** The recent spots from every source, newest first. Changes are published in batches. */
 export class SpotStore {
   readonly store = createStore<readonly Spot[]>(() => []);
   private readonly spotsById = new Map<string, Spot>();
   private readonly publishThrottle: Throttle;
+  private readonly expiryThrottle: Throttle;
 
-  constructor(private readonly dependencies: Pick<CoreServices, 'platform' | 'settings'>) {
-    const { clock } = dependencies.platform;
+  constructor(private readonly dependencies: SpotStoreDependencies) {
+    const { alerts, platform, storage } = dependencies;
+    const { clock, lifecycle } = platform;
     this.publishThrottle = new Throttle(clock, PUBLISH_INTERVAL_MS, () => this.publishSpots());
+    this.expiryThrottle = new Throttle(clock, EXPIRY_INTERVAL_MS, () => this.removeExpiredSpots());
+    alerts.onPatternsChange(() => this.updateAlertPatterns());
+
+    const savedSpots = storage.openList({ key: STORAGE_KEY, recordSchema: spotReportSchema });
+    for (const report of savedSpots.getState()) this.mergeReport(report);
+    lifecycle.onChange((state) => {
+      if (state !== 'background' || this.spotsById.size === 0) return;
+      const newestSpots = this.store.getState().slice(0, MAX_SAVED_SPOT_COUNT);
+      storage.reportWriteFailure(STORAGE_KEY, () => savedSpots.save(newestSpots));
+    });
   }
 
+  /** Ignores a report that has expired or is older than the spot that it would replace. */
   addSpot(report: SpotReport): void {
+    const spot = this.mergeReport(report);
+    if (spot?.alertPattern) this.dependencies.alerts.reportMatch(spot);
+  }
+
+  findSpot(id: string): Spot | undefined {
+    const spot = this.spotsById.get(id);
+    const nowMs = this.dependencies.platform.clock.getEpochMs();
+    return spot && !isExpired(spot, nowMs) ? spot : undefined;
+  }
+
+  private mergeReport(report: SpotReport): Spot | undefined {
+    const { alerts, platform, settings } = this.dependencies;
+    if (isExpired(report, platform.clock.getEpochMs())) return undefined;
     const band = findBand(report.freqHz)?.name;
-    const mode = report.mode ?? inferMode(report, getRegion(this.dependencies.settings.getState()));
-    const id = `${report.source} ${report.call} ${band} ${mode}`;
-    this.spotsById.set(id, { ...report, id, band, mode });
+    const mode = report.mode ?? inferMode(report, getRegion(settings.getState()));
+    const id = createSpotId(report, band, getModeGroup(mode));
+    const previous = this.spotsById.get(id);
+    if (previous && previous.at > report.at) return undefined;
+
+    const grid = report.grid ?? previous?.grid;
+    const spot = { ...report, id, band, mode, grid, alertPattern: alerts.findPattern(report.call) };
+    this.spotsById.set(id, spot);
+    if (this.spotsById.size >= 2 * MAX_SPOT_COUNT) this.sortAndEvictSpots();
     this.publishThrottle.requestRun();
+    return spot;
+  }
+
+  /** Evicts the oldest spots above the limit. A flood of other spots does not evict an alert. */
+  private sortAndEvictSpots(): Spot[] {
+    const spots = Array.from(this.spotsById.values()).sort((first, second) => second.at - first.at);
+    if (spots.length <= MAX_SPOT_COUNT) return spots;
+    const spotsByPriority = spots
+      .filter(({ alertPattern }) => alertPattern)
+      .concat(spots.filter(({ alertPattern }) => !alertPattern));
+    for (const { id } of spotsByPriority.slice(MAX_SPOT_COUNT)) this.spotsById.delete(id);
+    return spots.filter(({ id }) => this.spotsById.has(id));
   }
 
   private publishSpots(): void {
-    const spots = Array.from(this.spotsById.values()).sort((first, second) => second.at - first.at);
-    for (const { id } of spots.splice(MAX_SPOT_COUNT)) this.spotsById.delete(id);
-    this.store.setState(spots, true);
+    this.store.setState(this.sortAndEvictSpots(), true);
+    this.expiryThrottle.requestRun();
+  }
+
+  private removeExpiredSpots(): void {
+    const nowMs = this.dependencies.platform.clock.getEpochMs();
+    this.spotsById.forEach((spot) => {
+      if (!isExpired(spot, nowMs)) return;
+      this.spotsById.delete(spot.id);
+      this.publishThrottle.requestRun();
+    });
+    if (this.spotsById.size > 0) this.expiryThrottle.requestRun();
+  }
+
+  private updateAlertPatterns(): void {
+    this.spotsById.forEach((spot) => {
+      const alertPattern = this.dependencies.alerts.findPattern(spot.call);
+      if (alertPattern === spot.alertPattern) return;
+      this.spotsById.set(spot.id, { ...spot, alertPattern });
+      this.publishThrottle.requestRun();
+    });
   }
 }

@@ -1,14 +1,48 @@
 import type { CoreServices } from '../createCoreServices';
+import type { LogbookServices } from '../logbook/createLogbookServices';
 import { Lookup } from '../lookup/Lookup';
+import { Globe } from '../map/Globe';
+import type { PreferenceStore } from '../storage/Storage';
+import { createAlertNotifications } from './alertNotifications';
+import { Alerts } from './Alerts';
+import { ClusterClient } from './cluster/ClusterClient';
+import { SpotOutbox } from './cluster/SpotOutbox';
+import { openSpotFilter, type SpotFilter } from './spotFilter';
 import { SpotStore } from './SpotStore';
 
 export interface SpotServices {
+  alerts: Alerts;
+  cluster: ClusterClient;
+  globe: Globe;
   lookup: Lookup;
+  spotFilter: PreferenceStore<SpotFilter>;
+  spotOutbox: SpotOutbox;
   spots: SpotStore;
 }
 
 export function createSpotServices(
-  dependencies: Pick<CoreServices, 'platform' | 'settings' | 'storage' | 'taskRunner'>,
+  dependencies: Pick<CoreServices, 'platform' | 'settings' | 'storage' | 'taskRunner'> &
+    Pick<LogbookServices, 'logbook'>,
 ): SpotServices {
-  return { lookup: new Lookup(dependencies), spots: new SpotStore(dependencies) };
+  const { platform, storage, taskRunner } = dependencies;
+  const alerts = new Alerts(dependencies);
+  const spots = new SpotStore({ ...dependencies, alerts });
+  const cluster = new ClusterClient({ platform, storage, spots });
+  const lookup = new Lookup(dependencies);
+
+  alerts.onHits((hits) => {
+    for (const notification of createAlertNotifications(hits)) {
+      platform.notifications.showNotification(notification);
+    }
+  });
+
+  return {
+    alerts,
+    cluster,
+    globe: new Globe(platform.clock, taskRunner),
+    lookup,
+    spotFilter: openSpotFilter(storage),
+    spotOutbox: new SpotOutbox(cluster, platform.clock),
+    spots,
+  };
 }
