@@ -1,4 +1,10 @@
-import { BROADCAST_ADDRESS, decodeFrame, encodeFrame, REPLY_OK } from '../src/services/civ/frames';
+import {
+  BROADCAST_ADDRESS,
+  decodeFrame,
+  encodeFrame,
+  REPLY_OK,
+  REPLY_REFUSED,
+} from '../src/services/civ/frames';
 import { hasPrefix } from '../src/services/common/bytes';
 import { Emitter, type Unsubscribe } from '../src/services/common/Emitter';
 import { type ModelName, MODELS } from '../src/services/radio/models';
@@ -9,6 +15,7 @@ import { executeCommand } from './radio/executeCommand';
 import { NetworkServer } from './radio/network/NetworkServer';
 import type { RadioClient, RadioPort } from './radio/RadioPort';
 import { Rig } from './radio/Rig';
+import { RigKeyer, SEND_CW_COMMAND } from './radio/RigKeyer';
 import { RigOutput } from './radio/RigOutput';
 import { startRigTimers } from './radio/startRigTimers';
 
@@ -20,6 +27,7 @@ const POWER_ON_COMMAND = [0x18, 0x01];
 /** A simulated Icom radio that speaks the real wire protocols. */
 export class FakeRadio implements RadioPort {
   readonly rig: Rig;
+  readonly keyer: RigKeyer;
   readonly network: NetworkServer;
   private readonly commandEmitter = new Emitter<Uint8Array>();
   private readonly transmitAudioEmitter = new Emitter<Float32Array>();
@@ -43,6 +51,7 @@ export class FakeRadio implements RadioPort {
     readonly band: Band = { signals: [], hasNoise: false },
   ) {
     this.rig = new Rig(MODELS[modelName]);
+    this.keyer = new RigKeyer(platform.clock, this.rig);
     this.output = new RigOutput(this.rig, band);
     this.network = new NetworkServer(platform, this, this.rig.model);
     startRigTimers(this.rig, platform.clock);
@@ -103,6 +112,9 @@ export class FakeRadio implements RadioPort {
     } else if (hasPrefix(body, POWER_OFF_COMMAND)) {
       this.client?.sendFrame(encodeFrame(source, civAddress, [REPLY_OK]));
       this.enterStandby();
+    } else if (body[0] === SEND_CW_COMMAND) {
+      const reply = this.keyer.handleCommand(body.subarray(1)) ? REPLY_OK : REPLY_REFUSED;
+      this.client?.sendFrame(encodeFrame(source, civAddress, [reply]));
     } else {
       this.client?.sendFrame(encodeFrame(source, civAddress, executeCommand(this.rig, body)));
     }

@@ -6,6 +6,7 @@ import type { Preview } from './createPreview';
 import { LinkPanel } from './LinkPanel';
 import { PhonePanel } from './PhonePanel';
 import { RadioPanel } from './RadioPanel';
+import { SpotsPanel } from './SpotsPanel';
 
 const MIN_PANEL_WINDOW_WIDTH = 760;
 
@@ -24,6 +25,7 @@ export function PreviewPage({ preview }: { preview: Preview }): ReactNode {
           <LinkPanel preview={preview} />
           <RadioPanel preview={preview} />
           <PhonePanel preview={preview} />
+          <SpotsPanel preview={preview} />
         </ScrollView>
       )}
     </View>

@@ -11,11 +11,12 @@ import {
 } from '../simulation/createSimulatedPlatform';
 import { installFakeRadio } from '../simulation/installFakeRadio';
 import { connectBrowserFiles } from './connectBrowserFiles';
+import { addSampleSpotAccounts, createSpotStandIns, type SpotStandIns } from './createSpotStandIns';
 import { playInBrowser } from './playInBrowser';
 import { addSampleMemories } from './sampleMemories';
 import { addSampleRadios, SAMPLE_RADIOS } from './sampleRadios';
 
-export interface Preview {
+export interface Preview extends SpotStandIns {
   platform: SimulatedPlatform;
   services: Services;
   fakeRadios: Partial<Record<ModelName, FakeRadio>>;
@@ -34,10 +35,12 @@ export async function createPreview(scenario: string | null): Promise<Preview> {
   }
   for (const fakeRadio of Object.values(fakeRadios)) addFtxStations(fakeRadio, platform.clock);
 
+  const spotStandIns = await createSpotStandIns(platform);
   const services = createServices(platform);
   if (scenario !== 'empty') {
     await addSampleRadios(services);
+    await addSampleSpotAccounts(services);
     await addSampleMemories(services);
   }
-  return { platform, services, fakeRadios };
+  return { platform, services, fakeRadios, ...spotStandIns };
 }

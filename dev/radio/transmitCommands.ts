@@ -31,7 +31,6 @@ export const TRANSMIT_COMMANDS: CommandHandlers = {
   '15 11': (rig) => encodeBcd(Math.round(213 * rig.outputPowerRatio ** 0.575), 2),
   '15 12': (rig) => encodeBcd(rig.isTransmitting ? rig.swrLevel : 0, 2),
   '15 13': (rig) => encodeBcd(Math.round(90 * rig.modulationPeak), 2),
-  '17 FF': () => true,
   '15 15': (rig) => encodeBcd(SUPPLY_LEVELS[rig.model.name] ?? DEFAULT_SUPPLY_LEVEL, 2),
   '1C 00': (rig, data) =>
     data.length === 0 ? [Number(rig.isTransmitting)] : rig.setPtt(data[0] === 1),

@@ -5,6 +5,7 @@ import { MemoryDatabase } from './MemoryDatabase';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryInternet } from './MemoryInternet';
 import { MemoryNetwork } from './MemoryNetwork';
+import { MemoryNotifications } from './MemoryNotifications';
 import { MemoryKeyValueStore, MemorySecureStore } from './memoryStores';
 import { SeededRandom } from './SeededRandom';
 import { SimulatedAudioDevice } from './SimulatedAudioDevice';
@@ -27,6 +28,7 @@ export interface SimulatedPlatform extends Platform {
   lifecycle: ManualLifecycle;
   midi: SimulatedMidiHost;
   network: MemoryNetwork;
+  notifications: MemoryNotifications;
   permissions: ManualPermissions;
   secureStore: MemorySecureStore;
   usb: SimulatedUsbHost;
@@ -60,6 +62,7 @@ export function createSimulatedPlatform(clock: Clock, seed = 1): SimulatedPlatfo
     midi: new SimulatedMidiHost(clock),
     network,
     networkStatus: internet.status,
+    notifications: new MemoryNotifications(),
     permissions: new ManualPermissions(),
     random: new SeededRandom(seed),
     secureStore: new MemorySecureStore(),

@@ -1,4 +1,5 @@
 import { decodeFax } from './decodeFax';
+import { TEXT_MODE_SUBCOMMANDS } from './decodeTextMode';
 import { runSubcommand } from './runSubcommand';
 
-runSubcommand({ fax: decodeFax });
+runSubcommand({ ...TEXT_MODE_SUBCOMMANDS, fax: decodeFax });

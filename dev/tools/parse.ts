@@ -1,5 +1,6 @@
 import { parseAdifFile } from './parseAdifFile';
+import { parseCluster } from './parseCluster';
 import { parseMemories } from './parseMemories';
 import { runSubcommand } from './runSubcommand';
 
-runSubcommand({ adif: parseAdifFile, memories: parseMemories });
+runSubcommand({ cluster: parseCluster, adif: parseAdifFile, memories: parseMemories });

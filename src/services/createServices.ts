@@ -7,6 +7,7 @@ import {
 import { createLogbookServices, type LogbookServices } from './logbook/createLogbookServices';
 import { createDigitalServices, type DigitalServices } from './modes/digital/createDigitalServices';
 import { createFaxServices, type FaxServices } from './modes/fax/createFaxServices';
+import { createTextModeServices, type TextModeServices } from './modes/text/createTextModeServices';
 import type { Platform } from './platform/Platform';
 import { createSpotServices, type SpotServices } from './spots/createSpotServices';
 
@@ -15,6 +16,7 @@ export type Services = CoreServices &
   ControlServices &
   SpotServices &
   DigitalServices &
+  TextModeServices &
   FaxServices &
   ExternalControlServices;
 
@@ -23,8 +25,9 @@ export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
   const logbook = createLogbookServices(core);
   const controls = createControlServices(core);
-  const spots = createSpotServices(core);
+  const spots = createSpotServices({ ...core, ...logbook });
   const digital = createDigitalServices({ ...core, ...logbook, ...spots });
+  const textModes = createTextModeServices({ ...core, ...logbook, ...spots });
   const fax = createFaxServices(core);
   const externalControl = createExternalControlServices(core);
   return {
@@ -33,6 +36,7 @@ export function createServices(platform: Platform): Services {
     ...controls,
     ...spots,
     ...digital,
+    ...textModes,
     ...fax,
     ...externalControl,
   };

@@ -2,6 +2,7 @@ import { getVoiceSideband } from '../../../src/services/bandPlan/bands';
 import { hashToFraction } from '../../simulation/SeededRandom';
 import type { Band, BandSignal } from './BandSignal';
 import { createFaxSignals } from './createFaxSignal';
+import { createTextSignals } from './createTextSignals';
 import { createVoiceSignal } from './createVoiceSignal';
 
 const PHONE_CENTERS_KHZ = [
@@ -29,6 +30,7 @@ export function createBusyBand(): Band {
     signals: [
       ...sidebandSignals,
       ...createFaxSignals(),
+      ...createTextSignals(),
       ...AM_FREQUENCIES_KHZ.map((frequencyKhz) => createVoiceSignal(frequencyKhz * 1000, 'am', 45)),
       ...FM_FREQUENCIES_KHZ.map((frequencyKhz) => createVoiceSignal(frequencyKhz * 1000, 'fm', 42)),
     ],

@@ -8,6 +8,8 @@ export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   outOfRange: 'Can’t transmit here: this frequency is outside the radio’s transmit range.',
   busy: 'The radio is still transmitting. Try again in a moment.',
   lockedOut: 'Transmit is blocked until you confirm the safety notice.',
+  notCwMode: 'Choose CW mode to send a macro.',
+  invalidMacro: 'Can’t send this macro yet. Tap it on the CW tab to see what it needs.',
   microphoneDenied: 'Allow the microphone in the phone’s settings to talk.',
   notVoiceMode: 'Choose a voice mode to talk: LSB, USB, AM, FM or DV.',
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useLayoutSize } from '../../../components';
 import { useConnection } from '../../hooks/useConnection';
@@ -30,6 +31,8 @@ export function OperateLayout({
   const [{ width }, handleLayout] = useLayoutSize();
   const isLost = useConnection((state) => state.link === 'lost');
   const isWide = width >= TWO_COLUMN_MIN_WIDTH;
+  // On a small phone, a send box has room above the keyboard only without the display.
+  const isTyping = useKeyboardState((state) => state.isVisible);
   const isCompact = tab.isCompact && !isWide;
   const stackedStyle = isCompact ? styles.flexible : styles.controls;
 
@@ -54,7 +57,7 @@ export function OperateLayout({
           <View
             style={[
               styles.display,
-              isCompact && styles.compactDisplay,
+              isCompact && (isTyping ? styles.collapsedDisplay : styles.compactDisplay),
               isWide && styles.wideDisplay,
             ]}
           >
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
   readouts: { gap: 2, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   display: { flexGrow: 1, height: MIN_DISPLAY_HEIGHT },
   compactDisplay: { height: COMPACT_DISPLAY_HEIGHT },
+  collapsedDisplay: { height: 0, overflow: 'hidden' },
   wideDisplay: { height: 0 },
   controls: { flexShrink: 1, height: CONTROLS_HEIGHT },
   sideColumn: { width: '48%', maxWidth: MAX_SIDE_COLUMN_WIDTH },

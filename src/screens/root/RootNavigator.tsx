@@ -6,6 +6,8 @@ import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
 import { FaxChartScreen } from '../fax/FaxChartScreen';
 import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
+import { MacroEditorScreen } from '../macros/MacroEditorScreen';
+import { MacrosScreen } from '../macros/MacrosScreen';
 import { MemoryEditorScreen } from '../memories/MemoryEditorScreen';
 import { OperateScreen } from '../operate/OperateScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
@@ -58,6 +60,8 @@ export function RootNavigator(): ReactNode {
       <RootStack.Group screenLayout={({ children }) => <DetailLayout>{children}</DetailLayout>}>
         <RootStack.Screen name="FaxChart" component={FaxChartScreen} />
         <RootStack.Screen name="FaxGallery" component={FaxGalleryScreen} />
+        <RootStack.Screen name="MacroEditor" component={MacroEditorScreen} />
+        <RootStack.Screen name="Macros" component={MacrosScreen} />
         <RootStack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />

@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ModeFamily } from '../../services/modes/text/modem';
 
 export type OperateTabParams = {
   Controls: undefined;
   Digital: undefined;
+  CW: undefined;
+  RTTY: undefined;
   Memories: undefined;
   Fax: undefined;
 };
@@ -24,6 +27,8 @@ export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   FaxChart: { imageId: string };
   FaxGallery: undefined;
+  MacroEditor: { family: ModeFamily; index: number };
+  Macros: { family: ModeFamily };
   MemoryEditor: { channelId?: string; group?: string };
   RadioEditor: { profileId?: string };
   About: undefined;

@@ -8,6 +8,7 @@ import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDeviceHttp } from './createDeviceHttp';
 import { createDeviceMidi } from './createDeviceMidi';
 import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
+import { createDeviceNotifications } from './createDeviceNotifications';
 import { createDeviceUdp } from './createDeviceUdp';
 import { createDeviceUsb } from './createDeviceUsb';
 import { deviceFiles } from './deviceFiles';
@@ -36,6 +37,7 @@ export function createDevicePlatform(): Platform {
     lifecycle,
     midi: createDeviceMidi(),
     networkStatus: createDeviceNetworkStatus(),
+    notifications: createDeviceNotifications(),
     permissions: devicePermissions,
     random: deviceRandom,
     secureStore: deviceSecureStore,

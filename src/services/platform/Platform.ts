@@ -5,6 +5,7 @@ import type { Files } from './Files';
 import type { HttpClient } from './HttpClient';
 import type { MidiHost } from './MidiHost';
 import type { NetworkStatus } from './NetworkStatus';
+import type { Notifications } from './Notifications';
 import type { KeyValueStore, SecureStore } from './storage';
 import type {
   BackgroundSession,
@@ -32,6 +33,7 @@ export interface Platform {
   lifecycle: Lifecycle;
   midi: MidiHost;
   networkStatus: NetworkStatus;
+  notifications: Notifications;
   permissions: Permissions;
   random: Random;
   secureStore: SecureStore;

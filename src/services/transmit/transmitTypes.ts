@@ -12,6 +12,8 @@ export type RefusalReason =
   | 'outOfRange'
   | 'busy'
   | 'lockedOut'
+  | 'notCwMode'
+  | 'invalidMacro'
   | 'microphoneDenied'
   | 'notVoiceMode';
 
