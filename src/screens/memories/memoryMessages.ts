@@ -26,6 +26,7 @@ export function describeSkippedRecord({ reason, value }: SkippedRecord): string 
   const [subject, fault] = {
     invalidFrequency: ['frequency', 'is not between 0.01 and 3000 MHz'],
     unknownMode: ['mode', 'is not one that these radios have'],
+    invalidFilter: ['filter', 'is not 1, 2 or 3'],
     unknownDuplex: ['duplex', 'is not +, −, split or off'],
     invalidOffset: ['offset', 'is not a usable number of MHz'],
     unknownToneMode: ['tone type', 'is not supported'],

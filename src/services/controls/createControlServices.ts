@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { watchStore } from '../common/stores';
 import type { CoreServices } from '../createCoreServices';
 import { Memories } from '../memories/Memories';
 import { MemoryRecall } from '../memories/MemoryRecall';
 import { MemoryTransfer } from '../memories/MemoryTransfer';
-import { isSquelchInUse } from '../radio/RadioState';
 import type { PreferenceStore } from '../storage/Storage';
-import { TransmitSetup } from '../transmit/TransmitSetup';
+import { enableStreamSquelchOnUse } from './enableStreamSquelchOnUse';
 import { Repeater } from './Repeater';
 import { SecondaryVfos } from './SecondaryVfos';
 import { Tuner } from './Tuner';
@@ -21,26 +19,6 @@ export interface ControlServices {
   scopePreferences: PreferenceStore<z.infer<typeof scopePreferencesSchema>>;
   secondaryVfos: SecondaryVfos;
   tuner: Tuner;
-}
-
-/** A transceiver's squelch silences the stream only with AF SQL on. A disconnect restores it. */
-function enableStreamSquelchOnUse({
-  civ,
-  connection,
-  parameters,
-  recovery,
-  storage,
-}: CoreServices): void {
-  const setup = new TransmitSetup(civ, recovery);
-  watchStore(parameters.store, isSquelchInUse, (isInUse) => {
-    const { profile } = connection.store.getState();
-    if (!isInUse || !profile || !connection.model?.transmitter) return;
-    setup
-      .overrideSetting(profile, 'streamSquelch', 0x01)
-      .catch(() =>
-        storage.store.setState({ problem: { type: 'writeFailed', key: 'transmitRecovery' } }),
-      );
-  });
 }
 
 /** Builds the controls that take more than one parameter, and the memories. */

@@ -139,7 +139,7 @@ export function* importMemoryCsv(
       const index = header.columnIndexes[column];
       return index === undefined ? '' : (row.cells[index] ?? '').trim();
     };
-    const name = unescapeFormula(getCell('name'));
+    const name = unescapeFormula(getCell('name')).normalize();
     const isHeader = findColumn(getCell('frequency')) === 'frequency';
     // Icom writes an unused channel as its number alone.
     const isBlank = !row.isMalformed && !name && !getCell('frequency') && !getCell('mode');

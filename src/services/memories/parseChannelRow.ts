@@ -42,6 +42,7 @@ export interface RowProblem {
     | 'malformedRow'
     | 'invalidFrequency'
     | 'unknownMode'
+    | 'invalidFilter'
     | 'unknownDuplex'
     | 'invalidOffset'
     | 'unknownToneMode'
@@ -100,11 +101,13 @@ function parseMegahertz(text: string): number | undefined {
 function parseMode(getCell: GetCell): ChannelMode | RowProblem {
   const match = MODES.get(getCell('mode').toUpperCase());
   if (!match) return { reason: 'unknownMode', value: getCell('mode') };
-  const filterNumber = Number(getCell('filter'));
+  const filterText = getCell('filter');
+  const filterNumber = Number(filterText.replace(/^fil/i, ''));
+  if (![0, 1, 2, 3].includes(filterNumber)) return { reason: 'invalidFilter', value: filterText };
   return {
     mode: match.mode,
     isData: /^(on|d[1-3])$/i.test(getCell('data')) && isDataCapableMode(match.mode),
-    filterNumber: [1, 2, 3].includes(filterNumber) ? filterNumber : match.filterNumber,
+    filterNumber: filterNumber || match.filterNumber,
   };
 }
 

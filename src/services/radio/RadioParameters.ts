@@ -141,6 +141,12 @@ export class RadioParameters {
     this.store.setState({ [name]: value });
   }
 
+  /** Sends a command that changes the parameters in names, such as a swap, and reads them back. */
+  async runCommand(command: readonly number[], names: readonly ParameterName[]): Promise<void> {
+    const [{ status }] = await Promise.all([this.civ.write(command), ...names.map((name) => this.read(name))]);
+    if (status === 'refused') this.refusalEmitter.emit(names[0]);
+  }
+
   getRefusalCount(name: ParameterName): number {
     return this.capabilities.getState().refusalCounts[name] ?? 0;
   }

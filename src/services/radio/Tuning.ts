@@ -28,6 +28,8 @@ export const TUNING_STEPS_HZ = [
 ];
 
 const FINE_RESOLUTION_HZ = 40;
+const VFO_PARAMETERS = ['frequencyHz', 'frequencyBHz', 'mode', 'modeB'] as const;
+const MAIN_AND_SUB_PARAMETERS = ['frequencyHz', 'mode', 'frequencySubHz'] as const;
 
 const tuningPreferencesSchema = z.object({ stepHz: z.int().positive(), isLocked: z.boolean() });
 
@@ -156,7 +158,8 @@ export class Tuning {
         filterNumber: filterNumber ?? state.mode.filterNumber,
       }),
     ];
-    // The offset of the previous repeater would put the reply on another frequency.
+    // The split or duplex of the previous signal would put the reply on another frequency.
+    if (state.isSplit && !state.isSatelliteMode) writes.push(parameters.write('isSplit', false));
     if (state.duplex !== 'simplex' && !isRepeaterMode(mode)) {
       writes.push(parameters.write('duplex', 'simplex'));
     }
@@ -211,13 +214,13 @@ export class Tuning {
     transmit.stop('retuned');
     parameters.applyReportedValue('frequencySubHz', frequencyHz);
     parameters.applyReportedValue('modeSub', mode);
-    return this.runVfoCommand(COMMAND.exchangeMainAndSub);
+    return parameters.runCommand(COMMAND.exchangeMainAndSub, MAIN_AND_SUB_PARAMETERS);
   }
 
   async swapVfos(): Promise<void> {
     const { connection, parameters, transmit } = this.dependencies;
     transmit.stop('retuned');
-    if (connection.model?.swapCommand) return this.runVfoCommand(connection.model.swapCommand);
+    if (connection.model?.swapCommand) return parameters.runCommand(connection.model.swapCommand, VFO_PARAMETERS);
     const { frequencyBHz, modeB } = parameters.store.getState();
     this.copyToVfoB();
     // A VFO B that the app keeps is empty until something has been copied to it.
@@ -229,7 +232,7 @@ export class Tuning {
     const { connection, parameters, transmit } = this.dependencies;
     if (parameters.store.getState().isSplit) transmit.stop('retuned');
     if (connection.model?.equalizeCommand)
-      await this.runVfoCommand(connection.model.equalizeCommand);
+      await parameters.runCommand(connection.model.equalizeCommand, VFO_PARAMETERS);
     else this.copyToVfoB();
   }
 
@@ -253,11 +256,5 @@ export class Tuning {
     const { frequencyHz, mode } = parameters.store.getState();
     void parameters.write('frequencyBHz', frequencyHz);
     void parameters.write('modeB', mode);
-  }
-
-  private async runVfoCommand(command: readonly number[]): Promise<void> {
-    const { civ, parameters } = this.dependencies;
-    const names = ['frequencyHz', 'mode', 'frequencyBHz', 'modeB'] as const;
-    await Promise.all([civ.write(command), ...names.map((name) => parameters.read(name))]);
   }
 }
