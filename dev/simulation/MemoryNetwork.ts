@@ -1,3 +1,4 @@
+import { Emitter } from '../../src/services/common/Emitter';
 import type { Clock } from '../../src/services/platform/Clock';
 import type { DatagramListener, Endpoint, UdpNetwork } from '../../src/services/platform/UdpSocket';
 import { SeededRandom } from './SeededRandom';
@@ -33,6 +34,10 @@ export interface Datagram {
 
 /** UDP between simulated hosts, with seeded loss, delay and reordering. */
 export class MemoryNetwork {
+  private readonly sendEmitter = new Emitter<Datagram>();
+  /** A listener may rewrite the datagram, as a router does. */
+  readonly onSend = this.sendEmitter.subscribe;
+
   profile: NetworkProfile = NETWORK_PROFILES.lan;
   /** Sees each datagram as it is sent, and returns true to drop it. */
   shouldDrop?: (datagram: Datagram) => boolean;
@@ -81,6 +86,7 @@ export class MemoryNetwork {
 
   sendDatagram(datagram: Datagram): void {
     const { delayMs, jitterMs, lossRatio } = this.profile;
+    this.sendEmitter.emit(datagram);
     if (this.shouldDrop?.(datagram) || this.random.getFraction() < lossRatio) return;
     this.clock.setTimeout(
       () =>

@@ -7,10 +7,10 @@ const { abs, floor, max, min, round, sign } = Math;
 
 /** A missing frame is concealed this long before the output runs empty, which covers a JS pause. */
 const CONCEALMENT_LEAD_MS = 20;
-const HEADROOM_MS = 8;
+const HEADROOM_MS = 7;
 /** Beyond this, an occasional gap disturbs a contact less than the delay would. */
 const MAX_JITTER_MS = 255;
-const DELAY_TOLERANCE_MS = 4;
+const DELAY_TOLERANCE_MS = 3;
 /** Changes the pitch by 5 cents, and the delay by 3 ms a second. */
 const STRETCH_RATIO = 1 / 320;
 /** Stretching would take too long to shed more delay than this, so frames are skipped. */

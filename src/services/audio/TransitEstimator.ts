@@ -1,7 +1,7 @@
 const WINDOW_MS = 2_000;
 const WINDOW_COUNT = 30;
 /** Assumed until MIN_WINDOW_COUNT windows have been seen. */
-const INITIAL_JITTER_MS = 80;
+const INITIAL_JITTER_MS = 60;
 const MIN_WINDOW_COUNT = 5;
 /** No faster than the jitter buffer can shed delay without dropping audio. */
 const MAX_JITTER_DECREASE_PER_WINDOW_MS = 5;

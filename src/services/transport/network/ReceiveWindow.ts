@@ -3,7 +3,7 @@ import type { TrafficCounters } from '../RadioTransport';
 import { getSequenceDelta, wrapSequence } from './packets';
 
 /** Android can swap adjacent datagrams, so a gap is never requested at once. */
-const MIN_REQUEST_DELAY_MS = 5;
+const MIN_REQUEST_DELAY_MS = 3;
 const MIN_RECOVERY_TIMEOUT_MS = 400;
 /** A longer gap is skipped instead of requested. */
 const MAX_GAP_LENGTH = 50;
