@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import type { LinkStatistics } from '../services/radio/LinkMonitor';
 import { MODELS, type RadioModel } from '../services/radio/models';
 import type { ConnectionState } from '../services/radio/RadioConnection';
 import { useServices } from './useServices';
@@ -19,4 +20,12 @@ export function useRadioModel(): RadioModel | undefined {
 /** When false, no transmit control may be shown. */
 export function useHasTransmitter(): boolean {
   return useRadioModel()?.transmitter !== undefined;
+}
+
+export function useLinkStatistics(): LinkStatistics {
+  return useStore(useServices().linkMonitor.store);
+}
+
+export function useHasSpeakerFailed(): boolean {
+  return useStore(useServices().speaker.store, (state) => state.hasFailed);
 }

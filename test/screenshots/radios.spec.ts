@@ -20,3 +20,14 @@ test('radio list', async ({ app, capture }) => {
   await app.pressButton('Back to radios');
   await capture('radios-connected');
 });
+
+test('failure and set-up guide', async ({ app, capture, page }) => {
+  await app.open();
+  await page.evaluate(() => (window.preview.fakeRadios['IC-705'].network.shouldRefuseLogin = true));
+  await app.pressButton(/^Portable,/);
+  await capture('radios-failure');
+  await app.pressButton('How to set up your radio');
+  await capture('setup-guide');
+  await page.getByText('doesn’t encrypt').scrollIntoViewIfNeeded();
+  await capture('setup-guide-remote');
+});

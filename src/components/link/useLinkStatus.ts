@@ -1,19 +1,24 @@
 import Signal from 'lucide-react-native/icons/signal';
 import SignalLow from 'lucide-react-native/icons/signal-low';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ColorName, IconGlyph } from '../../../components';
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection, useHasSpeakerFailed } from '../../hooks/useConnection';
 
 export interface LinkStatus {
-  label: 'Good' | 'Unstable' | 'Lost';
+  label: 'Good' | 'No sound' | 'Unstable' | 'Reconnecting' | 'Lost';
   color: ColorName;
   icon: IconGlyph;
 }
 
 export function useLinkStatus(): LinkStatus {
+  const isRestarting = useConnection((state) => state.purpose === 'restart');
   const isLost = useConnection((state) => state.link === 'lost');
   const isUnstable = useConnection((state) => state.isUnstable);
+  const hasSpeakerFailed = useHasSpeakerFailed();
+  if (isRestarting) return { label: 'Reconnecting', color: 'accent', icon: SignalLow };
   if (isLost) return { label: 'Lost', color: 'danger', icon: WifiOff };
   if (isUnstable) return { label: 'Unstable', color: 'accent', icon: SignalLow };
+  if (hasSpeakerFailed) return { label: 'No sound', color: 'accent', icon: VolumeOff };
   return { label: 'Good', color: 'success', icon: Signal };
 }

@@ -1,27 +1,18 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { FieldPair, FormField, Grid, Notice, Section, SegmentedControl } from '../../../components';
-import { HOST_FIELD_PROPS, PORT_FIELD_PROPS } from '../../components/fieldProps';
+import { FieldPair, FormField, Notice, Section, SegmentedControl } from '../../../components';
 import type { RadioModel } from '../../services/radio/models';
 import type { ProfileForm } from '../../services/radio/profileForm';
+import { NetworkFields, NEXT_FIELD_PROPS } from './NetworkFields';
 
 interface ConnectionSectionProps {
   form: UseFormReturn<ProfileForm>;
   model: RadioModel;
 }
 
-export function ConnectionSection({
-  form: { control, setFocus, getValues },
-  model,
-}: ConnectionSectionProps): ReactNode {
+export function ConnectionSection({ form, model }: ConnectionSectionProps): ReactNode {
+  const { control, setFocus } = form;
   const isNetwork = model.connection === 'network';
-  const getNextFieldProps = (
-    name: keyof ProfileForm,
-  ): { enterKeyHint: 'next'; submitBehavior: 'submit'; onSubmitEditing: () => void } => ({
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => setFocus(name),
-  });
   return (
     <Section title="Connection">
       <SegmentedControl
@@ -46,7 +37,8 @@ export function ConnectionSection({
           name="name"
           label="Name"
           placeholder={model.name}
-          {...getNextFieldProps(isNetwork ? 'host' : 'callsign')}
+          {...NEXT_FIELD_PROPS}
+          onSubmitEditing={() => setFocus(isNetwork ? 'host' : 'callsign')}
         />
         <FormField
           control={control}
@@ -56,43 +48,7 @@ export function ConnectionSection({
           autoCapitalize="characters"
         />
       </FieldPair>
-      {isNetwork && (
-        <>
-          <FieldPair>
-            <FormField
-              {...HOST_FIELD_PROPS}
-              control={control}
-              name="host"
-              placeholder="IP address or host name"
-              {...getNextFieldProps('username')}
-            />
-            <FormField
-              {...PORT_FIELD_PROPS}
-              control={control}
-              name="controlPort"
-              label="Control port"
-            />
-          </FieldPair>
-          <Grid columnCount={2}>
-            <FormField
-              control={control}
-              name="username"
-              label="User name"
-              autoCapitalize="none"
-              {...getNextFieldProps('password')}
-            />
-            <FormField
-              control={control}
-              name="password"
-              label="Password"
-              placeholder={getValues('hasSavedPassword') ? 'Unchanged' : undefined}
-              autoCapitalize="none"
-              secureTextEntry
-              {...getNextFieldProps('callsign')}
-            />
-          </Grid>
-        </>
-      )}
+      {isNetwork && <NetworkFields form={form} />}
     </Section>
   );
 }

@@ -8,7 +8,6 @@ import {
   FormField,
   Grid,
   Notice,
-  OptionGrid,
   ScrollContent,
   Section,
   useDisclosure,
@@ -16,10 +15,12 @@ import {
 } from '../../../components';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { CALLSIGN_FIELD_PROPS, LOCATOR_FIELD_PROPS } from '../../components/fieldProps';
+import { ModelPicker } from '../../components/link/ModelPicker';
+import { SetupGuideButton } from '../../components/link/SetupGuideButton';
 import { useConnection } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { MODEL_NAMES, type ModelName, MODELS } from '../../services/radio/models';
+import { type ModelName, MODELS } from '../../services/radio/models';
 import {
   createProfileForm,
   formatCivAddress,
@@ -28,19 +29,6 @@ import {
 } from '../../services/radio/profileForm';
 import type { RootScreenProps } from '../root/routes';
 import { ConnectionSection } from './ConnectionSection';
-
-const MODEL_DESCRIPTIONS: Record<ModelName, string> = {
-  'IC-705': 'HF to 70 cm',
-  'IC-7300': 'HF, 6 m',
-  'IC-7610': 'HF, 6 m',
-  'IC-9700': '2 m to 23 cm',
-  'IC-R8600': 'Receiver',
-};
-const MODEL_OPTIONS = MODEL_NAMES.map((name) => ({
-  value: name,
-  label: name,
-  description: MODEL_DESCRIPTIONS[name],
-}));
 
 export function RadioEditorScreen({
   navigation,
@@ -114,15 +102,7 @@ export function RadioEditorScreen({
       }
     >
       <ScrollContent>
-        <Section title="Model">
-          <OptionGrid
-            label="Model"
-            columnCount={3}
-            options={MODEL_OPTIONS}
-            value={model.name}
-            onChange={selectModel}
-          />
-        </Section>
+        <ModelPicker value={model.name} onChange={selectModel} />
         <ConnectionSection form={form} model={model} />
         <Section title="Your station">
           <Grid columnCount={2}>
@@ -144,6 +124,7 @@ export function RadioEditorScreen({
             />
           </Grid>
         </Section>
+        <SetupGuideButton modelName={model.name} />
         {profile && (
           <Button label="Delete radio" variant="destructive" onPress={deleteConfirmation.open} />
         )}

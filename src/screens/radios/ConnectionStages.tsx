@@ -3,24 +3,33 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { Icon, Row, Spinner, Text } from '../../../components';
+import type { RadioProfile } from '../../services/radio/RadioProfile';
 import type { ConnectionStage } from '../../services/transport/RadioTransport';
 
-const STAGES: { stage: ConnectionStage; pendingLabel: string; doneLabel: string }[] = [
-  { stage: 'findingRadio', pendingLabel: 'Finding radio', doneLabel: 'Radio found' },
-  { stage: 'signingIn', pendingLabel: 'Signing in', doneLabel: 'Signed in' },
-  { stage: 'startingStreams', pendingLabel: 'Starting audio', doneLabel: 'Audio started' },
-];
+const STAGES: Record<RadioProfile['connection'], ConnectionStage[]> = {
+  network: ['findingRadio', 'signingIn', 'startingStreams'],
+  usb: ['findingRadio', 'requestingAccess', 'startingStreams'],
+};
+const STAGE_LABELS: Record<ConnectionStage, { pending: string; done: string }> = {
+  findingRadio: { pending: 'Finding radio', done: 'Radio found' },
+  signingIn: { pending: 'Signing in', done: 'Signed in' },
+  requestingAccess: { pending: 'USB access', done: 'USB allowed' },
+  startingStreams: { pending: 'Starting audio', done: 'Audio started' },
+};
 
 interface ConnectionStagesProps {
+  profile: RadioProfile;
   stage?: ConnectionStage;
   hasFailed?: boolean;
 }
 
 export function ConnectionStages({
+  profile,
   stage = 'findingRadio',
   hasFailed,
 }: ConnectionStagesProps): ReactNode {
-  const currentIndex = STAGES.findIndex((item) => item.stage === stage);
+  const stages = STAGES[profile.connection];
+  const currentIndex = stages.indexOf(stage);
   const renderMarker = (index: number): ReactNode => {
     if (index < currentIndex) return <Icon glyph={CircleCheck} color="success" size={16} />;
     if (index > currentIndex) return <Icon glyph={Circle} color="textSecondary" size={16} />;
@@ -28,11 +37,11 @@ export function ConnectionStages({
   };
   return (
     <Row justify="space-between" gap="xs" isWrapping>
-      {STAGES.map(({ pendingLabel, doneLabel }, index) => (
-        <Row key={pendingLabel} gap="xs">
+      {stages.map((name, index) => (
+        <Row key={name} gap="xs">
           {renderMarker(index)}
           <Text variant="label" color={index > currentIndex ? 'textSecondary' : 'text'}>
-            {index < currentIndex ? doneLabel : pendingLabel}
+            {STAGE_LABELS[name][index < currentIndex ? 'done' : 'pending']}
           </Text>
         </Row>
       ))}

@@ -19,6 +19,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { AttemptNotice } from '../../components/link/AttemptNotice';
 import { DisconnectButton } from '../../components/link/DisconnectButton';
 import { useEpochMs } from '../../hooks/useClock';
 import { useConnection } from '../../hooks/useConnection';
@@ -109,7 +110,8 @@ export function RadioCard({ profile }: { profile: RadioProfile }): ReactNode {
       {link === 'connecting' && (
         <>
           <Divider />
-          <ConnectionStages stage={stage} />
+          <ConnectionStages profile={profile} stage={stage} />
+          <AttemptNotice />
         </>
       )}
       {link === 'idle' && failure && (

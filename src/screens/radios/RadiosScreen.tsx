@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Button, Column, EmptyState, IconButton, Screen, ScrollContent } from '../../../components';
+import { SetupGuideButton } from '../../components/link/SetupGuideButton';
 import { useHasSession } from '../../hooks/useConnection';
 import { useOpenOperate } from '../../hooks/useOpenOperate';
 import { useProfiles } from '../../hooks/useProfiles';
@@ -30,6 +31,7 @@ export function RadiosScreen(): ReactNode {
           message="Add your Icom and Fardial puts it in your hand, at home or away."
         >
           <Button label="Add radio" icon={Plus} onPress={addRadio} />
+          <SetupGuideButton />
         </EmptyState>
       </Screen>
     );
