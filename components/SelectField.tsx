@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconGlyph } from './Icon';
+import { Icon } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 import { useControlFill } from './theme';
@@ -11,19 +11,12 @@ import { Touchable } from './Touchable';
 interface SelectFieldProps {
   label: string;
   value: string;
-  icon?: IconGlyph;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** Looks like a Field, and opens a picker. */
-export function SelectField({
-  label,
-  value,
-  icon = ChevronDown,
-  isDisabled,
-  onPress,
-}: SelectFieldProps): ReactNode {
+export function SelectField({ label, value, isDisabled, onPress }: SelectFieldProps): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="caption" color="textSecondary" aria-hidden>
@@ -38,7 +31,7 @@ export function SelectField({
         <Text numberOfLines={1} style={styles.value}>
           {value}
         </Text>
-        <Icon glyph={icon} color="textSecondary" size={18} />
+        <Icon glyph={ChevronDown} color="textSecondary" size={18} />
       </Touchable>
     </Column>
   );

@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Grid, Notice, Row, Sheet, useToast } from '../../../components';
+import { Button, Column, Grid, Row, Sheet, useToast } from '../../../components';
 import { useOpenQuickLogEntry } from '../../hooks/useQuickLog';
 import { useServices } from '../../hooks/useServices';
+import { useSubscription } from '../../hooks/useSubscription';
 import {
   createQsoDraft,
   createQsoForm,
@@ -12,27 +13,21 @@ import {
   qsoFormSchema,
 } from '../../services/logbook/qsoForm';
 import type { QuickLogEntry } from '../../services/logbook/QuickLog';
-import { WRITE_FAILURE_TEXT } from '../logbook/qsoText';
+import { useWrite } from '../logbook/useWrite';
 import { CallSummary } from './CallSummary';
 import { QsoField, QsoModeField } from './qsoFields';
 
 function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
   const { platform, quickLog } = useServices();
-  const showToast = useToast();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { isWriting, failureNotice, runWrite } = useWrite();
   const [defaultValues] = useState(() =>
     createQsoForm({ ...entry, startAt: platform.clock.getEpochMs() }),
   );
   const form = useForm<QsoForm>({ resolver: zodResolver(qsoFormSchema), defaultValues });
 
-  const logQso = form.handleSubmit(async (values) => {
-    try {
-      await quickLog.saveQso(createQsoDraft(values));
-      showToast(`${values.call} logged`);
-    } catch {
-      setHasFailed(true);
-    }
-  });
+  const logQso = form.handleSubmit((values) =>
+    runWrite(() => quickLog.saveQso(createQsoDraft(values)), `${values.call} logged`),
+  );
   const submitProps = { form, enterKeyHint: 'done', onSubmitEditing: () => void logQso() } as const;
 
   return (
@@ -60,8 +55,8 @@ function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
         </Grid>
         <QsoField {...submitProps} name="comment" />
       </Column>
-      {hasFailed && <Notice severity="error" text={WRITE_FAILURE_TEXT} />}
-      <Button label="Save QSO" isBusy={form.formState.isSubmitting} onPress={() => void logQso()} />
+      {failureNotice}
+      <Button label="Save QSO" isBusy={isWriting} onPress={() => void logQso()} />
     </Sheet>
   );
 }
@@ -69,6 +64,10 @@ function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
 /** Mounted at the root, so that quickLog.open works on every screen. */
 export function QuickLogSheet(): ReactNode {
   const entry = useOpenQuickLogEntry();
+  const showToast = useToast();
+  useSubscription(useServices().logForwarder.onFailure, ({ call }) =>
+    showToast(`${call} is logged, but couldn’t be forwarded. Check the network.`, 'warning'),
+  );
   return entry && <QuickLogForm entry={entry} />;
 }
 

@@ -16,6 +16,11 @@ import { formatUtcDate } from './utcTime';
 const READ_BATCH_SIZE = 200;
 const RECORDS_PER_STEP = 20;
 
+export interface ExportProgress {
+  writtenCount: number;
+  totalCount: number;
+}
+
 function* appendRecords(file: ExportFile, qsos: Qso[]): Task<void> {
   const lines: string[] = [];
   for (const qso of qsos) {
@@ -27,9 +32,7 @@ function* appendRecords(file: ExportFile, qsos: Qso[]): Task<void> {
 /** Writes QSOs to an ADIF file, oldest first, and opens the share sheet for it. */
 export class LogExporter {
   /** progress is set while an export runs. */
-  readonly store = createStore<{ progress?: { writtenCount: number; totalCount: number } }>(
-    () => ({}),
-  );
+  readonly store = createStore<{ progress?: ExportProgress }>(() => ({}));
   /** lastExportAt is the last export of the whole log, since only that is a backup. */
   readonly history: PreferenceStore<{ lastExportAt?: number }>;
   private signal = { aborted: false };
@@ -49,6 +52,8 @@ export class LogExporter {
   /** Rejects when the log cannot be read or the file cannot be written. */
   async exportQsos(filter: QsoFilter = {}): Promise<void> {
     const { clock, files } = this.core.platform;
+    // Two exports would write to the same file.
+    this.cancelExport();
     const signal = (this.signal = { aborted: false });
     try {
       const totalCount = await this.logbook.countQsos(filter);

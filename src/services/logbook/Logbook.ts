@@ -82,6 +82,7 @@ export class Logbook {
   /** Changes every match in one transaction, and resolves to their count. undefined clears a field. */
   async changeQsos(filter: QsoFilter, changes: Partial<QsoRecord>): Promise<number> {
     const columns = QSO_COLUMNS.filter((column) => column in changes);
+    if (columns.length === 0) return 0;
     const assignments = columns.map((column) => `${column} = ?1 ->> '${column}'`);
     const { sql, parameters } = createCondition(filter);
     const { changeCount } = await this.database.writeRows(

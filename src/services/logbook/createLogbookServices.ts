@@ -1,4 +1,5 @@
 import type { CoreServices } from '../createCoreServices';
+import { createUploadServices, type UploadServices } from '../uploads/createUploadServices';
 import { LogForwarder } from './forwarding/LogForwarder';
 import { Logbook } from './Logbook';
 import { LogDatabase } from './LogDatabase';
@@ -7,7 +8,7 @@ import { LogImporter } from './LogImporter';
 import { QuickLog } from './QuickLog';
 import { WorkedIndex } from './WorkedIndex';
 
-export interface LogbookServices {
+export interface LogbookServices extends UploadServices {
   logbook: Logbook;
   logExporter: LogExporter;
   logForwarder: LogForwarder;
@@ -25,6 +26,7 @@ export function createLogbookServices(
   const database = new LogDatabase(core.platform.database);
   const logbook = new Logbook(database, core.platform.clock, core.getStation);
   return {
+    ...createUploadServices({ ...core, database, logbook }),
     logbook,
     logExporter: new LogExporter(core, database, logbook),
     logForwarder: new LogForwarder(core, logbook),

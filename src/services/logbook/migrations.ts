@@ -28,22 +28,29 @@ export const MIGRATIONS: readonly string[] = [
        CAST(band AS REAL) * CASE WHEN band LIKE '%mm' THEN 1 WHEN band LIKE '%cm' THEN 10 ELSE 1000 END
      ),
      rstSentValue INTEGER AS (CAST(rstSent AS INTEGER)),
+     confirmUploadRank INTEGER AS (instr('notSent rejected sent accepted', confirmUploadStatus)),
+     dbLogUploadRank INTEGER AS (instr('notSent rejected sent accepted', dbLogUploadStatus)),
      searchText TEXT AS (upper(concat_ws(' ', call, name, grid, state, country, comment)))
    );
    -- Holds every column that the list filters or sorts by, so any combination scans only this index.
    CREATE INDEX qsosForList ON qsos (
      startAt DESC, id DESC, call, band, modeName, confirmUploadStatus, dbLogUploadStatus,
-     wavelengthMm, rstSentValue, state, searchText
+     wavelengthMm, rstSentValue, confirmUploadRank, dbLogUploadRank, state, searchText
    );
    CREATE INDEX qsosByCall ON qsos (call, startAt);
 
-   -- A row is queued until its result is known. It remains while it has a reason to show.
    CREATE TABLE uploads (
      qsoId INTEGER NOT NULL REFERENCES qsos ON DELETE CASCADE,
      service TEXT NOT NULL,
-     isQueued INTEGER NOT NULL,
+     isQueued INTEGER NOT NULL DEFAULT FALSE,
+     isReupload INTEGER NOT NULL DEFAULT FALSE,
      reason TEXT,
      PRIMARY KEY (qsoId, service)
    ) WITHOUT ROWID;
-   CREATE INDEX queuedUploads ON uploads (service, qsoId) WHERE isQueued;`,
+   CREATE INDEX queuedUploads ON uploads (service, qsoId) WHERE isQueued;
+   CREATE TRIGGER markQrzReupload AFTER UPDATE OF dbLogUploadStatus ON qsos
+   WHEN old.dbLogUploadStatus IN ('sent', 'accepted') AND new.dbLogUploadStatus = 'notSent'
+   BEGIN
+     REPLACE INTO uploads (qsoId, service, isReupload) VALUES (new.id, 'qrz', TRUE);
+   END;`,
 ];

@@ -101,20 +101,20 @@ export function createQsoDraft(form: QsoForm): QsoDraft & Pick<QsoRecord, 'start
   };
 }
 
-/** Returns qso with the edits of form. What the form cannot show stays as it was. */
-export function applyQsoForm(qso: Qso, form: QsoForm): QsoRecord {
-  const initialForm = createQsoForm(qso);
-  const draft = createQsoDraft(form);
-  const record = { ...qso, ...draft, endAt: draft.startAt + qso.endAt - qso.startAt };
-  if (form.mode === initialForm.mode)
-    Object.assign(record, { mode: qso.mode, submode: qso.submode });
-  if (form.frequency === initialForm.frequency)
-    Object.assign(record, { freqHz: qso.freqHz, band: form.band });
-  if (form.call !== qso.call) {
-    const { DXCC, ...extraFields } = qso.extraFields;
-    record.extraFields = extraFields;
-    if (form.country === initialForm.country) record.country = undefined;
-    addCountry(record);
-  }
-  return record;
+/** Returns only what form changes in qso, so an upload that finishes during the edit keeps its result. */
+export function createQsoChanges(qso: Qso, form: QsoForm): Partial<QsoRecord> {
+  const initialDraft = createQsoDraft(createQsoForm(qso));
+  const changes: Partial<QsoRecord> = Object.fromEntries(
+    Object.entries(createQsoDraft(form)).filter(
+      ([name, value]) => value !== initialDraft[name as keyof QsoDraft],
+    ),
+  );
+  if ('mode' in changes || 'submode' in changes) Object.assign(changes, resolveMode(form.mode));
+  if (changes.startAt !== undefined) changes.endAt = changes.startAt + qso.endAt - qso.startAt;
+  if (changes.call === undefined) return changes;
+
+  const { DXCC, ...extraFields } = qso.extraFields;
+  const record = { ...qso, country: undefined, ...changes, extraFields };
+  addCountry(record);
+  return { ...changes, country: record.country, dxccId: record.dxccId, extraFields };
 }

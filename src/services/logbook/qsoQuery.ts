@@ -24,8 +24,8 @@ const SORT_COLUMNS = {
   mode: 'modeName',
   rst: 'rstSentValue',
   state: 'state',
-  confirmUploadStatus: 'confirmUploadStatus',
-  dbLogUploadStatus: 'dbLogUploadStatus',
+  confirmUploadStatus: 'confirmUploadRank',
+  dbLogUploadStatus: 'dbLogUploadRank',
 };
 
 export type SortKey = keyof typeof SORT_COLUMNS;
