@@ -13,6 +13,7 @@ import { OperateScreen } from '../operate/OperateScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
 import { RadiosScreen } from '../radios/RadiosScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { SetupGuideScreen } from '../setupGuide/SetupGuideScreen';
 import { DetailLayout } from './DetailLayout';
 import { MainTabBar } from './MainTabBar';
 import type { MainTabParams, RadioStackParams, RootStackParams } from './routes';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactNode {
         <RootStack.Screen name="Macros" component={MacrosScreen} />
         <RootStack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
+        <RootStack.Screen name="SetupGuide" component={SetupGuideScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licences" component={LicencesScreen} />
       </RootStack.Group>

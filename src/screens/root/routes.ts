@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ModeFamily } from '../../services/modes/text/modem';
+import type { ModelName } from '../../services/radio/models';
 
 export type OperateTabParams = {
   Controls: undefined;
@@ -31,6 +32,7 @@ export type RootStackParams = {
   Macros: { family: ModeFamily };
   MemoryEditor: { channelId?: string; group?: string };
   RadioEditor: { profileId?: string };
+  SetupGuide: { modelName?: ModelName };
   About: undefined;
   Licences: undefined;
 };
