@@ -1,6 +1,4 @@
 export const FTX_SAMPLE_RATE_HZ = 12_000;
-/** The time offset (DT) is 0 when the first sync symbol starts this long after the slot. */
-export const NOMINAL_START_SECONDS = 0.5;
 /** An SNR compares a signal with the noise in this bandwidth. */
 export const SNR_BANDWIDTH_HZ = 2_500;
 
@@ -15,7 +13,7 @@ export interface SyncArray {
 export interface FtxMode {
   name: FtxModeName;
   slotMs: number;
-  /** When the waveform starts within its slot, for a time offset of 0. */
+  /** Within the slot. It puts the first sync symbol at 500 ms, which is a time offset (DT) of 0. */
   waveformStartMs: number;
   waveformDurationMs: number;
   /** Includes the two ramp symbols of FT4. */

@@ -1,14 +1,19 @@
 import { hasValidCrc } from '../coding/crc';
 import { CHECK_COUNT, CODEWORD_BIT_COUNT, PARITY_CHECKS } from '../coding/ldpcCode';
-import { demapSymbols } from './bitMetrics';
+import { decideBits, demapSymbols } from './bitMetrics';
+
+const { abs, min } = Math;
 
 /** Corrects the overconfidence of the min-sum approximation. */
 const MIN_SUM_SCALE = 0.75;
-const MAX_ITERATION_COUNT = 20;
-const MAX_STALLED_ITERATION_COUNT = 4;
-/** The beliefs after this many iterations are summed for ordered-statistics decoding. */
+const MAX_ITERATION_COUNT = 12;
+const MAX_STALLED_ITERATION_COUNT = 3;
+/** The beliefs of this many first iterations are summed for ordered-statistics decoding. */
 const SUMMED_ITERATION_COUNT = 3;
-const ABORT_FAILED_COUNT = 26;
+/** A summed belief of this magnitude counts as decided. */
+const CERTAIN_BELIEF = 16;
+/** With more failed checks than this after the summed iterations, convergence is unlikely. */
+const ABORT_FAILED_COUNT = 22;
 
 /** Layered min-sum decoding of the LDPC code, with the symbols demapped again in each iteration. */
 export class BeliefPropagation {
@@ -20,7 +25,6 @@ export class BeliefPropagation {
   private readonly messages = new Float32Array(this.edgeBits.length);
   private readonly channelLlrs = new Float32Array(CODEWORD_BIT_COUNT);
   private readonly beliefs = new Float32Array(CODEWORD_BIT_COUNT);
-  fewestFailedCount = 0;
 
   constructor(private readonly bitsPerSymbol: number) {}
 
@@ -32,7 +36,7 @@ export class BeliefPropagation {
     demapSymbols(bitsPerSymbol, symbolMetrics, beliefs, channelLlrs.fill(0));
     summedBeliefs.set(beliefs);
 
-    this.fewestFailedCount = CHECK_COUNT;
+    let fewestFailedCount = CHECK_COUNT;
     for (let iteration = 1, bestIteration = 0; iteration <= MAX_ITERATION_COUNT; iteration++) {
       const failedCount = this.updateChecks();
       if (failedCount === 0) return this.getCodeword();
@@ -40,14 +44,23 @@ export class BeliefPropagation {
       if (iteration <= SUMMED_ITERATION_COUNT) {
         for (let bit = 0; bit < CODEWORD_BIT_COUNT; bit++) summedBeliefs[bit] += beliefs[bit];
       }
-      if (failedCount < this.fewestFailedCount) {
-        this.fewestFailedCount = failedCount;
+      if (failedCount < fewestFailedCount) {
+        fewestFailedCount = failedCount;
         bestIteration = iteration;
       }
       if (iteration - bestIteration >= MAX_STALLED_ITERATION_COUNT) break;
-      if (iteration >= SUMMED_ITERATION_COUNT && this.fewestFailedCount > ABORT_FAILED_COUNT) break;
+      if (iteration >= SUMMED_ITERATION_COUNT && fewestFailedCount > ABORT_FAILED_COUNT) break;
     }
     return undefined;
+  }
+
+  /** Returns how decided summedBeliefs is, from 0 to 1. */
+  measureCertainty(): number {
+    const { summedBeliefs } = this;
+    let sum = 0;
+    for (let bit = 0; bit < CODEWORD_BIT_COUNT; bit++)
+      sum += min(abs(summedBeliefs[bit]) / CERTAIN_BELIEF, 1);
+    return sum / CODEWORD_BIT_COUNT;
   }
 
   /** Returns the number of checks that the beliefs failed when their turn came. */
@@ -95,9 +108,7 @@ export class BeliefPropagation {
   }
 
   private getCodeword(): Uint8Array | undefined {
-    const codeword = new Uint8Array(CODEWORD_BIT_COUNT);
-    for (let bit = 0; bit < CODEWORD_BIT_COUNT; bit++)
-      codeword[bit] = this.beliefs[bit] < 0 ? 1 : 0;
+    const codeword = decideBits(this.beliefs);
     return hasValidCrc(codeword) ? codeword : undefined;
   }
 }

@@ -5,6 +5,7 @@ import type { IndexRange } from './SubBands';
 const { cos, PI, sin } = Math;
 
 const FFT_SIZE = 512;
+const SEQUENCES_PER_STEP = 5;
 
 /**
  * The spectrum of a block of audio whose length is a multiple of FFT_SIZE. fft.js needs a power of
@@ -16,6 +17,7 @@ export class BlockTransform {
 
   private readonly fft = new FFT(FFT_SIZE);
   private readonly sequence = new Float32Array(FFT_SIZE);
+  private readonly sequenceSpectrum = new Float32Array(2 * FFT_SIZE);
   private readonly sequenceCount: number;
   private readonly sequenceSpectra: Float32Array;
 
@@ -28,22 +30,26 @@ export class BlockTransform {
     this.sequenceSpectra = new Float32Array(2 * blockLength);
   }
 
-  *transformBlock(audio: Float32Array, startIndex: number): Task<void> {
-    this.transformSequences(audio, startIndex);
-    yield;
+  *transformBlock(block: Float32Array): Task<void> {
+    for (let index = 0; index < this.sequenceCount; index++) {
+      this.transformSequence(block, index);
+      if (index % SEQUENCES_PER_STEP === SEQUENCES_PER_STEP - 1) yield;
+    }
     this.combineSpectra();
     yield;
   }
 
-  private transformSequences(audio: Float32Array, startIndex: number): void {
-    const { sequence, sequenceCount } = this;
-    for (let sequenceIndex = 0; sequenceIndex < sequenceCount; sequenceIndex++) {
-      let source = startIndex + sequenceIndex;
-      for (let index = 0; index < FFT_SIZE; index++, source += sequenceCount) {
-        sequence[index] = audio[source];
-      }
-      this.fft.realTransform(this.sequenceSpectra.subarray(2 * FFT_SIZE * sequenceIndex), sequence);
+  private transformSequence(block: Float32Array, sequenceIndex: number): void {
+    const { sequence, sequenceSpectrum, sequenceCount } = this;
+    for (
+      let index = 0, source = sequenceIndex;
+      index < FFT_SIZE;
+      index++, source += sequenceCount
+    ) {
+      sequence[index] = block[source];
     }
+    this.fft.realTransform(sequenceSpectrum, sequence);
+    this.sequenceSpectra.set(sequenceSpectrum, sequenceSpectrum.length * sequenceIndex);
   }
 
   /** Each sequence is one sample later than the previous, so Horner's rule sums them. */

@@ -1,164 +1,81 @@
 import type { Task } from '../../../scheduling/TaskRunner';
-import { applyScrambling, mapCodewordToTones } from '../coding/channelCoding';
-import { CODEWORD_BIT_COUNT, PAYLOAD_BIT_COUNT } from '../coding/ldpcCode';
-import type { CallsignHashTable } from '../message/CallsignHashTable';
-import { getMessageType, unpackMessage } from '../message/messageCodec';
-import { BeliefPropagation } from './BeliefPropagation';
-import { demapSymbols } from './bitMetrics';
 import type { Candidate } from './CoarseSync';
-import type { QsoContext } from './decoderTypes';
 import { demodulateTones } from './demodulateTones';
-import { FineSync } from './FineSync';
-import { type Hypotheses, measureDisagreement } from './Hypotheses';
-import { measureSignal, type MeasuredSignal } from './measureSignal';
-import { measureSurprisal } from './measureSurprisal';
-import { OrderedStatistics } from './OrderedStatistics';
+import { type MeasuredSignal, measureSignal } from './measureSignal';
+import type { FoundMessage, MessageSearch } from './MessageSearch';
 import { PhaseTracker } from './PhaseTracker';
 import type { SubBands } from './SubBands';
 import { ToneWeighting } from './ToneWeighting';
 
 // How far the phase wanders per symbol on three kinds of path, in square radians.
-const STABLE_PHASE_VARIANCE = 0.006;
-const FADING_PHASE_VARIANCE = 0.1;
+const STABLE_PHASE_VARIANCE = 0.015;
+const FADING_PHASE_VARIANCE = 0.15;
 const FLUTTER_PHASE_VARIANCE = 1.5;
 
-const COHERENCE_WEIGHT = 4;
-const MIN_SYNC_QUALITY = 5.6;
-const MIN_LIKELIHOOD = -20;
-const MAX_OSD_FAILED_COUNT = 30;
-const MAX_DISAGREEMENT = 0.2;
+/** A candidate is noise unless its log-likelihood, plus a credit for its sync score, reaches this. */
+const MIN_LOG_LIKELIHOOD = 15;
+const LOG_LIKELIHOOD_PER_SYNC_SCORE = 3;
+const MIN_FLUTTER_SYNC_SCORE = 6;
+/** Operators can replace their message while sending. This much of a strong signal is then ignored. */
+const REPLACED_SHARE = 0.3;
+const MIN_REPLACED_SYNC_SCORE = 10;
 
-// By how many nats the evidence for a message must exceed its surprisal.
-const MIN_MARGIN = 9;
-const MIN_CONVERGED_MARGIN = -10;
-const CONFIDENT_MARGIN = 13;
-const MIN_EVIDENCE = 15;
+export interface DecodedSignal extends FoundMessage, MeasuredSignal {}
 
-interface Verdict {
-  message: string;
-  tones: Uint8Array;
-  isLowConfidence: boolean;
-}
-
-export interface DecodedSignal extends Verdict, MeasuredSignal {}
-
-/** Takes one candidate from fine sync to a message, giving up as early as it can. */
+/** Demodulates one candidate and tries the kinds of path that could explain it. */
 export class CandidateDecoder {
-  private readonly fineSync: FineSync;
   private readonly toneValues: Float32Array;
   private readonly weighting: ToneWeighting;
-  private readonly tracker: PhaseTracker;
-  private readonly beliefPropagation: BeliefPropagation;
-  private readonly orderedStatistics = new OrderedStatistics();
+  private readonly stableTracker: PhaseTracker;
+  private readonly fadingTracker: PhaseTracker;
+  private readonly flutterTracker: PhaseTracker;
 
   constructor(
     private readonly subBands: SubBands,
-    private readonly hashTable: CallsignHashTable,
-    private readonly hypotheses: Hypotheses,
+    private readonly messageSearch: MessageSearch,
   ) {
     const { mode } = subBands;
-    this.fineSync = new FineSync(subBands);
     this.toneValues = new Float32Array(2 * mode.symbolCount * mode.toneCount);
     this.weighting = new ToneWeighting(mode);
-    this.tracker = new PhaseTracker(mode, this.weighting);
-    this.beliefPropagation = new BeliefPropagation(mode.bitsPerSymbol);
+    this.stableTracker = new PhaseTracker(mode, this.weighting, STABLE_PHASE_VARIANCE);
+    this.fadingTracker = new PhaseTracker(mode, this.weighting, FADING_PHASE_VARIANCE);
+    this.flutterTracker = new PhaseTracker(mode, this.weighting, FLUTTER_PHASE_VARIANCE);
   }
 
-  *decodeCandidate(candidate: Candidate, context: QsoContext): Task<DecodedSignal | undefined> {
-    const position = this.fineSync.refinePosition(candidate);
-    if (!(candidate.score + COHERENCE_WEIGHT * position.coherence >= MIN_SYNC_QUALITY))
-      return undefined;
-    demodulateTones(this.subBands, position, this.toneValues);
-    this.weighting.weighTones(this.toneValues);
+  /** candidate has been through fine sync. */
+  *decodeCandidate(candidate: Candidate): Task<DecodedSignal | undefined> {
+    const { subBands, toneValues } = this;
+    demodulateTones(subBands, candidate, toneValues);
+    this.weighting.weighTones(toneValues);
     yield;
-    const verdict = yield* this.findMessage({ ...candidate, ...position }, context);
-    return (
-      verdict && {
-        ...verdict,
-        ...measureSignal(this.subBands, position, this.toneValues, verdict.tones),
-      }
-    );
-  }
-
-  private *findMessage(candidate: Candidate, context: QsoContext): Task<Verdict | undefined> {
-    const { tracker, hypotheses } = this;
-    for (const phaseVariance of [
-      FADING_PHASE_VARIANCE,
-      STABLE_PHASE_VARIANCE,
-      FLUTTER_PHASE_VARIANCE,
-    ]) {
-      if (phaseVariance === STABLE_PHASE_VARIANCE) tracker.removeFrequencyError();
-      const likelihood = tracker.trackForward(phaseVariance);
-      if (phaseVariance === FADING_PHASE_VARIANCE && !(likelihood >= MIN_LIKELIHOOD))
-        return undefined;
-      tracker.computeSymbolMetrics(phaseVariance);
-      const verdict = yield* this.searchCodewords(
-        hypotheses.defaultPriorLlrs,
-        phaseVariance,
-        candidate,
-        context,
-      );
-      if (verdict) return verdict;
-      if (!candidate.isComplete) continue;
-      const llrs = new Float32Array(CODEWORD_BIT_COUNT);
-      demapSymbols(this.subBands.mode.bitsPerSymbol, tracker.symbolMetrics, llrs.slice(), llrs);
-      for (const hypothesis of hypotheses.listHypotheses(candidate.frequencyHz, context)) {
-        if (measureDisagreement(hypothesis, llrs) > MAX_DISAGREEMENT) continue;
-        const assumedVerdict = yield* this.searchCodewords(
-          hypothesis.priorLlrs,
-          phaseVariance,
-          candidate,
-          context,
-        );
-        if (assumedVerdict) return assumedVerdict;
-      }
+    for (const tracker of this.selectTrackers(candidate)) {
+      const found = yield* this.messageSearch.findMessage(tracker, candidate);
+      if (found)
+        return { ...found, ...measureSignal(subBands, candidate, toneValues, found.tones) };
     }
     return undefined;
   }
 
-  private *searchCodewords(
-    priorLlrs: Float32Array,
-    phaseVariance: number,
-    candidate: Candidate,
-    context: QsoContext,
-  ): Task<Verdict | undefined> {
-    const { beliefPropagation } = this;
-    const converged = beliefPropagation.findCodeword(this.tracker.symbolMetrics, priorLlrs);
-    yield;
-    if (converged)
-      return this.judgeCodeword(
-        converged,
-        phaseVariance,
-        context,
-        priorLlrs === this.hypotheses.defaultPriorLlrs,
-      );
-    if (!candidate.isComplete || beliefPropagation.fewestFailedCount > MAX_OSD_FAILED_COUNT)
-      return undefined;
-    const codewords = this.orderedStatistics.findCodewords(beliefPropagation.summedBeliefs);
-    yield;
-    for (const codeword of codewords) {
-      const verdict = this.judgeCodeword(codeword, phaseVariance, context, false);
-      if (verdict) return verdict;
-    }
-    return undefined;
-  }
+  /** Yields each tracker worth trying, after its forward pass. Each follows a failure of the last. */
+  private *selectTrackers({ score, isComplete }: Candidate): Generator<PhaseTracker> {
+    const { weighting, stableTracker, fadingTracker, flutterTracker } = this;
+    const logLikelihood = fadingTracker.trackForward();
+    if (logLikelihood + LOG_LIKELIHOOD_PER_SYNC_SCORE * score < MIN_LOG_LIKELIHOOD) return;
+    yield fadingTracker;
 
-  private judgeCodeword(
-    codeword: Uint8Array,
-    phaseVariance: number,
-    context: QsoContext,
-    hasConverged: boolean,
-  ): Verdict | undefined {
-    const { mode } = this.subBands;
-    const tones = mapCodewordToTones(mode, codeword);
-    const evidence = this.tracker.measureEvidence(tones, phaseVariance);
-    if (evidence < MIN_EVIDENCE) return undefined;
-    const payload = applyScrambling(mode, codeword.subarray(0, PAYLOAD_BIT_COUNT));
-    const message = unpackMessage(payload, this.hashTable);
-    if (!message) return undefined;
-    const margin =
-      evidence - measureSurprisal(message, getMessageType(payload), this.hashTable, context);
-    if (margin < (hasConverged ? MIN_CONVERGED_MARGIN : MIN_MARGIN)) return undefined;
-    return { message, tones, isLowConfidence: !hasConverged && margin < CONFIDENT_MARGIN };
+    if (score >= MIN_FLUTTER_SYNC_SCORE) {
+      flutterTracker.trackForward();
+      yield flutterTracker;
+    }
+    if (!isComplete) return;
+
+    weighting.removePhaseAdvance(fadingTracker.measurePhaseAdvance());
+    if (stableTracker.trackForward() > logLikelihood) yield stableTracker;
+
+    if (score >= MIN_REPLACED_SYNC_SCORE) {
+      weighting.eraseSymbols(Math.round(REPLACED_SHARE * this.subBands.mode.symbolCount));
+      fadingTracker.trackForward();
+      yield fadingTracker;
+    }
   }
 }

@@ -60,7 +60,7 @@ export class Channelizer {
     const outputLength = min(HOP_LENGTH, subBands.sampleCapacity - subBands.sampleCount);
     if (samples.some(Boolean)) {
       audioBlock.fill(0).set(samples, max(-startIndex, 0));
-      yield* this.blockTransform.transformBlock(audioBlock, 0);
+      yield* this.blockTransform.transformBlock(audioBlock);
       this.noiseFloor.addSpectrum(this.blockTransform.spectrum);
       const output = this.bandBlock.subarray(2 * MARGIN_LENGTH, 2 * (MARGIN_LENGTH + outputLength));
       for (let index = subBands.bandRange.first; index < subBands.bandRange.end; index++) {

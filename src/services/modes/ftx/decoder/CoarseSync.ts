@@ -2,15 +2,19 @@ import type { FrequencyRange } from '../../../common/numbers';
 import type { Task } from '../../../scheduling/TaskRunner';
 import { BINS_PER_TONE, FRAMES_PER_SYMBOL, type Spectrogram } from './Spectrogram';
 import type { SignalPosition, SubBands } from './SubBands';
+import { SyncCorrelator } from './SyncCorrelator';
 
-const { ceil, floor, max, min, round, sqrt } = Math;
+const { ceil, floor, max, min, round } = Math;
 
-const MIN_SYNC_SCORE = 3;
+const MIN_SYNC_SCORE = 3.3;
+/** Added to the score where a station is due, so that weaker signals are tried there. */
+const EXPECTED_SIGNAL_BONUS = 1.5;
 /** With a smaller share of its symbols received, a signal cannot be decoded. */
 const MIN_RECEIVED_SHARE = 0.68;
 /** With this share of its symbols received, waiting for the rest gains nothing. */
 const COMPLETE_SHARE = 0.96;
-const BINS_PER_STEP = 16;
+const SCORED_BINS_PER_STEP = 16;
+const SCANNED_BINS_PER_STEP = 256;
 
 export interface Candidate extends SignalPosition {
   /** The match with the sync arrays, in standard deviations of noise. */
@@ -24,16 +28,15 @@ export interface Candidate extends SignalPosition {
  * earliest start. A position is searched again only when its audio has grown or changed.
  */
 export class CoarseSync {
+  private readonly frameMs: number;
   private readonly earliestFrame: number;
   private readonly lagCount: number;
   /** One row of lagCount scores for each bin. */
   private readonly scores: Float32Array;
+  private readonly bonuses: Float32Array;
   /** For each bin, the number of lags that need no further search. */
   private readonly finishedLagCounts: Int32Array;
-  /** For even and odd bins: the power of all tones in each frame, and the bin of their tone 0. */
-  private readonly toneSums: { bin: number; sums: Float64Array }[];
-  /** For each sync array, each symbol's distance in the spectrogram from the row of tone 0. */
-  private readonly rowOffsets: Int32Array[];
+  private readonly correlator: SyncCorrelator;
 
   constructor(
     private readonly subBands: SubBands,
@@ -41,25 +44,41 @@ export class CoarseSync {
     maxTimeOffsetMs: number,
   ) {
     const { mode } = subBands;
-    const { binRange, frameCapacity } = spectrogram;
-    const frameMs = 1000 / (mode.toneSpacingHz * FRAMES_PER_SYMBOL);
-    this.earliestFrame = floor((mode.waveformStartMs - maxTimeOffsetMs) / frameMs);
-    this.lagCount = ceil((2 * maxTimeOffsetMs) / frameMs) + 2;
+    const { binRange } = spectrogram;
+    this.frameMs = 1000 / (mode.toneSpacingHz * FRAMES_PER_SYMBOL);
+    this.earliestFrame = floor((mode.waveformStartMs - maxTimeOffsetMs) / this.frameMs);
+    this.lagCount = ceil((2 * maxTimeOffsetMs) / this.frameMs) + 2;
     this.scores = new Float32Array((binRange.end + 1) * this.lagCount);
+    this.bonuses = new Float32Array(this.scores.length);
     this.finishedLagCounts = new Int32Array(binRange.end);
-    this.toneSums = Array.from({ length: BINS_PER_TONE }, () => ({
-      bin: -Infinity,
-      sums: new Float64Array(frameCapacity),
-    }));
-    this.rowOffsets = mode.syncArrays.map(({ tones }) =>
-      Int32Array.from(tones, (tone) => tone * BINS_PER_TONE * frameCapacity),
-    );
+    this.correlator = new SyncCorrelator(mode, spectrogram);
+  }
+
+  /** Favours the positions next to frequencyHz and, if it is known, timeOffsetMs. */
+  expectSignal(frequencyHz: number, timeOffsetMs?: number): void {
+    const { lagCount } = this;
+    let [firstLag, endLag] = [0, lagCount];
+    if (timeOffsetMs !== undefined) {
+      const lag =
+        round((this.subBands.mode.waveformStartMs + timeOffsetMs) / this.frameMs) -
+        this.earliestFrame;
+      [firstLag, endLag] = [max(lag - 1, 0), min(lag + 2, lagCount)];
+    }
+    const centerBin = round(frequencyHz / this.spectrogram.binWidthHz);
+    for (let bin = max(centerBin - 1, 1); bin <= centerBin + 1; bin++) {
+      this.bonuses.fill(EXPECTED_SIGNAL_BONUS, bin * lagCount + firstLag, bin * lagCount + endLag);
+    }
+  }
+
+  /** Whether a subtraction has changed the audio of candidate since it was found. */
+  isReopened({ frequencyHz }: Candidate): boolean {
+    return this.finishedLagCounts[round(frequencyHz / this.spectrogram.binWidthHz)] === 0;
   }
 
   /** Has every position that overlaps a signal at frequencyHz searched again. */
   reopenAround(frequencyHz: number): void {
     const bin = round(frequencyHz / this.spectrogram.binWidthHz);
-    const reach = BINS_PER_TONE * (this.subBands.mode.toneCount + REOPEN_MARGIN_TONES);
+    const reach = BINS_PER_TONE * this.subBands.mode.toneCount;
     this.finishedLagCounts.fill(0, max(bin - reach, 0), bin + reach + 1);
   }
 
@@ -80,22 +99,24 @@ export class CoarseSync {
     const endBin = min(round(range.upperHz / binWidthHz) + 1, binRange.end - signalBinCount);
     const endLag = this.countLags(MIN_RECEIVED_SHARE);
     const bins: number[] = [];
-    for (const toneSum of this.toneSums) toneSum.bin = -Infinity;
+    const lagScales = new Float32Array(endLag).map((_, lag) =>
+      this.correlator.getScale(this.earliestFrame + lag),
+    );
     for (let bin = max(round(range.lowerHz / binWidthHz), binRange.first); bin < endBin; bin++) {
       if (finishedLagCounts[bin] >= endLag) continue;
       if (!spectrogram.isValid(bin)) yield* spectrogram.updateRows(bin);
-      this.scoreBin(bin, endLag);
-      if (bins.push(bin) % BINS_PER_STEP === 0) yield;
+      this.scoreBin(bin, lagScales);
+      if (bins.push(bin) % SCORED_BINS_PER_STEP === 0) yield;
     }
-    yield;
 
     const completeLagCount = isLastSearch ? endLag : this.countLags(COMPLETE_SHARE);
     const candidates: Candidate[] = [];
-    for (const bin of bins) {
-      this.collectPeaks(bin, endLag, completeLagCount, candidates);
-      finishedLagCounts[bin] = endLag;
-      if (bin % (BINS_PER_STEP * BINS_PER_STEP) === 0) yield;
+    for (let index = 0; index < bins.length; index++) {
+      if (index % SCANNED_BINS_PER_STEP === 0) yield;
+      this.collectPeaks(bins[index], endLag, completeLagCount, candidates);
+      finishedLagCounts[bins[index]] = endLag;
     }
+    yield;
     return candidates.sort((first, second) => second.score - first.score);
   }
 
@@ -106,56 +127,14 @@ export class CoarseSync {
     return max(min(latestFrame - this.earliestFrame + 1, this.lagCount), 0);
   }
 
-  private sumTones(bin: number): Float64Array {
-    const { powers, frameCapacity, frameCount } = this.spectrogram;
-    const { toneCount } = this.subBands.mode;
-    const toneSum = this.toneSums[bin % BINS_PER_TONE];
-    const { sums } = toneSum;
-    const toneStride = BINS_PER_TONE * frameCapacity;
-    if (toneSum.bin === bin - BINS_PER_TONE) {
-      const removedRow = toneSum.bin * frameCapacity;
-      const addedRow = removedRow + toneCount * toneStride;
-      for (let frame = 0; frame < frameCount; frame++) {
-        sums[frame] += powers[addedRow + frame] - powers[removedRow + frame];
-      }
-    } else {
-      sums.fill(0);
-      for (let tone = 0, row = bin * frameCapacity; tone < toneCount; tone++, row += toneStride) {
-        for (let frame = 0; frame < frameCount; frame++) sums[frame] += powers[row + frame];
-      }
-    }
-    toneSum.bin = bin;
-    return sums;
-  }
-
-  /** A symbol counts by its expected tone's share of the power, which resists interference. */
-  private scoreBin(bin: number, endLag: number): void {
-    const { scores, earliestFrame } = this;
-    const { powers, frameCapacity, frameCount } = this.spectrogram;
-    const { syncArrays, toneCount } = this.subBands.mode;
-    const sums = this.sumTones(bin);
-    const row = bin * frameCapacity;
-    const arrayCount = syncArrays.length;
-    const arrayLength = syncArrays[0].tones.length;
-    const shareVariance = (toneCount - 1) / (toneCount * toneCount * (toneCount + 1));
-    for (let lag = this.finishedLagCounts[bin]; lag < endLag; lag++) {
-      let shareSum = 0;
-      let symbolCount = 0;
-      for (let arrayIndex = 0; arrayIndex < arrayCount; arrayIndex++) {
-        const rowOffsets = this.rowOffsets[arrayIndex];
-        const start =
-          earliestFrame + lag + FRAMES_PER_SYMBOL * syncArrays[arrayIndex].firstSymbolIndex;
-        const first = start < 0 ? (1 - start) >> 1 : 0;
-        const receivedCount = (frameCount + 1 - start) >> 1;
-        const end = receivedCount < arrayLength ? receivedCount : arrayLength;
-        for (let index = first, frame = start + 2 * first; index < end; index++, frame += 2) {
-          shareSum += powers[row + rowOffsets[index] + frame] / sums[frame];
-        }
-        if (end > first) symbolCount += end - first;
-      }
-      scores[bin * this.lagCount + lag] =
-        (shareSum - symbolCount / toneCount) / sqrt(symbolCount * shareVariance);
-    }
+  private scoreBin(bin: number, lagScales: Float32Array): void {
+    const { scores, bonuses, earliestFrame } = this;
+    const firstLag = this.finishedLagCounts[bin];
+    const endLag = lagScales.length;
+    const sums = this.correlator.correlateBin(bin, earliestFrame + firstLag, endLag - firstLag);
+    const row = bin * this.lagCount;
+    for (let lag = firstLag; lag < endLag; lag++)
+      scores[row + lag] = lagScales[lag] * sums[lag - firstLag] + bonuses[row + lag];
   }
 
   private collectPeaks(
@@ -183,4 +162,3 @@ export class CoarseSync {
     }
   }
 }
-const REOPEN_MARGIN_TONES = 1;

@@ -1,20 +1,19 @@
 import { applyScrambling } from '../coding/channelCoding';
-import { CODEWORD_BIT_COUNT } from '../coding/ldpcCode';
+import { CODEWORD_BIT_COUNT, PAYLOAD_BIT_COUNT } from '../coding/ldpcCode';
 import type { FtxMode } from '../ftxModes';
 import { isStandardCallsign } from '../message/callsignField';
-import { getMessageType, packMessage } from '../message/messageCodec';
 import { parseMessage } from '../message/parseMessage';
+import { STANDARD_FORMAT } from '../message/qsoFormats';
 import type { FtxDecode, QsoContext } from './decoderTypes';
 import type { IndexRange } from './SubBands';
 
-const { abs } = Math;
+const { abs, sqrt } = Math;
 
-// Bits of a standard message. A callsign includes the flag for /R or /P.
-const ADDRESSEE_BITS = { first: 0, end: 29 };
-const SENDER_BITS = { first: 29, end: 58 };
+// Bits of a standard message. A callsign ends with its flag for /R or /P.
+export const ADDRESSEE_BITS = { first: 0, end: 29 };
+export const SENDER_BITS = { first: 29, end: 58 };
 const ADDRESSEE_FLAG_BIT = { first: 28, end: 29 };
 const SENDER_FLAG_BIT = { first: 57, end: 58 };
-const ROGER_BIT = { first: 58, end: 59 };
 const TYPE_BITS = { first: 74, end: 77 };
 
 /** Stands in for a callsign whose bits a hypothesis leaves open. */
@@ -22,109 +21,81 @@ const ANY_CALLSIGN = 'A1A';
 const CERTAIN_LLR = 100;
 /** About 95% of messages are of the standard type, without /R or /P. */
 const LIKELY_LLR = 3;
-/** A station is expected within this many tone spacings of its last frequency. */
-const MAX_DRIFT_TONES = 1;
 
-/** An assumption about some bits of a message, for a-priori decoding. */
-export interface Hypothesis {
-  priorLlrs: Float32Array;
-  assumedBits: IndexRange[];
+function formatCallsign(callsign = ANY_CALLSIGN): string {
+  return callsign === 'CQ' || isStandardCallsign(callsign) ? callsign : `<${callsign}>`;
 }
 
-function formatCallsign(callsign: string): string {
-  return isStandardCallsign(callsign) ? callsign : `<${callsign}>`;
-}
-
-/** Lists what a signal is likely to say, given the operator's QSO and the slot before last. */
+/**
+ * What a signal is likely to say, for a-priori decoding. A hypothesis is an LLR for each bit of the
+ * codeword, which is 0 where it assumes nothing.
+ */
 export class Hypotheses {
   /** Favours the standard message type without excluding any other. */
   readonly defaultPriorLlrs: Float32Array;
+  context: QsoContext = {};
 
-  private readonly cache = new Map<string, Hypothesis[]>();
+  /** By the two callsigns. */
+  private readonly cache = new Map<string, Float32Array>();
 
   constructor(
     private readonly mode: FtxMode,
     private readonly earlierDecodes: readonly FtxDecode[],
   ) {
-    const likelyBits = [ADDRESSEE_FLAG_BIT, SENDER_FLAG_BIT, TYPE_BITS];
-    const [{ priorLlrs }] = this.assumeBits(
-      `${ANY_CALLSIGN} ${ANY_CALLSIGN}`,
-      likelyBits,
-      LIKELY_LLR,
-    );
-    this.defaultPriorLlrs = priorLlrs;
-  }
-
-  /** Whether the partner or a station of the slot before last is due at frequencyHz. */
-  isStationExpected(frequencyHz: number, { priorityFrequencyHz }: QsoContext): boolean {
-    return (
-      this.isNear(frequencyHz, priorityFrequencyHz) ||
-      this.earlierDecodes.some((decode) => this.isNear(frequencyHz, decode.frequencyHz))
-    );
+    this.defaultPriorLlrs = this.createPriorLlrs(LIKELY_LLR);
   }
 
   /** Returns the hypotheses for a signal at frequencyHz, the most specific first. */
-  listHypotheses(frequencyHz: number, context: QsoContext): Hypothesis[] {
-    const { ownCallsign, partnerCallsign } = context;
-    const earlierParts = this.earlierDecodes
-      .filter((decode) => this.isNear(frequencyHz, decode.frequencyHz))
-      .flatMap(({ message }) => parseMessage(message));
-    const hypotheses = [
-      ...(ownCallsign && partnerCallsign ? this.assumeCallsigns(ownCallsign, partnerCallsign) : []),
-      ...earlierParts.flatMap(({ addressee = 'CQ', sender }) =>
-        sender
-          ? [...this.assumeCallsigns(addressee, sender), ...this.assumeCallsigns(undefined, sender)]
-          : [],
-      ),
-      ...(ownCallsign ? this.assumeCallsigns(ownCallsign) : []),
-      ...this.assumeCallsigns('CQ'),
-    ];
-    return [...new Set(hypotheses)];
+  listPriorLlrs(frequencyHz: number): Set<Float32Array> {
+    const { ownCallsign, partnerCallsign } = this.context;
+    const hypotheses = new Set<Float32Array>();
+    if (ownCallsign && partnerCallsign)
+      hypotheses.add(this.assumeCallsigns(ownCallsign, partnerCallsign));
+    for (const decode of this.earlierDecodes) {
+      if (abs(decode.frequencyHz - frequencyHz) > this.mode.toneSpacingHz) continue;
+      for (const { addressee = 'CQ', sender } of parseMessage(decode.message)) {
+        if (!sender) continue;
+        hypotheses.add(this.assumeCallsigns(addressee, sender));
+        hypotheses.add(this.assumeCallsigns(undefined, sender));
+      }
+    }
+    if (ownCallsign) hypotheses.add(this.assumeCallsigns(ownCallsign));
+    return hypotheses.add(this.assumeCallsigns('CQ'));
   }
 
-  private isNear(frequencyHz: number, expectedHz = Infinity): boolean {
-    return abs(frequencyHz - expectedHz) <= MAX_DRIFT_TONES * this.mode.toneSpacingHz;
+  private assumeCallsigns(addressee?: string, sender?: string): Float32Array {
+    const key = `${addressee} ${sender}`;
+    const priorLlrs = this.cache.get(key) ?? this.createPriorLlrs(CERTAIN_LLR, addressee, sender);
+    this.cache.set(key, priorLlrs);
+    return priorLlrs;
   }
 
-  private assumeCallsigns(addressee?: string, sender?: string): Hypothesis[] {
-    const firstWord = addressee === 'CQ' ? addressee : formatCallsign(addressee ?? ANY_CALLSIGN);
-    const text = `${firstWord} ${formatCallsign(sender ?? ANY_CALLSIGN)}`;
-    const assumedBits = [
+  /** Assumes nothing if a callsign cannot be sent. */
+  private createPriorLlrs(llr: number, addressee?: string, sender?: string): Float32Array {
+    const priorLlrs = new Float32Array(CODEWORD_BIT_COUNT);
+    const payload = STANDARD_FORMAT.pack(`${formatCallsign(addressee)} ${formatCallsign(sender)}`);
+    if (!payload) return priorLlrs;
+    const bits = applyScrambling(this.mode, payload);
+    const assumedRanges: IndexRange[] = [
       addressee ? ADDRESSEE_BITS : ADDRESSEE_FLAG_BIT,
       sender ? SENDER_BITS : SENDER_FLAG_BIT,
-      ...(addressee === 'CQ' ? [ROGER_BIT] : []),
       TYPE_BITS,
     ];
-    const hypotheses = this.cache.get(text) ?? this.assumeBits(text, assumedBits, CERTAIN_LLR);
-    this.cache.set(text, hypotheses);
-    return hypotheses;
-  }
-
-  /** Returns no hypothesis if text is not a standard message. */
-  private assumeBits(text: string, assumedBits: IndexRange[], llr: number): Hypothesis[] {
-    const payload = packMessage(text);
-    if (!payload || !['1', '2'].includes(getMessageType(payload))) return [];
-    const bits = applyScrambling(this.mode, payload);
-    const priorLlrs = new Float32Array(CODEWORD_BIT_COUNT);
-    for (const { first, end } of assumedBits) {
+    for (const { first, end } of assumedRanges) {
       for (let bit = first; bit < end; bit++) priorLlrs[bit] = bits[bit] ? -llr : llr;
     }
-    return [{ priorLlrs, assumedBits }];
+    return priorLlrs;
   }
 }
 
-/** Returns the share of the assumed bits' LLR magnitude that contradicts hypothesis. */
-export function measureDisagreement(
-  { priorLlrs, assumedBits }: Hypothesis,
-  llrs: Float32Array,
-): number {
-  let total = 0;
-  let contradicting = 0;
-  for (const { first, end } of assumedBits) {
-    for (let bit = first; bit < end; bit++) {
-      total += abs(llrs[bit]);
-      if (llrs[bit] * priorLlrs[bit] < 0) contradicting += abs(llrs[bit]);
-    }
+/** Returns the correlation of a hypothesis with the received bits, in standard deviations. */
+export function measureAgreement(priorLlrs: Float32Array, channelLlrs: Float32Array): number {
+  let sum = 0;
+  let squareSum = 0;
+  for (let bit = 0; bit < PAYLOAD_BIT_COUNT; bit++) {
+    const product = priorLlrs[bit] * channelLlrs[bit];
+    sum += product;
+    squareSum += product * product;
   }
-  return total > 0 ? contradicting / total : 0;
+  return squareSum > 0 ? sum / sqrt(squareSum) : 0;
 }

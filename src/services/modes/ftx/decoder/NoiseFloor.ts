@@ -7,15 +7,18 @@ const { floor, log10, max, round, sqrt } = Math;
 
 /** Only every BIN_STEP-th bin is measured. */
 const BIN_STEP = 4;
-/** The noise near a signal is taken from this far to each side. */
-const NEIGHBORHOOD_HZ = 500;
+/**
+ * The noise at a signal is the median of three segments of this width around it, so that neither
+ * the receiver's stopband nor a pile-up on one side decides it.
+ */
+const SEGMENT_WIDTH_HZ = 400;
 /** Even a crowded band has this share of its frequencies free of signals. */
 const NOISE_QUANTILE = 0.1;
 /** The standard normal deviate of NOISE_QUANTILE. */
 const NOISE_QUANTILE_DEVIATE = -1.28;
 const HANN_BANDWIDTH_BINS = 1.5;
 // The range of a signal report.
-const MIN_SNR_DB = -30;
+const MIN_SNR_DB = -26;
 const MAX_SNR_DB = 49;
 
 /** Finds the noise between the signals in the average spectrum of a slot. */
@@ -44,15 +47,19 @@ export class NoiseFloor {
 
   /** tonePower is the signal plus the noise in toneBandwidthHz; a full-scale sine has 1. */
   getSnrDb(frequencyHz: number, tonePower: number, toneBandwidthHz: number): number {
-    const density = this.getNoiseDensity(frequencyHz);
+    const densities = Float32Array.of(-1, 0, 1).map((offset) =>
+      this.getNoiseDensity(frequencyHz + offset * SEGMENT_WIDTH_HZ),
+    );
+    // A segment outside the spectrum has a density of NaN.
+    const density = selectQuantile(densities.filter(Number.isFinite), 0.5);
     const ratio = max(tonePower / density - toneBandwidthHz, 0) / SNR_BANDWIDTH_HZ;
     // Adding 0 turns -0 into 0.
     return clamp(round(10 * log10(ratio)), MIN_SNR_DB, MAX_SNR_DB) + 0;
   }
 
-  private getNoiseDensity(frequencyHz: number): number {
+  private getNoiseDensity(centerHz: number): number {
     const { binWidthHz, spectrumCount } = this;
-    const [first, end] = [frequencyHz - NEIGHBORHOOD_HZ, frequencyHz + NEIGHBORHOOD_HZ].map(
+    const [first, end] = [centerHz - SEGMENT_WIDTH_HZ / 2, centerHz + SEGMENT_WIDTH_HZ / 2].map(
       (edgeHz) => max(round((edgeHz / binWidthHz - this.binRange.first) / BIN_STEP), 0),
     );
     const powerSum = selectQuantile(this.powerSums.slice(first, end), NOISE_QUANTILE);

@@ -1,26 +1,28 @@
 import { hasValidCrc } from '../coding/crc';
 import { CODEWORD_BIT_COUNT } from '../coding/ldpcCode';
+import { decideBits } from './bitMetrics';
 import { CheckMatrix, ROW_COUNT, WORD_COUNT } from './CheckMatrix';
 
 const { abs, floor } = Math;
 
 /** Every pair of inversions includes one of this many least reliable free bits. */
-const PAIRED_BIT_COUNT = 30;
+const PAIRED_BIT_COUNT = 16;
 /** How many of the closest codewords are kept. */
 const LIST_LENGTH = 3;
 const BYTE_VALUE_COUNT = 256;
 /** The resolution at which reliabilities are sorted. */
 const SORT_STEPS_PER_LLR = 16;
 
-/** The free bits to invert, as indices in CheckMatrix.freeBits, and the distance that results. */
 interface Inversion {
+  /** The free bits to invert, as indices in CheckMatrix.freeBits. */
   freeIndices: number[];
+  /** The sum of the LLR magnitudes of all bits that change. */
   distance: number;
 }
 
 /**
  * Ordered-statistics decoding: the most reliable bits determine a codeword, and inverting one or
- * two of them gives the other likely ones. It always finds codewords, so the caller must judge them.
+ * two of them gives the other likely ones. It finds codewords even in noise.
  */
 export class OrderedStatistics {
   private readonly matrix = new CheckMatrix();
@@ -28,10 +30,7 @@ export class OrderedStatistics {
   private readonly orderedBits = new Uint8Array(CODEWORD_BIT_COUNT);
   private readonly freeCosts = new Float32Array(CODEWORD_BIT_COUNT - ROW_COUNT);
   /** For each byte of a column and each of its values, the cost of inverting those pivot bits. */
-  private readonly byteCosts = Array.from(
-    { length: ROW_COUNT / 8 },
-    () => new Float32Array(BYTE_VALUE_COUNT),
-  );
+  private readonly byteCosts = new Float32Array((ROW_COUNT / 8) * BYTE_VALUE_COUNT);
   /** The rows whose pivot bits must be inverted when no free bit is. */
   private readonly syndrome = new Int32Array(WORD_COUNT);
 
@@ -41,7 +40,12 @@ export class OrderedStatistics {
     this.matrix.reduceRows(this.orderedBits);
     this.computeSyndrome(llrs);
     this.tabulateCosts(llrs);
-    return this.searchInversions()
+
+    const distance = this.syndrome.reduce((sum, rows, word) => sum + this.getCost(rows, word), 0);
+    const closest: Inversion[] = [{ freeIndices: [], distance }];
+    this.tryExtensions([], closest);
+    for (let index = 0; index < PAIRED_BIT_COUNT; index++) this.tryExtensions([index], closest);
+    return closest
       .map(({ freeIndices }) => this.buildCodeword(llrs, freeIndices))
       .filter(hasValidCrc);
   }
@@ -72,97 +76,64 @@ export class OrderedStatistics {
     }
   }
 
+  private getInvertedRows(freeIndices: number[]): Int32Array {
+    const rows = this.syndrome.slice();
+    for (const index of freeIndices) this.addFreeColumn(rows, index);
+    return rows;
+  }
+
   private tabulateCosts(llrs: Float32Array): void {
+    const { byteCosts, freeCosts } = this;
     const { pivotBits, freeBits } = this.matrix;
     for (let index = 0; index < freeBits.length; index++)
-      this.freeCosts[index] = abs(llrs[freeBits[index]]);
+      freeCosts[index] = abs(llrs[freeBits[index]]);
     for (let row = 0; row < ROW_COUNT; row++) {
-      const costs = this.byteCosts[row >> 3];
       const cost = abs(llrs[pivotBits[row]]);
       const mask = 1 << (row & 7);
-      for (let value = 0; value < mask; value++) costs[mask + value] = costs[value] + cost;
+      for (let index = (row >> 3) * BYTE_VALUE_COUNT, end = index + mask; index < end; index++) {
+        byteCosts[index + mask] = byteCosts[index] + cost;
+      }
     }
   }
 
-  private searchInversions(): Inversion[] {
-    const { freeCosts, syndrome } = this;
-    const { freeColumns } = this.matrix;
-    const [
-      costs0,
-      costs1,
-      costs2,
-      costs3,
-      costs4,
-      costs5,
-      costs6,
-      costs7,
-      costs8,
-      costs9,
-      costs10,
-      costs11,
-    ] = this.byteCosts;
-    const freeCount = freeCosts.length;
-    const closest: Inversion[] = [];
-    let maxDistance = Infinity;
-    // The index -1 stands for no inversion, which covers the single inversions.
-    for (let first = -1; first < PAIRED_BIT_COUNT; first++) {
-      const firstCost = first < 0 ? 0 : freeCosts[first];
-      const word0 = syndrome[0] ^ (first < 0 ? 0 : freeColumns[WORD_COUNT * first]);
-      const word1 = syndrome[1] ^ (first < 0 ? 0 : freeColumns[WORD_COUNT * first + 1]);
-      const word2 = syndrome[2] ^ (first < 0 ? 0 : freeColumns[WORD_COUNT * first + 2]);
-      for (let second = first + 1; second < freeCount; second++) {
-        let distance = firstCost + freeCosts[second];
-        if (distance >= FREE_SHARE * maxDistance) break;
-        const offset = WORD_COUNT * second;
-        let rows = word0 ^ freeColumns[offset];
-        distance +=
-          costs0[rows & 255] +
-          costs1[(rows >> 8) & 255] +
-          costs2[(rows >> 16) & 255] +
-          costs3[rows >>> 24];
-        if (distance >= maxDistance) continue;
-        rows = word1 ^ freeColumns[offset + 1];
-        distance +=
-          costs4[rows & 255] +
-          costs5[(rows >> 8) & 255] +
-          costs6[(rows >> 16) & 255] +
-          costs7[rows >>> 24];
-        if (distance >= maxDistance) continue;
-        rows = word2 ^ freeColumns[offset + 2];
-        distance +=
-          costs8[rows & 255] +
-          costs9[(rows >> 8) & 255] +
-          costs10[(rows >> 16) & 255] +
-          costs11[rows >>> 24];
-        if (distance >= maxDistance) continue;
-        closest.push({ freeIndices: first < 0 ? [second] : [first, second], distance });
-        closest.sort(compareDistances).splice(LIST_LENGTH);
-        if (closest.length === LIST_LENGTH) maxDistance = closest[LIST_LENGTH - 1].distance;
-      }
-    }
-    let distance = 0;
-    this.byteCosts.forEach(
-      (costs, index) => (distance += costs[(syndrome[index >> 2] >> (8 * (index & 3))) & 255]),
+  /** Returns the cost of inverting the pivot bits of rows, which is one word of a column. */
+  private getCost(rows: number, word: number): number {
+    const { byteCosts } = this;
+    const offset = 4 * BYTE_VALUE_COUNT * word;
+    return (
+      byteCosts[offset + (rows & 0xff)] +
+      byteCosts[offset + 0x100 + ((rows >> 8) & 0xff)] +
+      byteCosts[offset + 0x200 + ((rows >> 16) & 0xff)] +
+      byteCosts[offset + 0x300 + (rows >>> 24)]
     );
-    return [{ freeIndices: [], distance }, ...closest].sort(compareDistances).slice(0, LIST_LENGTH);
+  }
+
+  /** Tries freeIndices, which holds at most one index, together with each more reliable free bit. */
+  private tryExtensions(freeIndices: number[], closest: Inversion[]): void {
+    const { freeCosts } = this;
+    const { freeColumns } = this.matrix;
+    const rows = this.getInvertedRows(freeIndices);
+    const baseCost = freeIndices.reduce((sum, index) => sum + freeCosts[index], 0);
+    for (let index = (freeIndices[0] ?? -1) + 1, end = freeCosts.length; index < end; index++) {
+      const maxDistance =
+        closest.length < LIST_LENGTH ? Infinity : closest[LIST_LENGTH - 1].distance;
+      let distance = baseCost + freeCosts[index];
+      for (let word = 0; word < WORD_COUNT && distance < maxDistance; word++) {
+        distance += this.getCost(rows[word] ^ freeColumns[WORD_COUNT * index + word], word);
+      }
+      if (distance >= maxDistance) continue;
+      closest.push({ freeIndices: [...freeIndices, index], distance });
+      closest.sort((first, second) => first.distance - second.distance).splice(LIST_LENGTH);
+    }
   }
 
   private buildCodeword(llrs: Float32Array, freeIndices: number[]): Uint8Array {
     const { pivotBits, freeBits } = this.matrix;
-    const codeword = new Uint8Array(CODEWORD_BIT_COUNT);
-    for (let bit = 0; bit < CODEWORD_BIT_COUNT; bit++) if (llrs[bit] < 0) codeword[bit] = 1;
-    const rows = this.syndrome.slice();
-    for (const index of freeIndices) {
-      codeword[freeBits[index]] ^= 1;
-      this.addFreeColumn(rows, index);
-    }
+    const codeword = decideBits(llrs);
+    const rows = this.getInvertedRows(freeIndices);
+    for (const index of freeIndices) codeword[freeBits[index]] ^= 1;
     for (let row = 0; row < ROW_COUNT; row++)
       codeword[pivotBits[row]] ^= (rows[row >> 5] >> (row & 31)) & 1;
     return codeword;
   }
 }
-
-function compareDistances(first: Inversion, second: Inversion): number {
-  return first.distance - second.distance;
-}
-const FREE_SHARE = 1;

@@ -1,56 +1,64 @@
+import { getDataSymbolIndices } from '../coding/channelCoding';
 import type { FtxMode } from '../ftxModes';
+import { ADDRESSEE_BITS, SENDER_BITS } from './Hypotheses';
+import type { FieldNats } from './measureSurprisal';
 import type { ToneWeighting } from './ToneWeighting';
 
-const { atan2, cos, exp, log, sin, sqrt } = Math;
+const { atan2, exp, log, sqrt } = Math;
 
 /** sqrt(x² + BESSEL_OFFSET) approximates ln I0(x), apart from a constant. */
 const BESSEL_OFFSET = 4;
 const UNKNOWN_TONE = -1;
+/** A frequency error is measured between references this many symbols apart. */
+const ADVANCE_LAG = 5;
+/** On a fading path, a reference is centred this many symbols from the symbol that it predicts. */
+const REFERENCE_AGE = 2;
 
 /**
  * Follows the carrier phase through a signal, so that tones can be detected coherently. A phase
- * reference is a complex number: its angle is the expected phase and its length the certainty.
- * phaseVariance is how far the phase wanders per symbol, in square radians.
+ * reference is a complex number: its angle is the expected phase and its length the certainty. A
+ * tone's metric, or log-likelihood, is the length of the reference plus its value, less its penalty.
  */
 export class PhaseTracker {
-  /** For each data symbol, the log-likelihood of each value of its bits. */
-  readonly symbolMetrics: Float32Array;
-
-  /** The tone of each sync symbol, and UNKNOWN_TONE for each data symbol. */
+  /** The tone of each sync symbol, and UNKNOWN_TONE for the others. */
   private readonly syncTones: Int8Array;
-  private readonly firstSymbol: number;
-  private readonly lastSymbol: number;
-  /** For each symbol, the reference from the symbols before it, and from those after it. */
+  private readonly dataSymbols: number[];
+  /** For each symbol, the reference from the symbols before it. */
   private readonly forwardReferences: Float32Array;
+  /** For each symbol, the reference from the symbols after it. */
   private readonly backwardReferences: Float32Array;
+  private readonly knownToneReferences: Float32Array;
+  private readonly metrics: Float32Array;
 
   constructor(
     private readonly mode: FtxMode,
     private readonly weighting: ToneWeighting,
+    /** How far the phase wanders per symbol, in square radians. */
+    private readonly phaseVariance: number,
   ) {
     this.syncTones = new Int8Array(mode.symbolCount).fill(UNKNOWN_TONE);
     for (const { firstSymbolIndex, tones } of mode.syncArrays)
       this.syncTones.set(tones, firstSymbolIndex);
-    this.firstSymbol = mode.syncArrays[0].firstSymbolIndex;
-    this.lastSymbol = mode.symbolCount - 1 - this.firstSymbol;
-    this.symbolMetrics = new Float32Array(mode.symbolCount * mode.toneCount);
+    this.dataSymbols = getDataSymbolIndices(mode);
     this.forwardReferences = new Float32Array(2 * mode.symbolCount);
     this.backwardReferences = new Float32Array(2 * mode.symbolCount);
+    this.knownToneReferences = new Float32Array(2 * mode.symbolCount);
+    this.metrics = new Float32Array(this.dataSymbols.length * mode.toneCount);
   }
 
   /** Returns the log-likelihood ratio of a signal with any data to noise alone. */
-  trackForward(phaseVariance: number): number {
-    return this.trackPhase(phaseVariance, this.firstSymbol, 1, this.forwardReferences);
+  trackForward(): number {
+    return this.trackPhase(this.syncTones, 1, this.forwardReferences);
   }
 
-  /** Fills symbolMetrics. It follows trackForward with the same phaseVariance. */
-  computeSymbolMetrics(phaseVariance: number): void {
-    const { symbolMetrics, syncTones, forwardReferences, backwardReferences } = this;
+  /** Returns, for each data symbol, the metric of each value of its bits. It follows trackForward. */
+  computeSymbolMetrics(): Float32Array {
+    const { metrics, dataSymbols, forwardReferences, backwardReferences } = this;
     const { values, penalties } = this.weighting;
     const { toneCount, grayCode } = this.mode;
-    this.trackPhase(phaseVariance, this.lastSymbol, -1, backwardReferences);
-    for (let symbol = this.firstSymbol, target = 0; symbol <= this.lastSymbol; symbol++) {
-      if (syncTones[symbol] !== UNKNOWN_TONE) continue;
+    this.trackPhase(this.syncTones, -1, backwardReferences);
+    for (let index = 0, target = 0; index < dataSymbols.length; index++) {
+      const symbol = dataSymbols[index];
       const referenceReal = forwardReferences[2 * symbol] + backwardReferences[2 * symbol];
       const referenceImaginary =
         forwardReferences[2 * symbol + 1] + backwardReferences[2 * symbol + 1];
@@ -58,126 +66,105 @@ export class PhaseTracker {
         const cell = symbol * toneCount + grayCode[value];
         const real = values[2 * cell] + referenceReal;
         const imaginary = values[2 * cell + 1] + referenceImaginary;
-        symbolMetrics[target++] =
+        metrics[target++] =
           sqrt(real * real + imaginary * imaginary + BESSEL_OFFSET) - penalties[cell];
       }
     }
+    return metrics;
   }
 
-  /**
-   * Removes the remaining frequency error from the weighted values. It follows computeSymbolMetrics,
-   * whose references lag behind and run ahead of a drifting phase.
-   */
-  removeFrequencyError(): void {
+  /** Returns the remaining frequency error in radians per symbol. It follows computeSymbolMetrics. */
+  measurePhaseAdvance(): number {
     const { forwardReferences, backwardReferences } = this;
-    const { values } = this.weighting;
-    const { symbolCount, toneCount } = this.mode;
     let sumReal = 0;
     let sumImaginary = 0;
-    for (let symbol = this.firstSymbol; symbol + FREQUENCY_LAG <= this.lastSymbol; symbol++) {
-      const earlier = 2 * symbol;
-      const later = 2 * (symbol + FREQUENCY_LAG);
-      sumReal +=
-        backwardReferences[later] * forwardReferences[earlier] +
-        backwardReferences[later + 1] * forwardReferences[earlier + 1];
-      sumImaginary +=
-        backwardReferences[later + 1] * forwardReferences[earlier] -
-        backwardReferences[later] * forwardReferences[earlier + 1];
+    for (let later = 2 * ADVANCE_LAG; later < backwardReferences.length; later += 2) {
+      const earlierReal = forwardReferences[later - 2 * ADVANCE_LAG];
+      const earlierImaginary = forwardReferences[later - 2 * ADVANCE_LAG + 1];
+      const laterReal = backwardReferences[later];
+      const laterImaginary = backwardReferences[later + 1];
+      sumReal += laterReal * earlierReal + laterImaginary * earlierImaginary;
+      sumImaginary += laterImaginary * earlierReal - laterReal * earlierImaginary;
     }
-    const advanceRadians = atan2(sumImaginary, sumReal) / (FREQUENCY_LAG + REFERENCE_DELAY);
-    for (let symbol = 0, index = 0; symbol < symbolCount; symbol++) {
-      const rotationReal = cos(advanceRadians * symbol);
-      const rotationImaginary = -sin(advanceRadians * symbol);
-      for (const end = index + 2 * toneCount; index < end; index += 2) {
-        const real = values[index];
-        const imaginary = values[index + 1];
-        values[index] = real * rotationReal - imaginary * rotationImaginary;
-        values[index + 1] = real * rotationImaginary + imaginary * rotationReal;
-      }
-    }
+    return atan2(sumImaginary, sumReal) / (ADVANCE_LAG + 2 * REFERENCE_AGE);
   }
 
   /**
-   * Returns the log-likelihood ratio of tones to random data, in nats. Each symbol is predicted from
-   * earlier ones only, so a wrong codeword exceeds x with a probability below exp(-x).
+   * Returns the log-likelihood ratio of tones to random data. Each symbol is predicted from earlier
+   * ones only, so a wrong codeword exceeds x nats with a probability below exp(-x).
    */
-  measureEvidence(tones: Uint8Array, phaseVariance: number): number {
+  measureEvidence(tones: Uint8Array): FieldNats {
+    const { dataSymbols, knownToneReferences } = this;
     const { values, penalties } = this.weighting;
-    const { toneCount } = this.mode;
-    let evidence = 0;
-    let referenceReal = 0;
-    let referenceImaginary = 0;
-    for (let symbol = this.firstSymbol; symbol <= this.lastSymbol; symbol++) {
+    const { toneCount, bitsPerSymbol } = this.mode;
+    this.trackPhase(tones, 1, knownToneReferences);
+    const evidence = { addressee: 0, sender: 0, remainder: 0 };
+    for (let index = 0; index < dataSymbols.length; index++) {
+      const symbol = dataSymbols[index];
+      const referenceReal = knownToneReferences[2 * symbol];
+      const referenceImaginary = knownToneReferences[2 * symbol + 1];
       const sentCell = symbol * toneCount + tones[symbol];
-      if (this.syncTones[symbol] === UNKNOWN_TONE) {
-        let likelihoodSum = 0;
-        for (let cell = symbol * toneCount, end = cell + toneCount; cell < end; cell++) {
-          const real = values[2 * cell] + referenceReal;
-          const imaginary = values[2 * cell + 1] + referenceImaginary;
-          const metric =
-            sqrt(real * real + imaginary * imaginary + BESSEL_OFFSET) - penalties[cell];
-          likelihoodSum += exp(metric);
-          if (cell === sentCell) evidence += metric;
-        }
-        evidence -= log(likelihoodSum / toneCount);
+      let sentMetric = 0;
+      let likelihoodSum = 0;
+      for (let cell = symbol * toneCount, end = cell + toneCount; cell < end; cell++) {
+        const real = values[2 * cell] + referenceReal;
+        const imaginary = values[2 * cell + 1] + referenceImaginary;
+        const metric = sqrt(real * real + imaginary * imaginary + BESSEL_OFFSET) - penalties[cell];
+        likelihoodSum += exp(metric);
+        if (cell === sentCell) sentMetric = metric;
       }
-      const real = referenceReal + values[2 * sentCell];
-      const imaginary = referenceImaginary + values[2 * sentCell + 1];
-      const decay = 1 / (1 + phaseVariance * sqrt(real * real + imaginary * imaginary));
-      referenceReal = decay * real;
-      referenceImaginary = decay * imaginary;
+      evidence[getFieldOfBit(index * bitsPerSymbol)] += sentMetric - log(likelihoodSum / toneCount);
     }
     return evidence;
   }
 
-  /** Adds each symbol's tones to the reference in proportion to their likelihood. */
+  /** Adds each symbol's possible tones to the reference in proportion to their likelihood. */
   private trackPhase(
-    phaseVariance: number,
-    startSymbol: number,
+    tones: ArrayLike<number>,
     direction: number,
     references: Float32Array,
   ): number {
-    const { syncTones, firstSymbol, lastSymbol } = this;
+    const { phaseVariance } = this;
     const { values, penalties } = this.weighting;
-    const { toneCount } = this.mode;
+    const { symbolCount, toneCount, syncArrays } = this.mode;
+    // This leaves out the ramp symbols of FT4.
+    const firstSymbol = syncArrays[0].firstSymbolIndex;
+    const lastSymbol = symbolCount - 1 - firstSymbol;
     let logLikelihood = 0;
     let referenceReal = 0;
     let referenceImaginary = 0;
-    for (
-      let symbol = startSymbol;
-      symbol >= firstSymbol && symbol <= lastSymbol;
-      symbol += direction
-    ) {
+    let symbol = direction > 0 ? firstSymbol : lastSymbol;
+    for (; symbol >= firstSymbol && symbol <= lastSymbol; symbol += direction) {
       references[2 * symbol] = referenceReal;
       references[2 * symbol + 1] = referenceImaginary;
-      const syncTone = syncTones[symbol];
-      const cellCount = syncTone === UNKNOWN_TONE ? toneCount : 1;
-      let cell = symbol * toneCount + (syncTone === UNKNOWN_TONE ? 0 : syncTone);
+      const tone = tones[symbol];
+      const cellCount = tone === UNKNOWN_TONE ? toneCount : 1;
+      let cell = symbol * toneCount + (tone === UNKNOWN_TONE ? 0 : tone);
       let likelihoodSum = 0;
       let sumReal = 0;
       let sumImaginary = 0;
       for (const end = cell + cellCount; cell < end; cell++) {
         const real = values[2 * cell] + referenceReal;
         const imaginary = values[2 * cell + 1] + referenceImaginary;
-        const likelihood = exp(
-          sqrt(real * real + imaginary * imaginary + BESSEL_OFFSET) - penalties[cell],
-        );
+        const metric = sqrt(real * real + imaginary * imaginary + BESSEL_OFFSET) - penalties[cell];
+        const likelihood = exp(metric);
         likelihoodSum += likelihood;
         sumReal += likelihood * real;
         sumImaginary += likelihood * imaginary;
       }
-      logLikelihood +=
-        log(likelihoodSum / cellCount) -
-        sqrt(
-          referenceReal * referenceReal + referenceImaginary * referenceImaginary + BESSEL_OFFSET,
-        );
-      const decay =
-        1 / (likelihoodSum + phaseVariance * sqrt(sumReal * sumReal + sumImaginary * sumImaginary));
+      const referencePower =
+        referenceReal * referenceReal + referenceImaginary * referenceImaginary;
+      logLikelihood += log(likelihoodSum / cellCount) - sqrt(referencePower + BESSEL_OFFSET);
+      const sumLength = sqrt(sumReal * sumReal + sumImaginary * sumImaginary);
+      const decay = 1 / (likelihoodSum + phaseVariance * sumLength);
       referenceReal = decay * sumReal;
       referenceImaginary = decay * sumImaginary;
     }
     return logLikelihood;
   }
 }
-const FREQUENCY_LAG = 5;
-const REFERENCE_DELAY = 4;
+
+function getFieldOfBit(bit: number): keyof FieldNats {
+  if (bit < ADDRESSEE_BITS.end) return 'addressee';
+  return bit < SENDER_BITS.end ? 'sender' : 'remainder';
+}

@@ -1,18 +1,23 @@
 import type { FrequencyRange } from '../../../common/numbers';
 import type { Task } from '../../../scheduling/TaskRunner';
 import type { CandidateDecoder, DecodedSignal } from './CandidateDecoder';
-import { CoarseSync } from './CoarseSync';
-import type { QsoContext } from './decoderTypes';
+import { type Candidate, CoarseSync } from './CoarseSync';
+import { FineSync } from './FineSync';
 import { Spectrogram } from './Spectrogram';
 import type { SubBands } from './SubBands';
 import { FILTER_REACH, Subtractor } from './Subtractor';
 
-const { abs, max } = Math;
+const { max, min } = Math;
 
 const MAX_PASS_COUNT = 6;
 const MAX_CANDIDATES_PER_PASS = 200;
-const MIN_OVERLAPPED_SCORE = 7;
-const MIN_INCOMPLETE_SCORE = 4.5;
+/** A candidate that will be offered again is tried now only from this sync score. */
+const MIN_EARLY_SYNC_SCORE = 5.2;
+const STALE_SCORE_PENALTY = 1.8;
+/** Sync quality is the coarse score plus this multiple of the coherence from fine sync. */
+const COHERENCE_WEIGHT = 8;
+const MIN_SYNC_QUALITY = 7.5;
+const MIN_EARLY_SYNC_QUALITY = 9.5;
 
 interface Subtraction {
   signal: DecodedSignal;
@@ -22,11 +27,12 @@ interface Subtraction {
 
 /** Decodes and subtracts signals in passes, until a pass uncovers nothing new. */
 export class SignalSearch {
+  readonly coarseSync: CoarseSync;
+
   private readonly spectrogram: Spectrogram;
-  private readonly coarseSync: CoarseSync;
+  private readonly fineSync: FineSync;
   private readonly subtractor: Subtractor;
-  /** By the signal's tones. */
-  private readonly subtractions = new Map<string, Subtraction>();
+  private readonly subtractions: Subtraction[] = [];
 
   constructor(
     private readonly subBands: SubBands,
@@ -36,55 +42,70 @@ export class SignalSearch {
   ) {
     this.spectrogram = new Spectrogram(subBands);
     this.coarseSync = new CoarseSync(subBands, this.spectrogram, maxTimeOffsetMs);
+    this.fineSync = new FineSync(subBands);
     this.subtractor = new Subtractor(subBands);
   }
 
-  prepareForAudio(): void {
-    this.coarseSync.reopenIncomplete();
-  }
-
-  *searchRange(range: FrequencyRange, context: QsoContext, isLastSearch: boolean): Task<void> {
-    for (const subtraction of this.subtractions.values())
-      yield* this.extendSubtraction(subtraction);
+  *searchRange(range: FrequencyRange, isLastSearch: boolean): Task<void> {
+    const { subtractions } = this;
+    for (const subtraction of subtractions) yield* this.extendSubtraction(subtraction);
     for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
       const candidates = yield* this.coarseSync.findCandidates(range, isLastSearch);
-      const subtractedHz: number[] = [];
+      const earlierCount = subtractions.length;
       for (const candidate of candidates.slice(0, MAX_CANDIDATES_PER_PASS)) {
-        if (!candidate.isComplete && candidate.score < MIN_INCOMPLETE_SCORE) continue;
-        const isOverlapped = subtractedHz.some(
-          (frequencyHz) =>
-            abs(frequencyHz - candidate.frequencyHz) < this.subBands.mode.bandwidthHz,
-        );
-        if (isOverlapped && candidate.score < MIN_OVERLAPPED_SCORE) continue;
         yield;
-        const signal = yield* this.candidateDecoder.decodeCandidate(
-          isOverlapped ? { ...candidate, score: 3, isComplete: false } : candidate,
-          context,
+        yield* this.tryCandidate(
+          this.coarseSync.isReopened(candidate) ? demoteCandidate(candidate) : candidate,
         );
-        if (!signal || this.subtractions.has(signal.tones.join(''))) continue;
-        const subtraction = { signal, endSymbol: 0 };
-        this.subtractions.set(signal.tones.join(''), subtraction);
-        this.onSignal(signal);
-        yield;
-        yield* this.extendSubtraction(subtraction);
-        this.coarseSync.reopenAround(signal.frequencyHz);
-        subtractedHz.push(signal.frequencyHz);
       }
-      if (subtractedHz.length === 0) return;
+      if (subtractions.length === earlierCount) return;
     }
+  }
+
+  private *tryCandidate(candidate: Candidate): Task<void> {
+    const { score, isComplete } = candidate;
+    if (!isComplete && score < MIN_EARLY_SYNC_SCORE) return;
+    const { position, coherence } = this.fineSync.refinePosition(candidate);
+    const quality = score + COHERENCE_WEIGHT * coherence;
+    // In digital silence the quality is NaN.
+    if (!(quality >= (isComplete ? MIN_SYNC_QUALITY : MIN_EARLY_SYNC_QUALITY))) return;
+
+    const signal = yield* this.candidateDecoder.decodeCandidate({ ...candidate, ...position });
+    if (!signal || this.isDuplicate(signal)) return;
+    const subtraction = { signal, endSymbol: 0 };
+    this.subtractions.push(subtraction);
+    this.onSignal(signal);
+    yield;
+    yield* this.extendSubtraction(subtraction);
+    this.coarseSync.reopenAround(signal.frequencyHz);
+  }
+
+  /** Compares tones, because a hash in the text may have been resolved in the meantime. */
+  private isDuplicate({ tones }: DecodedSignal): boolean {
+    return this.subtractions.some(({ signal }) =>
+      signal.tones.every((tone, index) => tone === tones[index]),
+    );
   }
 
   /** Subtracts the symbols that have arrived since the last call. */
   private *extendSubtraction(subtraction: Subtraction): Task<void> {
+    const { subBands } = this;
     const { signal } = subtraction;
-    const received = this.subBands.getReceivedSymbols(signal.startSample, FILTER_REACH);
+    const received = subBands.getReceivedSymbols(signal.startSample, FILTER_REACH);
     const first = max(received.first, subtraction.endSymbol);
     if (first >= received.end) return;
     yield* this.subtractor.subtractSymbols(signal, { first, end: received.end });
     subtraction.endSymbol = received.end;
-    this.spectrogram.invalidateSignal(
-      signal.frequencyHz,
-      signal.startSample + first * this.subBands.samplesPerSymbol,
-    );
+    const firstSample = signal.startSample + first * subBands.samplesPerSymbol;
+    this.spectrogram.invalidateSignal(signal.frequencyHz, firstSample);
   }
+}
+
+/** A score from before a nearby subtraction may be due to that signal. The next pass will tell. */
+function demoteCandidate(candidate: Candidate): Candidate {
+  return {
+    ...candidate,
+    score: min(candidate.score - STALE_SCORE_PENALTY, MIN_EARLY_SYNC_SCORE),
+    isComplete: false,
+  };
 }

@@ -1,11 +1,13 @@
 import type { Task } from '../../../scheduling/TaskRunner';
-import { FTX_SAMPLE_RATE_HZ, type FtxModeName } from '../ftxModes';
+import { FTX_SAMPLE_RATE_HZ } from '../ftxModes';
 import { parseMessage } from '../message/parseMessage';
 import { CandidateDecoder, type DecodedSignal } from './CandidateDecoder';
 import { Channelizer } from './Channelizer';
 import type { SlotDecoderOptions } from './decoderTypes';
 import { Hypotheses } from './Hypotheses';
+import { MessageSearch } from './MessageSearch';
 import type { NoiseFloor } from './NoiseFloor';
+import { SearchSchedule } from './SearchSchedule';
 import { SignalSearch } from './SignalSearch';
 import { SubBands } from './SubBands';
 
@@ -13,31 +15,25 @@ const { max, min, round } = Math;
 
 const SAMPLES_PER_MS = FTX_SAMPLE_RATE_HZ / 1000;
 const DEFAULT_FREQUENCY_RANGE = { lowerHz: 150, upperHz: 3_090 };
-const FT8_EARLY_MS = 11_500;
-const FT8_MAIN_MS = 13_900;
-
-interface Schedule {
-  maxTimeOffsetMs: number;
-  /** The slot times at which the whole band is searched. Later audio is ignored. */
-  searchTimesMs: readonly number[];
-}
-
-const SCHEDULES: Record<FtxModeName, Schedule> = {
-  FT8: { maxTimeOffsetMs: 2_500, searchTimesMs: [FT8_EARLY_MS, FT8_MAIN_MS, 15_000] },
-  FT4: { maxTimeOffsetMs: 1_050, searchTimesMs: [5_900, 6_600] },
-};
 
 interface Stages {
   channelizer: Channelizer;
+  hypotheses: Hypotheses;
   search: SignalSearch;
 }
 
-/** Decodes one slot of FT8 or FT4 while its audio arrives. */
+/**
+ * Decodes one slot of FT8 or FT4 while its audio arrives.
+ *
+ * Channelizer → SubBands → Spectrogram → CoarseSync → FineSync → CandidateDecoder → MessageSearch
+ *                  ↑                                                                     │
+ *                  └───────────────────────────── Subtractor ←───────────────────────────┘
+ */
 export class SlotDecoder {
   /** The slot time of the audio that the last finished search of the whole band covered. */
   searchedUntilMs = 0;
 
-  private readonly schedule: Schedule;
+  private readonly schedule: SearchSchedule;
   private readonly audio: Float32Array;
   private receivedLength = 0;
   private hasAudioEnded = false;
@@ -45,18 +41,17 @@ export class SlotDecoder {
   private stages?: Stages;
 
   constructor(private readonly options: SlotDecoderOptions) {
-    this.schedule = SCHEDULES[options.mode.name];
-    this.audio = new Float32Array(SAMPLES_PER_MS * max(...this.schedule.searchTimesMs));
+    this.schedule = new SearchSchedule(options.mode);
+    this.audio = new Float32Array(SAMPLES_PER_MS * this.schedule.timing.endMs);
   }
 
   get hasPendingWork(): boolean {
-    const requiredLength = this.stages?.channelizer.requiredLength ?? 1;
-    return !this.isFinished && (this.hasAudioEnded || this.receivedLength >= requiredLength);
+    return !this.isFinished && (this.hasAudioEnded || this.hasNextBlock);
   }
 
   /**
-   * Copies audio at FTX_SAMPLE_RATE_HZ. startIndex counts from the start of the slot. Gaps are
-   * silence, and samples outside the slot are ignored.
+   * Copies audio at FTX_SAMPLE_RATE_HZ. startIndex is an integer and counts from the start of the
+   * slot. Gaps are silence, and samples outside the slot are ignored.
    */
   addSamples(samples: Float32Array, startIndex: number): void {
     const first = max(startIndex, 0);
@@ -75,87 +70,87 @@ export class SlotDecoder {
   /** Works until hasPendingWork is false. Only one such task may run at a time. */
   *runPendingWork(): Task<void> {
     while (this.hasPendingWork) {
-      const { channelizer, search } = (this.stages ??= yield* this.createStages());
-      search.prepareForAudio();
-      while (
-        this.hasAudioEnded
-          ? channelizer.processedLength < this.receivedLength
-          : channelizer.requiredLength <= this.receivedLength
-      ) {
-        yield* channelizer.processNextBlock(this.audio);
-      }
+      const stages = (this.stages ??= yield* this.createStages());
+      stages.search.coarseSync.reopenIncomplete();
+      while (this.hasNextBlock) yield* stages.channelizer.processNextBlock(this.audio);
       const isLastSearch = this.hasAudioEnded;
-      yield* this.runDueSearches(
-        search,
-        channelizer.processedLength / SAMPLES_PER_MS,
-        isLastSearch,
-      );
+      yield* this.searchForPartner(stages, isLastSearch);
+      yield* this.searchBandIfDue(stages, isLastSearch);
       this.isFinished = isLastSearch;
     }
   }
 
+  private get hasNextBlock(): boolean {
+    if (!this.stages) return this.receivedLength > 0;
+    const { processedLength, requiredLength } = this.stages.channelizer;
+    return this.hasAudioEnded
+      ? this.receivedLength > processedLength
+      : this.receivedLength >= requiredLength;
+  }
+
   private *createStages(): Task<Stages> {
-    const {
-      mode,
-      hashTable,
-      earlierDecodes = [],
-      frequencyRange = DEFAULT_FREQUENCY_RANGE,
-    } = this.options;
-    const subBands = new SubBands(mode, frequencyRange);
+    const { mode, hashTable, earlierDecodes = [], frequencyRange } = this.options;
+    const subBands = new SubBands(mode, frequencyRange ?? DEFAULT_FREQUENCY_RANGE);
     yield;
     const channelizer = new Channelizer(subBands);
-    yield;
     const hypotheses = new Hypotheses(mode, earlierDecodes);
     yield;
-    const candidateDecoder = new CandidateDecoder(subBands, hashTable, hypotheses);
+    const messageSearch = new MessageSearch(mode, hashTable, hypotheses);
     yield;
     const search = new SignalSearch(
       subBands,
-      candidateDecoder,
-      this.schedule.maxTimeOffsetMs,
+      new CandidateDecoder(subBands, messageSearch),
+      this.schedule.timing.maxTimeOffsetMs,
       (signal) => this.reportSignal(signal, subBands, channelizer.noiseFloor),
     );
     yield;
-    return { channelizer, search };
+    for (const { frequencyHz, timeOffsetSeconds } of earlierDecodes) {
+      search.coarseSync.expectSignal(frequencyHz, 1000 * timeOffsetSeconds);
+    }
+    return { channelizer, hypotheses, search };
   }
 
-  /** The partner's frequency is searched after every block, and ahead of the rest of the band. */
-  private *runDueSearches(
-    search: SignalSearch,
-    audioMs: number,
-    isLastSearch: boolean,
-  ): Task<void> {
+  /** Runs after every block of audio, ahead of the rest of the band. */
+  private *searchForPartner({ hypotheses, search }: Stages, isLastSearch: boolean): Task<void> {
+    const { mode, hashTable } = this.options;
+    const context = this.options.getQsoContext?.();
+    if (!context) return;
+    hypotheses.context = context;
+    hashTable.setQsoCallsigns(context.ownCallsign, context.partnerCallsign);
+    if (context.priorityFrequencyHz === undefined) return;
+    search.coarseSync.expectSignal(context.priorityFrequencyHz);
+    const lowerHz = context.priorityFrequencyHz - mode.toneSpacingHz;
+    const upperHz = context.priorityFrequencyHz + mode.toneSpacingHz;
+    yield* search.searchRange({ lowerHz, upperHz }, isLastSearch);
+  }
+
+  private *searchBandIfDue({ channelizer, search }: Stages, isLastSearch: boolean): Task<void> {
     const { mode, frequencyRange = DEFAULT_FREQUENCY_RANGE } = this.options;
-    const context = this.options.getQsoContext?.() ?? {};
-    if (this.options.getQsoContext)
-      this.options.hashTable.setQsoCallsigns(context.ownCallsign, context.partnerCallsign);
-    if (context.priorityFrequencyHz !== undefined) {
-      const lowerHz = context.priorityFrequencyHz - mode.toneSpacingHz;
-      const upperHz = context.priorityFrequencyHz + mode.toneSpacingHz;
-      yield* search.searchRange({ lowerHz, upperHz }, context, isLastSearch);
-    }
-    const isDue = this.schedule.searchTimesMs.some(
-      (timeMs) => timeMs > this.searchedUntilMs && timeMs <= audioMs,
-    );
-    if (!isDue && !isLastSearch) return;
-    yield* search.searchRange(frequencyRange, context, isLastSearch);
+    const audioMs = channelizer.processedLength / SAMPLES_PER_MS;
+    if (!this.schedule.advanceTo(audioMs) && !isLastSearch) return;
+    yield* search.searchRange(frequencyRange, isLastSearch);
     this.searchedUntilMs = isLastSearch ? mode.slotMs : audioMs;
   }
 
   private reportSignal(signal: DecodedSignal, subBands: SubBands, noiseFloor: NoiseFloor): void {
     const { mode, hashTable } = this.options;
-    const { message, frequencyHz, isLowConfidence } = signal;
-    for (const { addressee, sender } of parseMessage(message)) {
-      for (const callsign of [addressee, sender]) {
-        if (callsign && !isLowConfidence) hashTable.addCallsign(callsign);
-      }
+    const { message, isLowConfidence } = signal;
+    for (const { addressee, sender } of isLowConfidence ? [] : parseMessage(message)) {
+      if (addressee) hashTable.addCallsign(addressee);
+      if (sender) hashTable.addCallsign(sender);
     }
-    const startMs = (1000 * signal.startSample) / subBands.sampleRateHz;
+    const timeOffsetMs =
+      round((1000 * signal.startSample) / subBands.sampleRateHz) - mode.waveformStartMs;
+    this.schedule.addTimeOffset(timeOffsetMs);
     this.options.onDecode({
       message,
-      snrDb: noiseFloor.getSnrDb(frequencyHz, signal.tonePower, mode.toneSpacingHz),
-      timeOffsetSeconds: (round(startMs) - mode.waveformStartMs) / 1000,
-      frequencyHz: round(frequencyHz),
+      snrDb: noiseFloor.getSnrDb(
+        signal.frequencyHz + mode.bandwidthHz / 2,
+        signal.tonePower,
+        mode.toneSpacingHz,
+      ),
+      timeOffsetSeconds: timeOffsetMs / 1000,
+      frequencyHz: round(signal.frequencyHz),
       isLowConfidence,
     });
   }

@@ -29,9 +29,9 @@ export class Spectrogram {
 
   constructor(private readonly subBands: SubBands) {
     const { mode, samplesPerSymbol, bandRange } = subBands;
-    const fftSize = BINS_PER_TONE * samplesPerSymbol;
+
     this.binWidthHz = mode.toneSpacingHz / BINS_PER_TONE;
-    this.binsPerBand = fftSize / 2;
+    this.binsPerBand = (BINS_PER_TONE * samplesPerSymbol) / 2;
     this.binRange = {
       first: (bandRange.first - 0.5) * this.binsPerBand,
       end: (bandRange.end - 0.5) * this.binsPerBand,
@@ -40,9 +40,9 @@ export class Spectrogram {
     this.frameCapacity = floor(subBands.sampleCapacity / this.hopLength);
     this.powers = new Float32Array(this.binRange.end * this.frameCapacity);
     this.validFrameCounts = new Int32Array(bandRange.end);
-    this.fft = new FFT(fftSize);
-    this.window = new Float32Array(2 * fftSize);
-    this.spectrum = new Float32Array(2 * fftSize);
+    this.fft = new FFT(samplesPerSymbol);
+    this.window = new Float32Array(2 * subBands.sampleCapacity);
+    this.spectrum = new Float32Array(2 * samplesPerSymbol);
   }
 
   get frameCount(): number {
@@ -83,22 +83,49 @@ export class Spectrogram {
     return { first: round(bin / this.binsPerBand), end: round(lastBin / this.binsPerBand) + 1 };
   }
 
+  /**
+   * The transform gives one bin per tone. The bin halfway to the next is interpolated from the
+   * nearest four, which keeps 90% of its energy at half the cost of a zero-padded transform.
+   */
   private computeFrames(bandIndex: number, firstFrame: number, endFrame: number): void {
-    const { powers, window, spectrum, binsPerBand, frameCapacity, hopLength } = this;
-    const { samplesPerSymbol } = this.subBands;
-    const samples = this.subBands.samples[bandIndex];
-    const scale = 1 / (samplesPerSymbol * samplesPerSymbol);
+    const { powers, spectrum, binsPerBand, frameCapacity, hopLength } = this;
+    // fft.js reads the start of its input. Moving each frame there within a copy allocates nothing.
+    const { window } = this;
+    window.set(this.subBands.samples[bandIndex]);
     const spectrumLength = spectrum.length;
+    // Offsets count array elements, two a tone, from 0 Hz. The output lags two tones behind.
+    const firstOffset = -binsPerBand / 2 + 4;
+    const endOffset = firstOffset + binsPerBand;
     for (let frame = firstFrame; frame < endFrame; frame++) {
       const start = 2 * frame * hopLength;
-      window.set(samples.subarray(start, start + 2 * samplesPerSymbol));
-      this.fft.transform(spectrum, window);
+      this.fft.transform(spectrum, window.copyWithin(0, start, start + spectrumLength));
       let target = (bandIndex - 0.5) * binsPerBand * frameCapacity + frame;
-      for (let offset = -binsPerBand; offset < binsPerBand; offset += 2, target += frameCapacity) {
+      // The transform's values 1, 2 and 3 tones below offset.
+      let real1 = 0;
+      let imaginary1 = 0;
+      let real2 = 0;
+      let imaginary2 = 0;
+      let real3 = 0;
+      let imaginary3 = 0;
+      for (let offset = firstOffset - 6; offset < endOffset; offset += 2) {
         const source = offset < 0 ? offset + spectrumLength : offset;
         const real = spectrum[source];
         const imaginary = spectrum[source + 1];
-        powers[target] = scale * (real * real + imaginary * imaginary) + SILENCE_POWER;
+        if (offset >= firstOffset) {
+          const halfwayReal = real2 - real1 + (real3 - real) / 3;
+          const halfwayImaginary = imaginary2 - imaginary1 + (imaginary3 - imaginary) / 3;
+          powers[target] = real2 * real2 + imaginary2 * imaginary2 + SILENCE_POWER;
+          target += frameCapacity;
+          powers[target] =
+            halfwayReal * halfwayReal + halfwayImaginary * halfwayImaginary + SILENCE_POWER;
+          target += frameCapacity;
+        }
+        real3 = real2;
+        imaginary3 = imaginary2;
+        real2 = real1;
+        imaginary2 = imaginary1;
+        real1 = real;
+        imaginary1 = imaginary;
       }
     }
   }

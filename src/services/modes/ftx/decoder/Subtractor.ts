@@ -35,11 +35,13 @@ export class Subtractor {
     const firstSample = ceil(signal.startSample) + symbols.first * subBands.samplesPerSymbol;
     const symbolCount = symbols.end - symbols.first;
     const blockCount = BLOCKS_PER_SYMBOL * symbolCount;
-    const samples = subBands.samples[bandIndex].subarray(2 * firstSample);
+    const samples = subBands.samples[bandIndex];
+    // Added to an index in waveform, it gives the index in samples.
+    const offset = 2 * firstSample - PADDING;
     this.synthesizeWaveform(signal, symbols, carrierRadians);
-    this.measureGains(samples, blockCount);
+    this.measureGains(samples, offset, blockCount);
     for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) this.smoothGains(blockCount);
-    this.subtractScaledWaveform(samples, blockCount);
+    this.subtractScaledWaveform(samples, offset, blockCount);
     yield;
     this.subtractFromNeighbors(bandIndex, firstSample, symbolCount * subBands.samplesPerSymbol);
     yield;
@@ -83,16 +85,15 @@ export class Subtractor {
     }
   }
 
-  private measureGains(samples: Float32Array, blockCount: number): void {
-    const { gains } = this;
-    const waveform = this.waveform.subarray(PADDING);
+  private measureGains(samples: Float32Array, offset: number, blockCount: number): void {
+    const { gains, waveform } = this;
     const blockLength = this.subBands.samplesPerSymbol / BLOCKS_PER_SYMBOL;
-    for (let block = 0, index = 0; block < blockCount; block++) {
+    for (let block = 0, index = PADDING; block < blockCount; block++) {
       let sumReal = 0;
       let sumImaginary = 0;
       for (const end = index + 2 * blockLength; index < end; index += 2) {
-        const real = samples[index];
-        const imaginary = samples[index + 1];
+        const real = samples[offset + index];
+        const imaginary = samples[offset + index + 1];
         const waveformReal = waveform[index];
         const waveformImaginary = waveform[index + 1];
         sumReal += real * waveformReal + imaginary * waveformImaginary;
@@ -120,22 +121,26 @@ export class Subtractor {
   }
 
   /** Scales the waveform in place, by gains interpolated between the centres of the blocks. */
-  private subtractScaledWaveform(samples: Float32Array, blockCount: number): void {
-    const { gains } = this;
-    const waveform = this.waveform.subarray(PADDING);
+  private subtractScaledWaveform(samples: Float32Array, offset: number, blockCount: number): void {
+    const { gains, waveform } = this;
     const blockLength = this.subBands.samplesPerSymbol / BLOCKS_PER_SYMBOL;
-    for (let block = 0, index = 0; block <= blockCount; block++) {
+    for (let block = 0, index = PADDING; block <= blockCount; block++) {
       const from = 2 * max(block - 1, 0);
       const to = 2 * min(block, blockCount - 1);
       const slopeReal = (gains[to] - gains[from]) / blockLength;
       const slopeImaginary = (gains[to + 1] - gains[from + 1]) / blockLength;
       let gainReal = gains[from] + slopeReal / 2;
       let gainImaginary = gains[from + 1] + slopeImaginary / 2;
-      for (const end = 2 * blockLength * min(block + 0.5, blockCount); index < end; index += 2) {
+      for (
+        const end = PADDING + 2 * blockLength * min(block + 0.5, blockCount);
+        index < end;
+        index += 2
+      ) {
         const real = waveform[index];
         const imaginary = waveform[index + 1];
-        samples[index] -= waveform[index] = real * gainReal - imaginary * gainImaginary;
-        samples[index + 1] -= waveform[index + 1] = real * gainImaginary + imaginary * gainReal;
+        samples[offset + index] -= waveform[index] = real * gainReal - imaginary * gainImaginary;
+        samples[offset + index + 1] -= waveform[index + 1] =
+          real * gainImaginary + imaginary * gainReal;
         gainReal += slopeReal;
         gainImaginary += slopeImaginary;
       }

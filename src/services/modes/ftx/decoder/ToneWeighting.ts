@@ -2,110 +2,130 @@ import type { FtxMode } from '../ftxModes';
 import { SILENCE_POWER } from './Spectrogram';
 import { selectQuantile } from './statistics';
 
-const { max, sqrt } = Math;
+const { cos, max, sin, sqrt } = Math;
 
-// The limits of the assumed ratio of signal to noise in one tone.
-const MIN_SIGNAL_TO_NOISE = 2;
-const MAX_SIGNAL_TO_NOISE = 8;
-/** A symbol or tone counts as disturbed when its noise exceeds the typical noise by this factor. */
-const SYMBOL_NOISE_TOLERANCE = 1.4;
-const TONE_NOISE_TOLERANCE = 1.3;
-/** A value with more than this multiple of the expected power is taken to hold interference. */
-const OUTLIER_POWER_RATIO = 2.5;
+/** Leaving out the strongest tone of each symbol understates the noise by about this factor. */
+const NOISE_CORRECTION = 1.15;
+/** The strongest tone holds about this multiple of the noise besides the signal. */
+const PEAK_NOISE_RATIO = 1.5;
+/** The weight of each further symbol in the average that follows fading. */
+const FADING_DECAY = 0.75;
+// The limits of the assumed ratio of signal to noise in one tone. The upper limit keeps a few
+// symbols of another station from outvoting the code.
+const MIN_SIGNAL_TO_NOISE = 1.6;
+const MAX_SIGNAL_TO_NOISE = 6;
+/** Of a tone's power above this multiple of the expected power, a share counts as noise. */
+const OUTLIER_POWER_RATIO = 1.5;
 const OUTLIER_NOISE_SHARE = 0.2;
-const SYNC_QUANTILE = 0.5;
-const TONE_QUANTILE = 0.3;
-const TONE_SHARE = 1;
 
 /**
- * Weights each tone value by the noise and interference in it. The log-likelihood that a tone was
- * sent at the phase of a unit vector u is then Re(value × conj(u)) - penalty.
+ * Weights each tone value by the signal and the noise around it. The log-likelihood that a tone was
+ * sent with the phase of a unit vector u is then Re(value × conj(u)) - penalty.
  */
 export class ToneWeighting {
   /** Interleaved real and imaginary parts, for each tone of each symbol. */
   readonly values: Float32Array;
   readonly penalties: Float32Array;
 
-  private readonly powers: Float32Array;
-  /** For each symbol, the mean power of all tones but the strongest. 0 if it was not received. */
-  private readonly symbolNoises: Float32Array;
-  private readonly toneNoises: Float32Array;
+  /** For each symbol, the mean power of all tones but the strongest; 0 if it was not received. */
+  private readonly noisePowers: Float32Array;
+  /** For each symbol, the amplitude of the strongest tone. */
+  private readonly peaks: Float32Array;
+  private readonly peakSums: Float32Array;
+  private readonly peakWeights: Float32Array;
 
   constructor(private readonly mode: FtxMode) {
-    const cellCount = mode.symbolCount * mode.toneCount;
-    this.values = new Float32Array(2 * cellCount);
-    this.penalties = new Float32Array(cellCount);
-    this.powers = new Float32Array(cellCount);
-    this.symbolNoises = new Float32Array(mode.symbolCount);
-    this.toneNoises = new Float32Array(mode.toneCount);
+    const { symbolCount, toneCount } = mode;
+    this.values = new Float32Array(2 * symbolCount * toneCount);
+    this.penalties = new Float32Array(symbolCount * toneCount);
+    this.noisePowers = new Float32Array(symbolCount);
+    this.peaks = new Float32Array(symbolCount);
+    this.peakSums = new Float32Array(symbolCount);
+    this.peakWeights = new Float32Array(symbolCount);
   }
 
   weighTones(toneValues: Float32Array): void {
-    const { values, penalties, powers, symbolNoises, toneNoises } = this;
+    const { values, penalties, noisePowers, peakSums, peakWeights } = this;
     const { symbolCount, toneCount } = this.mode;
-    this.measurePowers(toneValues);
-    const receivedNoises = symbolNoises.filter(Boolean);
-    const noise = NOISE_SCALE * selectQuantile(receivedNoises, 0.5);
-    const signal = max(SIGNAL_SCALE * this.measureSyncPower() - noise, MIN_SIGNAL_TO_NOISE * noise);
-    const baseNoise = max(noise, signal / MAX_SIGNAL_TO_NOISE);
-    const outlierPower = OUTLIER_POWER_RATIO * (signal + noise);
-    const typicalToneSum = selectQuantile(toneNoises.slice(), TONE_QUANTILE);
-    for (let tone = 0; tone < toneCount; tone++) {
-      const excess = toneNoises[tone] - TONE_NOISE_TOLERANCE * typicalToneSum;
-      toneNoises[tone] =
-        TONE_SHARE * max(excess / receivedNoises.length - (TONE_SIGNAL * signal) / toneCount, 0);
-    }
+    this.measureSymbols(toneValues);
+    peakSums.fill(0);
+    peakWeights.fill(0);
+    this.accumulatePeaks(0, 1);
+    this.accumulatePeaks(symbolCount - 1, -1);
+    const noise = NOISE_CORRECTION * selectQuantile(noisePowers.filter(Boolean), 0.5);
 
-    const doubleAmplitude = 2 * sqrt(signal);
-    for (let symbol = 0, cell = 0; symbol < symbolCount; symbol++) {
-      const symbolNoise =
-        symbolNoises[symbol] > 0
-          ? max(symbolNoises[symbol] / SYMBOL_NOISE_TOLERANCE, baseNoise)
-          : Infinity;
-      for (let tone = 0; tone < toneCount; tone++, cell++) {
-        const excess = powers[cell] - outlierPower;
-        const cellNoise =
-          symbolNoise + toneNoises[tone] + (excess > 0 ? OUTLIER_NOISE_SHARE * excess : 0);
-        const weight = doubleAmplitude / cellNoise;
-        values[2 * cell] = weight * toneValues[2 * cell];
-        values[2 * cell + 1] = weight * toneValues[2 * cell + 1];
+    this.eraseSymbols(symbolCount);
+    for (let symbol = 0; symbol < symbolCount; symbol++) {
+      if (noisePowers[symbol] === 0) continue;
+      const peak = peakSums[symbol] / peakWeights[symbol];
+      const signal = max(peak * peak - PEAK_NOISE_RATIO * noise, MIN_SIGNAL_TO_NOISE * noise);
+      const symbolNoise = max(noisePowers[symbol], noise, signal / MAX_SIGNAL_TO_NOISE);
+      const outlierPower = OUTLIER_POWER_RATIO * (signal + noise);
+      const doubleAmplitude = 2 * sqrt(signal);
+      for (let cell = symbol * toneCount, end = cell + toneCount; cell < end; cell++) {
+        const real = toneValues[2 * cell];
+        const imaginary = toneValues[2 * cell + 1];
+        const excess = real * real + imaginary * imaginary - outlierPower;
+        const cellNoise = excess > 0 ? symbolNoise + OUTLIER_NOISE_SHARE * excess : symbolNoise;
+        values[2 * cell] = (doubleAmplitude * real) / cellNoise;
+        values[2 * cell + 1] = (doubleAmplitude * imaginary) / cellNoise;
         penalties[cell] = signal / cellNoise;
       }
     }
   }
 
-  private measurePowers(toneValues: Float32Array): void {
-    const { powers, symbolNoises } = this;
+  /** Makes all tones of the first symbolCount symbols equally likely. */
+  eraseSymbols(symbolCount: number): void {
+    this.values.fill(0, 0, 2 * symbolCount * this.mode.toneCount);
+    this.penalties.fill(0, 0, symbolCount * this.mode.toneCount);
+  }
+
+  /** Removes a frequency error that advances the phase by advanceRadians per symbol. */
+  removePhaseAdvance(advanceRadians: number): void {
+    const { values } = this;
     const { symbolCount, toneCount } = this.mode;
-    const toneSums = this.toneNoises.fill(0);
-    for (let symbol = 0, cell = 0; symbol < symbolCount; symbol++) {
-      let sum = 0;
-      let strongest = 0;
-      for (let tone = 0; tone < toneCount; tone++, cell++) {
-        const real = toneValues[2 * cell];
-        const imaginary = toneValues[2 * cell + 1];
-        const power = real * real + imaginary * imaginary;
-        powers[cell] = power;
-        toneSums[tone] += power;
-        sum += power;
-        if (power > strongest) strongest = power;
+    for (let symbol = 0, index = 0; symbol < symbolCount; symbol++) {
+      const rotationReal = cos(advanceRadians * symbol);
+      const rotationImaginary = -sin(advanceRadians * symbol);
+      for (const end = index + 2 * toneCount; index < end; index += 2) {
+        const real = values[index];
+        const imaginary = values[index + 1];
+        values[index] = real * rotationReal - imaginary * rotationImaginary;
+        values[index + 1] = real * rotationImaginary + imaginary * rotationReal;
       }
-      symbolNoises[symbol] =
-        sum > SILENCE_POWER ? (sum - strongest + SILENCE_POWER) / (toneCount - 1) : 0;
     }
   }
 
-  private measureSyncPower(): number {
-    const { syncArrays, toneCount } = this.mode;
-    const syncPowers = syncArrays.flatMap(({ firstSymbolIndex, tones }) =>
-      tones.map((tone, index) => this.powers[(firstSymbolIndex + index) * toneCount + tone]),
-    );
-    return selectQuantile(
-      new Float32Array(syncPowers.filter((power) => power > SILENCE_POWER)),
-      SYNC_QUANTILE,
-    );
+  private measureSymbols(toneValues: Float32Array): void {
+    const { symbolCount, toneCount } = this.mode;
+    for (let symbol = 0, index = 0; symbol < symbolCount; symbol++) {
+      let total = 0;
+      let strongest = 0;
+      for (const end = index + 2 * toneCount; index < end; index += 2) {
+        const real = toneValues[index];
+        const imaginary = toneValues[index + 1];
+        const power = real * real + imaginary * imaginary;
+        total += power;
+        if (power > strongest) strongest = power;
+      }
+      this.peaks[symbol] = sqrt(strongest);
+      this.noisePowers[symbol] =
+        total > SILENCE_POWER ? (total - strongest + SILENCE_POWER) / (toneCount - 1) : 0;
+    }
+  }
+
+  /** Adds one side of a two-sided exponential average. */
+  private accumulatePeaks(startSymbol: number, direction: number): void {
+    const { peaks, peakSums, peakWeights, noisePowers } = this;
+    const { symbolCount } = this.mode;
+    let sum = 0;
+    let weight = 0;
+    for (let symbol = startSymbol; symbol >= 0 && symbol < symbolCount; symbol += direction) {
+      const ownWeight = noisePowers[symbol] > 0 ? 1 : 0;
+      peakSums[symbol] += sum + peaks[symbol] / 2;
+      peakWeights[symbol] += weight + ownWeight / 2;
+      sum = FADING_DECAY * (sum + peaks[symbol]);
+      weight = FADING_DECAY * (weight + ownWeight);
+    }
   }
 }
-const NOISE_SCALE = 1.15;
-const SIGNAL_SCALE = 1.1;
-const TONE_SIGNAL = 0.5;

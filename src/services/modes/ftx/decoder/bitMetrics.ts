@@ -63,3 +63,16 @@ export function demapSymbols(
 ): void {
   (bitsPerSymbol === 2 ? demapTwoBits : demapThreeBits)(metrics, beliefs, llrs);
 }
+
+/** Returns the bit LLRs from the symbol metrics alone. */
+export function computeChannelLlrs(bitsPerSymbol: number, metrics: Float32Array): Float32Array {
+  const llrs = new Float32Array(CODEWORD_BIT_COUNT);
+  demapSymbols(bitsPerSymbol, metrics, new Float32Array(CODEWORD_BIT_COUNT), llrs);
+  return llrs;
+}
+
+export function decideBits(llrs: Float32Array): Uint8Array {
+  const bits = new Uint8Array(CODEWORD_BIT_COUNT);
+  for (let bit = 0; bit < CODEWORD_BIT_COUNT; bit++) if (llrs[bit] < 0) bits[bit] = 1;
+  return bits;
+}
