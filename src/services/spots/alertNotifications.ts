@@ -3,28 +3,22 @@ import type { LocalNotification } from '../platform/Notifications';
 import { formatSpotFrequency, type Spot } from './Spot';
 
 const MAX_SEPARATE_NOTIFICATION_COUNT = 5;
+const MAX_LISTED_CALL_COUNT = 20;
 
-/** Returns "14.238.0 SSB · United States". */
-export function describeHit({ call, freqHz, mode }: Spot): string {
-  const parts = [`${formatSpotFrequency(freqHz)} ${mode}`, findCountry(call)?.name];
-  return parts.filter(Boolean).join(' · ');
+/** hits is oldest first. The id of the result is that of the newest spot. */
+export function summarizeHits(hits: readonly Spot[]): LocalNotification {
+  const { id, call, freqHz, mode } = hits[hits.length - 1];
+  if (hits.length === 1) {
+    const details = [`${formatSpotFrequency(freqHz)} ${mode}`, findCountry(call)?.name];
+    return { id, title: `${call} spotted`, body: details.filter(Boolean).join(' · ') };
+  }
+  const calls = hits.slice(-MAX_LISTED_CALL_COUNT).map((hit) => hit.call);
+  const title = `${call} and ${hits.length - 1} more spotted`;
+  return { id, title, body: calls.reverse().join(', ') };
 }
 
-/** Returns one notification per hit, or one summary of a large batch. Each id is that of a spot. */
+/** Returns one notification per hit, or one summary of a large batch. */
 export function createAlertNotifications(hits: readonly Spot[]): LocalNotification[] {
-  if (hits.length <= MAX_SEPARATE_NOTIFICATION_COUNT) {
-    return hits.map((hit) => ({
-      id: hit.id,
-      title: `${hit.call} spotted`,
-      body: describeHit(hit),
-    }));
-  }
-  const newestHits = [...hits].reverse();
-  return [
-    {
-      id: newestHits[0].id,
-      title: `${newestHits[0].call} and ${hits.length - 1} more spotted`,
-      body: newestHits.map(({ call }) => call).join(', '),
-    },
-  ];
+  if (hits.length > MAX_SEPARATE_NOTIFICATION_COUNT) return [summarizeHits(hits)];
+  return hits.map((hit) => summarizeHits([hit]));
 }
