@@ -9,6 +9,8 @@ it.each([
   ['host', 'http://shack'],
   ['host', '192.168.1.300'],
   ['controlPort', '70000'],
+  ['civPort', '0'],
+  ['audioPort', 'abc'],
   ['username', ''],
   ['password', 'pässword'],
   ['password', 'x'.repeat(17)],
@@ -63,4 +65,13 @@ it('copies the station of the first radio to the settings', async () => {
   const { settings } = await createStation();
 
   expect(settings.getState()).toMatchObject({ callsign: 'DL1XYZ', locator: 'JO62' });
+});
+
+it('keeps the audio quality when a profile is edited', async () => {
+  const { profile, profiles } = await createStation();
+  profiles.saveAudioQuality(profile.id, 'dataSaver');
+
+  await profiles.saveProfile(VALID_FORM, profile.id);
+
+  expect(profiles.findProfile(profile.id).audioQuality).toBe('dataSaver');
 });
