@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,6 +15,7 @@ import {
   type ThemeName,
   ToastProvider,
 } from '../components';
+import { DateFieldContext } from './components/DateField';
 import { TransmitBar } from './components/transmit/TransmitBar';
 import { TransmitFrame } from './components/transmit/TransmitFrame';
 import { ServicesContext } from './hooks/useServices';
@@ -24,6 +25,7 @@ import { AppNotices } from './screens/root/AppNotices';
 import { CrashBoundary } from './screens/root/CrashBoundary';
 import { RootNavigator } from './screens/root/RootNavigator';
 import type { Services } from './services/createServices';
+import type { DateFieldProps } from './services/platform/DateField';
 
 function createNavigationTheme(themeName: ThemeName): Theme {
   const { accent, background, text, border, danger } = THEME_COLORS[themeName];
@@ -39,10 +41,17 @@ const NAVIGATION_THEMES = {
   light: createNavigationTheme('light'),
 };
 
-export function App({ services }: { services: Services }): ReactNode {
+interface AppProps {
+  services: Services;
+  DateField: ComponentType<DateFieldProps>;
+}
+
+export function App({ services, DateField }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
-      <ThemedApp />
+      <DateFieldContext value={DateField}>
+        <ThemedApp />
+      </DateFieldContext>
     </ServicesContext>
   );
 }

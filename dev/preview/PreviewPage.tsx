@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING, Text, THEME_COLORS } from '../../components';
 import { App } from '../../src/App';
+import { BrowserDateField } from './BrowserDateField';
 import type { Preview } from './createPreview';
 import { LinkPanel } from './LinkPanel';
+import { LogServicesPanel } from './LogServicesPanel';
 import { PhonePanel } from './PhonePanel';
 import { RadioPanel } from './RadioPanel';
 import { SpotsPanel } from './SpotsPanel';
@@ -17,7 +19,7 @@ export function PreviewPage({ preview }: { preview: Preview }): ReactNode {
   return (
     <View style={styles.page}>
       <View style={hasPanel ? styles.phone : styles.fullWindow}>
-        <App services={preview.services} />
+        <App services={preview.services} DateField={BrowserDateField} />
       </View>
       {hasPanel && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
@@ -25,6 +27,7 @@ export function PreviewPage({ preview }: { preview: Preview }): ReactNode {
           <LinkPanel preview={preview} />
           <RadioPanel preview={preview} />
           <PhonePanel preview={preview} />
+          <LogServicesPanel preview={preview} />
           <SpotsPanel preview={preview} />
         </ScrollView>
       )}

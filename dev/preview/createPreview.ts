@@ -2,6 +2,7 @@ import { createServices, type Services } from '../../src/services/createServices
 import type { ModelName } from '../../src/services/radio/models';
 import { SystemClock } from '../../src/services/scheduling/SystemClock';
 import type { FakeRadio } from '../FakeRadio';
+import { FakeLogServices } from '../logbook/FakeLogServices';
 import { addFtxStations } from '../radio/band/addFtxStations';
 import { createBusyBand } from '../radio/band/createBusyBand';
 import { createVoiceSignal } from '../radio/band/createVoiceSignal';
@@ -13,12 +14,14 @@ import { installFakeRadio } from '../simulation/installFakeRadio';
 import { connectBrowserFiles } from './connectBrowserFiles';
 import { addSampleSpotAccounts, createSpotStandIns, type SpotStandIns } from './createSpotStandIns';
 import { playInBrowser } from './playInBrowser';
+import { addSampleLog } from './sampleLog';
 import { addSampleMemories } from './sampleMemories';
 import { addSampleRadios, SAMPLE_RADIOS } from './sampleRadios';
 
 export interface Preview extends SpotStandIns {
   platform: SimulatedPlatform;
   services: Services;
+  logServices: FakeLogServices;
   fakeRadios: Partial<Record<ModelName, FakeRadio>>;
 }
 
@@ -39,8 +42,15 @@ export async function createPreview(scenario: string | null): Promise<Preview> {
   const services = createServices(platform);
   if (scenario !== 'empty') {
     await addSampleRadios(services);
+    await addSampleLog(services);
     await addSampleSpotAccounts(services);
     await addSampleMemories(services);
   }
-  return { platform, services, fakeRadios, ...spotStandIns };
+  return {
+    platform,
+    services,
+    logServices: new FakeLogServices(platform.internet),
+    fakeRadios,
+    ...spotStandIns,
+  };
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Globe from 'lucide-react-native/icons/globe';
 import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
@@ -21,6 +22,7 @@ import type { MainTabParams } from './routes';
 
 const TAB_ICONS: Record<keyof MainTabParams, IconGlyph> = {
   Radio,
+  Log: BookOpen,
   Cluster: Radar,
   Map: Globe,
   Settings,

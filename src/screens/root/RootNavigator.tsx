@@ -6,14 +6,17 @@ import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
 import { FaxChartScreen } from '../fax/FaxChartScreen';
 import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
+import { LogbookScreen } from '../logbook/LogbookScreen';
 import { MacroEditorScreen } from '../macros/MacroEditorScreen';
 import { MacrosScreen } from '../macros/MacrosScreen';
 import { MemoryEditorScreen } from '../memories/MemoryEditorScreen';
 import { OperateScreen } from '../operate/OperateScreen';
+import { QsoEditorScreen } from '../qsoEditor/QsoEditorScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
 import { RadiosScreen } from '../radios/RadiosScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupGuideScreen } from '../setupGuide/SetupGuideScreen';
+import { LotwSetupScreen } from '../uploads/LotwSetupScreen';
 import { DetailLayout } from './DetailLayout';
 import { MainTabBar } from './MainTabBar';
 import type { MainTabParams, RadioStackParams, RootStackParams } from './routes';
@@ -48,6 +51,7 @@ function MainNavigator(): ReactNode {
       tabBar={(props) => <MainTabBar {...props} />}
     >
       <MainTabs.Screen name="Radio" component={RadioNavigator} />
+      <MainTabs.Screen name="Log" component={LogbookScreen} />
       <MainTabs.Screen name="Settings" component={SettingsScreen} />
     </MainTabs.Navigator>
   );
@@ -64,6 +68,8 @@ export function RootNavigator(): ReactNode {
         <RootStack.Screen name="MacroEditor" component={MacroEditorScreen} />
         <RootStack.Screen name="Macros" component={MacrosScreen} />
         <RootStack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
+        <RootStack.Screen name="LotwSetup" component={LotwSetupScreen} />
+        <RootStack.Screen name="QsoEditor" component={QsoEditorScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
         <RootStack.Screen name="SetupGuide" component={SetupGuideScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />

@@ -19,6 +19,7 @@ export type RadioStackParams = {
 
 export type MainTabParams = {
   Radio: NavigatorScreenParams<RadioStackParams> | undefined;
+  Log: undefined;
   Cluster: undefined;
   Map: { call?: string } | undefined;
   Settings: undefined;
@@ -31,6 +32,8 @@ export type RootStackParams = {
   MacroEditor: { family: ModeFamily; index: number };
   Macros: { family: ModeFamily };
   MemoryEditor: { channelId?: string; group?: string };
+  LotwSetup: undefined;
+  QsoEditor: { qsoId?: number };
   RadioEditor: { profileId?: string };
   SetupGuide: { modelName?: ModelName };
   About: undefined;

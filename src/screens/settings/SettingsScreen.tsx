@@ -3,6 +3,7 @@ import { Screen, ScrollContent } from '../../../components';
 import { FtxSettingsSection } from '../digital/FtxSettingsSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
+import { LogbookSection } from './LogbookSection';
 import { StationSection } from './StationSection';
 
 export function SettingsScreen(): ReactNode {
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title="Settings">
       <ScrollContent>
         <StationSection />
+        <LogbookSection />
         <DisplaySection />
         <FtxSettingsSection />
         <AboutSection />
