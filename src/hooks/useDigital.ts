@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import type { DigitalPreferences } from '../services/modes/digital/digitalPreferences';
 import type { FtxChannel } from '../services/modes/digital/DigitalTuning';
+import type { CompletedQso } from '../services/modes/digital/FtxLogger';
 import type { FtxOperatorState } from '../services/modes/digital/FtxOperator';
 import type { FtxReceiverState } from '../services/modes/digital/FtxReceiver';
 import { getTxOffsetHz } from '../services/modes/digital/sequencer';
@@ -26,6 +27,10 @@ export function useFtxReceiver<TValue>(selectValue: (state: FtxReceiverState) =>
 
 export function useFtxOperator<TValue>(selectValue: (state: FtxOperatorState) => TValue): TValue {
   return useStore(useServices().ftxOperator.store, selectValue);
+}
+
+export function useCompletedQsos(): readonly CompletedQso[] {
+  return useStore(useServices().ftxLogger.store);
 }
 
 /** Returns the audio frequency of the next transmission. */

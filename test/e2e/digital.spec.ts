@@ -27,7 +27,9 @@ test('a completed FT8 QSO is logged once, with grid and reports', async ({ app, 
     .first()
     .click();
 
-  await expect(page.getByText('QSO complete and logged')).toBeVisible({ timeout: QSO_TIMEOUT_MS });
+  await expect(page.getByText('QSO logged', { exact: true })).toBeVisible({
+    timeout: QSO_TIMEOUT_MS,
+  });
   const call = (await app.getButton(/^Look up /).getAttribute('aria-label')).replace(
     'Look up ',
     '',

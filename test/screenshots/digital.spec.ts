@@ -22,14 +22,16 @@ test('digital', async ({ app, page, capture }) => {
     await app.closeSheet();
   }
 
+  await page.evaluate(() => window.preview.services.digitalPreferences.update({ autoLog: false }));
   await app.selectOption('FT4');
   await app.pressButton('Call CQ');
   await expect(page.getByText(/^Sending · ALC/)).toBeVisible(SLOT_WAIT);
   await capture('digital-sending');
   await expect(page.getByText('Calling you')).toBeVisible(SLOT_WAIT);
   await capture('digital-qso');
-  await expect(page.getByText('QSO complete and logged')).toBeVisible(SLOT_WAIT);
+  await expect(app.getButton('Log QSO')).toBeVisible(SLOT_WAIT);
   await capture('digital-complete');
+  await app.pressButton('Log QSO');
   await app.pressButton('Call CQ');
   await app.pressButton('Stop');
   await page.evaluate(() =>
@@ -39,4 +41,7 @@ test('digital', async ({ app, page, capture }) => {
   await capture('digital-clock');
   await app.openTab('Controls');
   await capture('digital-spots');
+  await app.openTab('Settings');
+  await page.getByText('Reset clock correction').scrollIntoViewIfNeeded();
+  await capture('digital-settings');
 });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, EmptyState, SectionTitle, SPACING } from '../../../components';
+import { Button, Column, EmptyState, SectionTitle, SPACING, Spinner } from '../../../components';
 import { formatCount } from '../../components/format';
 import { useDigitalPreferences, useFtxReceiver } from '../../hooks/useDigital';
 import { useServices } from '../../hooks/useServices';
@@ -66,7 +66,8 @@ export function DecodeList({ channel: { mode, dialHz } }: { channel: FtxChannel 
       {entries.length === 0 && (
         <EmptyState
           title="Listening"
-          message={`Decodes appear near the end of each ${mode.slotMs / 1000}-second slot.`}
+          drawing={<Spinner color="accent" />}
+          message="Decodes appear as each slot ends."
         />
       )}
       {entries.length > 0 && items.length === 0 && (

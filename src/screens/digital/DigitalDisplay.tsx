@@ -8,12 +8,13 @@ import { clamp, type FrequencyRange } from '../../services/common/numbers';
 import { TX_OFFSET_RANGE } from '../../services/modes/digital/digitalPreferences';
 import { isFtxMode } from '../../services/modes/digital/DigitalTuning';
 import { FTX_MODES, type FtxMode } from '../../services/modes/ftx/ftxModes';
+import { PskDisplay } from '../textModes/PskDisplay';
 
 const VISIBLE_SLOT_COUNT = 2.5;
 
 export function DigitalDisplay(): ReactNode {
   const mode = useDigitalPreferences((state) => state.mode);
-  return isFtxMode(mode) && <FtxWaterfall mode={FTX_MODES[mode]} />;
+  return isFtxMode(mode) ? <FtxWaterfall mode={FTX_MODES[mode]} /> : <PskDisplay mode={mode} />;
 }
 
 function FtxWaterfall({ mode: { bandwidthHz, slotMs } }: { mode: FtxMode }): ReactNode {

@@ -5,6 +5,7 @@ import { useDigitalPreferences } from '../../hooks/useDigital';
 import { useServices } from '../../hooks/useServices';
 import { DIGITAL_MODES } from '../../services/modes/digital/digitalPreferences';
 import { isFtxMode } from '../../services/modes/digital/DigitalTuning';
+import { PskPanel } from '../textModes/PskPanel';
 import { FtxPanel } from './FtxPanel';
 
 const MODE_OPTIONS = DIGITAL_MODES.map((mode) => ({ value: mode, label: mode }));
@@ -22,7 +23,7 @@ export function DigitalTab(): ReactNode {
           onChange={(value) => digitalTuning.selectMode(value)}
         />
       </View>
-      {isFtxMode(mode) && <FtxPanel modeName={mode} />}
+      {isFtxMode(mode) ? <FtxPanel modeName={mode} /> : <PskPanel mode={mode} />}
     </Column>
   );
 }

@@ -2,11 +2,11 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { Button, type ColorName, Column, Row, Text } from '../../../components';
 import { formatCount } from '../../components/format';
-import { useFtxOperator, useSlotClock } from '../../hooks/useDigital';
+import { useCompletedQsos, useSlotClock } from '../../hooks/useDigital';
 import { useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { useTransmit } from '../../hooks/useTransmit';
-import type { LogStatus } from '../../services/modes/digital/FtxOperator';
+import type { CompletedQso } from '../../services/modes/digital/FtxLogger';
 import { composeMessage } from '../../services/modes/digital/qsoMessages';
 import {
   type Partner,
@@ -18,11 +18,9 @@ import type { FtxMode } from '../../services/modes/ftx/ftxModes';
 import { formatReport } from '../../services/modes/ftx/message/exchangeField';
 import { useStartProblemToast } from './useStartProblemToast';
 
-const LOG_STATUS_TEXTS: Record<LogStatus, string> = {
-  saving: 'QSO complete, logging',
-  logged: 'QSO complete and logged',
-  duplicate: 'QSO complete, already in the log',
-  failed: 'Couldn’t log it. Is the storage full?',
+const LOG_STATUS_TEXTS: Partial<Record<CompletedQso['status'], string>> = {
+  logged: 'QSO logged',
+  duplicate: 'Already in the log',
 };
 
 interface QsoStatusProps {
@@ -76,19 +74,15 @@ function CompletedStatus({
 }): ReactNode {
   const { ftxOperator } = useServices();
   const showProblem = useStartProblemToast();
-  const logStatus = useFtxOperator((state) => state.logStatus);
+  const logStatus = useCompletedQsos().at(-1)?.status ?? 'waiting';
   const received = reportReceivedDb === undefined ? '' : ` Rcvd ${formatReport(reportReceivedDb)}`;
   return (
     <StatusRow
-      status={logStatus ? LOG_STATUS_TEXTS[logStatus] : 'QSO complete, not logged yet'}
-      color={logStatus === 'failed' ? 'danger' : 'success'}
+      status={LOG_STATUS_TEXTS[logStatus] ?? 'QSO complete'}
+      color="success"
       detail={`Sent ${formatReport(reportSentDb)}${received}`}
     >
-      {logStatus === undefined || logStatus === 'failed' ? (
-        <Button isCompact label="Log QSO" onPress={() => ftxOperator.logQso()} />
-      ) : (
-        <Button isCompact label="Call CQ" onPress={() => showProblem(ftxOperator.callCq())} />
-      )}
+      <Button isCompact label="Call CQ" onPress={() => showProblem(ftxOperator.callCq())} />
       <DismissButton />
     </StatusRow>
   );

@@ -12,6 +12,7 @@ import { formatReport } from '../../services/modes/ftx/message/exchangeField';
 import { PARITY_LABELS } from './ftxText';
 import { QsoCard } from './QsoCard';
 import { TransmitSheet } from './TransmitSheet';
+import { UnloggedQsoRow } from './UnloggedQsoRow';
 import { useStartProblemToast } from './useStartProblemToast';
 
 export function TransmitPanel({ mode }: { mode: FtxMode }): ReactNode {
@@ -19,6 +20,7 @@ export function TransmitPanel({ mode }: { mode: FtxMode }): ReactNode {
   const sequence = useFtxOperator((state) => state.sequence);
   return (
     <Column gap="none" style={styles.panel}>
+      <UnloggedQsoRow />
       <Callers />
       {sequence ? (
         <QsoCard sequence={sequence} mode={mode} onOpenSettings={sheet.open} />
@@ -37,7 +39,7 @@ function CqButtons({ onOpenSettings }: { onOpenSettings: () => void }): ReactNod
   const showProblem = useStartProblemToast();
   const stationSheet = useDisclosure();
   return (
-    <Row>
+    <Row style={styles.buttons}>
       {callsign === '' ? (
         <Button isFlexible label="Set your callsign" onPress={stationSheet.open} />
       ) : (
@@ -90,6 +92,7 @@ function Callers(): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { padding: SPACING.sm },
+  buttons: { paddingHorizontal: SPACING.sm },
   settings: { flexShrink: 1 },
   callers: {
     alignItems: 'center',

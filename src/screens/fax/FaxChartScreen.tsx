@@ -20,7 +20,7 @@ import { useFaxImages } from '../../hooks/useFax';
 import { useServices } from '../../hooks/useServices';
 import type { FaxImage } from '../../services/modes/fax/FaxGallery';
 import type { RootScreenProps } from '../root/routes';
-import { useStoredChart } from './chartImages';
+import { loadChart, useGalleryFile } from './chartImages';
 import { describeChart, getChartTitle } from './describeChart';
 import { ZoomableChart } from './ZoomableChart';
 
@@ -33,7 +33,7 @@ function StoredChart({ record, onBack }: { record: FaxImage; onBack: () => void 
   const { faxGallery } = useServices();
   const showToast = useToast();
   const deleteSheet = useDisclosure();
-  const image = useStoredChart(record);
+  const image = useGalleryFile(record, loadChart);
 
   const exportChart = (): void =>
     void faxGallery.exportImage(record).then(

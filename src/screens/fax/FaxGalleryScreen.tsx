@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { Canvas, Image } from '@shopify/react-native-skia';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image } from 'react-native';
 import {
   Button,
   Column,
@@ -15,16 +14,14 @@ import {
   Tag,
   Text,
   Touchable,
-  useLayoutSize,
 } from '../../../components';
 import { useFaxImages } from '../../hooks/useFax';
+import { MAX_THUMBNAIL_LINE_COUNT } from '../../services/modes/fax/createThumbnail';
 import { FAX_WIDTH } from '../../services/modes/fax/faxFormat';
 import type { FaxImage } from '../../services/modes/fax/FaxGallery';
 import type { RootScreenProps } from '../root/routes';
-import { CHART_SAMPLING, useStoredChart } from './chartImages';
+import { loadThumbnailUri, useGalleryFile } from './chartImages';
 import { describeChart, getChartTitle } from './describeChart';
-
-const MIN_THUMBNAIL_ASPECT_RATIO = 2;
 
 export function FaxGalleryScreen({ navigation }: RootScreenProps<'FaxGallery'>): ReactNode {
   const styles = useStyles();
@@ -58,20 +55,13 @@ export function FaxGalleryScreen({ navigation }: RootScreenProps<'FaxGallery'>):
 
 function ChartCard({ record, onPress }: { record: FaxImage; onPress: () => void }): ReactNode {
   const styles = useStyles();
-  const image = useStoredChart(record);
-  const [size, handleLayout] = useLayoutSize();
+  const uri = useGalleryFile(record, loadThumbnailUri);
   const title = getChartTitle(record);
   const description = describeChart(record);
-  const aspectRatio = Math.max(MIN_THUMBNAIL_ASPECT_RATIO, FAX_WIDTH / record.lineCount);
+  const aspectRatio = FAX_WIDTH / Math.min(record.lineCount, MAX_THUMBNAIL_LINE_COUNT);
   return (
     <Touchable label={`${title}, ${description}`} onPress={onPress} style={styles.card}>
-      <View onLayout={handleLayout} style={[styles.thumbnail, { aspectRatio }]}>
-        {image && (
-          <Canvas style={StyleSheet.absoluteFill}>
-            <Image image={image} x={0} y={0} {...size} fit="cover" sampling={CHART_SAMPLING} />
-          </Canvas>
-        )}
-      </View>
+      <Image source={uri ? { uri } : undefined} style={[styles.thumbnail, { aspectRatio }]} />
       <Row style={styles.caption}>
         <Column gap="none" isFlexible>
           <Text weight="semibold">{title}</Text>
@@ -93,6 +83,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  thumbnail: { pointerEvents: 'none', backgroundColor: colors.surfaceRaised },
+  thumbnail: { width: '100%', backgroundColor: colors.surfaceRaised },
   caption: { padding: SPACING.md },
 }));

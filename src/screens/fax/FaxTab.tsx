@@ -17,6 +17,7 @@ import {
   SPACING,
   Spinner,
   useDisclosure,
+  useLayoutSize,
 } from '../../../components';
 import { useFax, useFaxImages } from '../../hooks/useFax';
 import { useRadioState } from '../../hooks/useRadioState';
@@ -26,6 +27,8 @@ import { FaxAdjustSheet } from './FaxAdjustSheet';
 import { FaxStationSheet } from './FaxStationSheet';
 import { FaxStatus } from './FaxStatus';
 import { LiveChart } from './LiveChart';
+
+const MIN_HEIGHT_FOR_DETAIL = 300;
 
 export function FaxTab(): ReactNode {
   const { faxReceiver, tuning } = useServices();
@@ -108,12 +111,7 @@ function ChartArea({
     );
   }
   if (hasChart || phase === 'receiving') {
-    return (
-      <>
-        <LiveChart />
-        <FaxStatus />
-      </>
-    );
+    return <ChartWithDetail />;
   }
   if (isOnStation) {
     return (
@@ -128,10 +126,25 @@ function ChartArea({
     <EmptyState
       icon={CloudSun}
       title="Receive a weather chart"
-      message="Pick a station, and Fardial tunes the radio to it."
+      message="Pick a station to tune the radio to it."
     >
       <Button label="Choose a station" onPress={onChooseStation} />
     </EmptyState>
+  );
+}
+
+function ChartWithDetail(): ReactNode {
+  const [{ height }, handleLayout] = useLayoutSize();
+  return (
+    <Column isFlexible onLayout={handleLayout}>
+      <LiveChart />
+      {height >= MIN_HEIGHT_FOR_DETAIL && (
+        <Column aria-hidden style={styles.detail}>
+          <LiveChart zoom={3} />
+        </Column>
+      )}
+      <FaxStatus />
+    </Column>
   );
 }
 
@@ -158,5 +171,6 @@ function StartStopButton({ isPrimary }: { isPrimary: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  detail: { height: '28%' },
   tab: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

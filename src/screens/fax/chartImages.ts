@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import {
   AlphaType,
   ColorType,
@@ -9,7 +10,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { GrayImage } from '../../services/files/encodePng';
-import type { FaxImage } from '../../services/modes/fax/FaxGallery';
+import type { FaxGallery, FaxImage } from '../../services/modes/fax/FaxGallery';
 
 /** A chart is shown at a fraction of its size, where thin lines break up without mipmaps. */
 export const CHART_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
@@ -19,20 +20,29 @@ export function createSkiaImage({ width, height, pixels }: GrayImage): SkImage |
   return Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(pixels.slice()), width);
 }
 
+export async function loadChart(gallery: FaxGallery, record: FaxImage): Promise<SkImage | null> {
+  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(await gallery.readImage(record)));
+}
+
+export async function loadThumbnailUri(gallery: FaxGallery, record: FaxImage): Promise<string> {
+  return `data:image/png;base64,${toBase64(await gallery.readThumbnail(record))}`;
+}
+
 /** Returns undefined while the file loads, and null if it is missing or damaged. */
-export function useStoredChart(record: FaxImage): SkImage | null | undefined {
+export function useGalleryFile<TValue>(
+  record: FaxImage,
+  loadValue: (gallery: FaxGallery, record: FaxImage) => Promise<TValue>,
+): TValue | null | undefined {
   const { faxGallery } = useServices();
-  const [result, setResult] = useState<{ record: FaxImage; image: SkImage | null }>();
+  const [result, setResult] = useState<{ record: FaxImage; value: TValue | null }>();
   useEffect(() => {
     let isCurrent = true;
-    void faxGallery
-      .readImage(record)
-      .then((bytes) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)))
+    void loadValue(faxGallery, record)
       .catch(() => null)
-      .then((image) => isCurrent && setResult({ record, image }));
+      .then((value) => isCurrent && setResult({ record, value }));
     return () => {
       isCurrent = false;
     };
-  }, [faxGallery, record]);
-  return result?.record === record ? result.image : undefined;
+  }, [faxGallery, loadValue, record]);
+  return result?.record === record ? result.value : undefined;
 }

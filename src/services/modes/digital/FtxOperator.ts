@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { watchStore } from '../../common/stores';
 import type { CoreServices } from '../../createCoreServices';
-import type { LogbookServices } from '../../logbook/createLogbookServices';
 import { getTransmitFrequencyHz } from '../../radio/RadioState';
 import { packMessage } from '../ftx/message/messageCodec';
 import type { ReceivedMessage } from './activity';
 import { createQsoDraft, type QsoCircumstances } from './createQsoDraft';
 import type { DigitalTuning } from './DigitalTuning';
+import type { FtxLogger } from './FtxLogger';
 import { composeMessage } from './qsoMessages';
 import {
   isOpeningCall,
@@ -27,22 +27,17 @@ const CALLER_TIMEOUT_SLOT_COUNT = 8;
 /** Why a sequence did not start. TransmitController reports its own refusals. */
 export type StartProblem = 'callsignMissing' | 'callsignUnsupported' | 'splitIsOn';
 
-export type LogStatus = 'saving' | 'logged' | 'duplicate' | 'failed';
-
 export interface FtxOperatorState {
   /** The running sequence, or the last one until it is dismissed. */
   sequence?: Sequence;
   /** The latest call of each station that is waiting for an answer, oldest first. */
   callers: readonly ReceivedMessage[];
-  logStatus?: LogStatus;
 }
 
 export interface FtxOperatorDependencies
-  extends
-    SlotTransmitterDependencies,
-    Pick<LogbookServices, 'logbook'>,
-    Pick<CoreServices, 'getStation' | 'parameters' | 'tuning'> {
+  extends SlotTransmitterDependencies, Pick<CoreServices, 'getStation' | 'parameters' | 'tuning'> {
   digitalTuning: DigitalTuning;
+  ftxLogger: FtxLogger;
 }
 
 function canEncode(sequence: Sequence): boolean {
@@ -55,7 +50,8 @@ function canEncode(sequence: Sequence): boolean {
 export class FtxOperator {
   readonly store = createStore<FtxOperatorState>(() => ({ callers: [] }));
   private transmitter?: SlotTransmitter;
-  private circumstances?: QsoCircumstances;
+  /** Where and when the QSO of the sequence began. */
+  private origin?: Pick<QsoCircumstances, 'channel' | 'startEpochMs'>;
 
   constructor(private readonly dependencies: FtxOperatorDependencies) {
     const { digitalTuning, ftxReceiver, parameters, transmit } = dependencies;
@@ -68,8 +64,7 @@ export class FtxOperator {
     digitalTuning.store.subscribe(() => {
       stopAfterRetune();
       this.store.setState({ callers: [] });
-      // A QSO that still waits to be logged stays on the screen.
-      if (!this.sequence?.isConfirmed) this.dismissSequence();
+      this.dismissSequence();
     });
   }
 
@@ -99,23 +94,7 @@ export class FtxOperator {
 
   dismissSequence(): void {
     if (this.sequence) this.setSequence(stopSequence(this.sequence));
-    this.store.setState({ sequence: undefined, logStatus: undefined });
-  }
-
-  /** Does nothing unless the QSO is confirmed. */
-  async logQso(): Promise<void> {
-    const { circumstances, sequence } = this;
-    if (!circumstances || !sequence?.isConfirmed || !sequence.partner) return;
-    this.store.setState({ logStatus: 'saving' });
-    const logStatus = await this.dependencies.logbook
-      .logQso(createQsoDraft(sequence.partner, circumstances, this.txOffsetHz), {
-        shouldSkipDuplicate: true,
-      })
-      .then<LogStatus, LogStatus>(
-        (qso) => (qso ? 'logged' : 'duplicate'),
-        () => 'failed',
-      );
-    if (circumstances === this.circumstances) this.store.setState({ logStatus });
+    this.store.setState({ sequence: undefined });
   }
 
   private get sequence(): Sequence | undefined {
@@ -150,9 +129,8 @@ export class FtxOperator {
       getSequence: () => this.sequence ?? sequence,
       setSequence: (next) => this.setSequence(next),
     });
-    const epochMs = ftxReceiver.getEpochMs();
-    this.circumstances = { channel, startEpochMs: epochMs, endEpochMs: epochMs };
-    this.store.setState({ sequence: undefined, logStatus: undefined });
+    this.origin = { channel, startEpochMs: ftxReceiver.getEpochMs() };
+    this.store.setState({ sequence: undefined });
     this.setSequence(sequence);
     return undefined;
   }
@@ -172,9 +150,9 @@ export class FtxOperator {
   }
 
   private setSequence(sequence: Sequence): void {
-    const { digitalPreferences, ftxReceiver } = this.dependencies;
+    const { ftxLogger, ftxReceiver } = this.dependencies;
     const { sequence: previous, callers } = this.store.getState();
-    if (sequence === previous || !this.circumstances) return;
+    if (sequence === previous || !this.origin) return;
     if (!isRunning(sequence)) {
       this.transmitter?.close();
       this.transmitter = undefined;
@@ -185,10 +163,15 @@ export class FtxOperator {
       callers: callers.filter(({ sender }) => sender !== sequence.partner?.callsign),
     });
 
-    if (!previous?.partner) this.circumstances.startEpochMs = ftxReceiver.getEpochMs();
-    if (sequence.isConfirmed && !previous?.isConfirmed) {
-      this.circumstances.endEpochMs = ftxReceiver.getEpochMs();
-      if (digitalPreferences.getState().autoLog) void this.logQso();
+    if (!previous?.partner) this.origin.startEpochMs = ftxReceiver.getEpochMs();
+    if (sequence.partner && sequence.isConfirmed && !previous?.isConfirmed) {
+      ftxLogger.addQso(
+        createQsoDraft(sequence.partner, {
+          ...this.origin,
+          endEpochMs: ftxReceiver.getEpochMs(),
+          txOffsetHz: this.txOffsetHz,
+        }),
+      );
     }
   }
 }

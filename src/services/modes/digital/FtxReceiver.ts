@@ -13,6 +13,7 @@ import { type ActivityEntry, insertEntry, type ReceivedMessage } from './activit
 import { ClockErrorEstimator } from './ClockErrorEstimator';
 import type { DigitalPreferences } from './digitalPreferences';
 import type { DigitalTuning } from './DigitalTuning';
+import { NetworkDelay } from './NetworkDelay';
 import type { Partner } from './sequencer';
 import { SlotStream } from './SlotStream';
 
@@ -48,6 +49,7 @@ export class FtxReceiver {
   readonly onMessage = this.messageEmitter.subscribe;
   /** Its signal is decoded first, and with prior knowledge of the callsigns. */
   partner?: Partner;
+  readonly networkDelay: NetworkDelay;
 
   private readonly hashTable = new CallsignHashTable();
   private clockEstimator = new ClockErrorEstimator();
@@ -57,7 +59,8 @@ export class FtxReceiver {
   private unsubscribe?: Unsubscribe;
 
   constructor(private readonly dependencies: FtxReceiverDependencies) {
-    const { digitalPreferences, digitalTuning } = dependencies;
+    const { connection, digitalPreferences, digitalTuning } = dependencies;
+    this.networkDelay = new NetworkDelay(connection);
     digitalTuning.store.subscribe(() => {
       this.store.setState({ entries: [] });
       this.restartDecoding();
@@ -116,12 +119,11 @@ export class FtxReceiver {
   }
 
   private addBlock({ samples, startEpochMs }: AudioBlock): void {
-    const { connection, digitalPreferences, platform, transmit } = this.dependencies;
+    const { digitalPreferences, platform, transmit } = this.dependencies;
     // With its monitor on, the radio returns the operator's own signal.
     if (transmit.store.getState().phase === 'transmitting') return;
-    const networkDelayMs = (connection.store.getState().roundTripMs ?? 0) / 2;
     const endEpochMs = startEpochMs + (1000 * samples.length) / FTX_SAMPLE_RATE_HZ;
-    const lagMs = platform.clock.getEpochMs() - networkDelayMs - endEpochMs;
+    const lagMs = platform.clock.getEpochMs() - this.networkDelay.delayMs - endEpochMs;
     const correctedStartMs = startEpochMs + digitalPreferences.getState().clockCorrectionMs;
     this.stream?.addSamples(samples, correctedStartMs, lagMs);
     for (const { shiftMs, stream } of this.probes)

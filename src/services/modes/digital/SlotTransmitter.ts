@@ -80,7 +80,7 @@ export class SlotTransmitter {
   /** Returns when audio that is sent now will be on the air. */
   private getAirEpochMs(): number {
     const { connection, ftxReceiver } = this.dependencies;
-    return ftxReceiver.getEpochMs() + this.roundTripMs / 2 + connection.transmitDelayMs;
+    return ftxReceiver.getEpochMs() + ftxReceiver.networkDelay.delayMs + connection.transmitDelayMs;
   }
 
   private pollSlot(): void {
@@ -122,7 +122,6 @@ export class SlotTransmitter {
     const refusal = transmit.start({
       owner: 'ftx',
       audioSource: source,
-      timeoutMs: 2 * mode.slotMs,
       onKeyed: () =>
         source.alignToSlot(this.getAirEpochMs() + AUDIO_FRAME_MS - slotIndex * mode.slotMs),
       onRelease: (reason) => {

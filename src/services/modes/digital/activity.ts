@@ -60,12 +60,11 @@ export function insertEntry(
   entries: readonly ActivityEntry[],
   entry: ActivityEntry,
 ): ActivityEntry[] {
-  const kept = entries.filter(
-    (other) =>
-      entry.direction !== 'sent' ||
-      other.direction !== 'sent' ||
-      other.slotIndex !== entry.slotIndex,
-  );
+  const isReplaced = (other: ActivityEntry): boolean =>
+    other.slotIndex === entry.slotIndex &&
+    other.direction === entry.direction &&
+    (entry.direction === 'sent' || other.message === entry.message);
+  const kept = entries.filter((other) => !isReplaced(other));
   const index = kept.findIndex(({ slotIndex }) =>
     isOwnTraffic(entry) ? slotIndex <= entry.slotIndex : slotIndex < entry.slotIndex,
   );

@@ -2,14 +2,17 @@ import type { CoreServices } from '../../createCoreServices';
 import type { LogbookServices } from '../../logbook/createLogbookServices';
 import type { SpotServices } from '../../spots/createSpotServices';
 import type { PreferenceStore } from '../../storage/Storage';
+import { createSpotReport } from './createSpotReport';
 import { type DigitalPreferences, openDigitalPreferences } from './digitalPreferences';
 import { DigitalTuning } from './DigitalTuning';
+import { FtxLogger } from './FtxLogger';
 import { FtxOperator } from './FtxOperator';
 import { FtxReceiver } from './FtxReceiver';
 
 export interface DigitalServices {
   digitalPreferences: PreferenceStore<DigitalPreferences>;
   digitalTuning: DigitalTuning;
+  ftxLogger: FtxLogger;
   ftxOperator: FtxOperator;
   ftxReceiver: FtxReceiver;
 }
@@ -20,32 +23,25 @@ export function createDigitalServices(
     Pick<LogbookServices, 'logbook'> &
     Pick<SpotServices, 'lookup' | 'spots'>,
 ): DigitalServices {
-  const { lookup, platform, spots, storage } = dependencies;
+  const { logbook, lookup, platform, spots, storage } = dependencies;
   const digitalPreferences = openDigitalPreferences(storage);
   const digitalTuning = new DigitalTuning(dependencies, digitalPreferences);
   const ftxReceiver = new FtxReceiver({ ...dependencies, digitalPreferences, digitalTuning });
+  const ftxLogger = new FtxLogger(logbook, digitalPreferences);
   const ftxOperator = new FtxOperator({
     ...dependencies,
     digitalPreferences,
     digitalTuning,
+    ftxLogger,
     ftxReceiver,
   });
 
-  ftxReceiver.onMessage(({ sender, grid, message, frequencyHz, snrDb, isLowConfidence }) => {
+  ftxReceiver.onMessage((message) => {
     const { channel } = digitalTuning.store.getState();
-    if (!channel || sender === undefined || isLowConfidence) return;
-    if (grid) lookup.learnGrid(sender, grid);
-    spots.addSpot({
-      source: 'ft8',
-      call: sender,
-      freqHz: channel.dialHz + frequencyHz,
-      dialHz: channel.dialHz,
-      mode: channel.mode.name,
-      at: platform.clock.getEpochMs(),
-      snr: snrDb,
-      grid,
-      comment: message,
-    });
+    const report = channel && createSpotReport(message, channel, platform.clock.getEpochMs());
+    if (!report) return;
+    if (report.grid) lookup.learnGrid(report.call, report.grid);
+    spots.addSpot(report);
   });
-  return { digitalPreferences, digitalTuning, ftxOperator, ftxReceiver };
+  return { digitalPreferences, digitalTuning, ftxLogger, ftxOperator, ftxReceiver };
 }

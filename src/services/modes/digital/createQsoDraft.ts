@@ -7,12 +7,12 @@ export interface QsoCircumstances {
   channel: FtxChannel;
   startEpochMs: number;
   endEpochMs: number;
+  txOffsetHz: number;
 }
 
 export function createQsoDraft(
   { callsign, grid, reportSentDb, reportReceivedDb }: Partner,
-  { channel, startEpochMs, endEpochMs }: QsoCircumstances,
-  txOffsetHz: number,
+  { channel, startEpochMs, endEpochMs, txOffsetHz }: QsoCircumstances,
 ): QsoDraft {
   return {
     call: callsign,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { FrequencyRange } from '../../common/numbers';
 import type { PreferenceStore, Storage } from '../../storage/Storage';
+import { PSK_MODES } from '../text/modem';
 
-export const DIGITAL_MODES = ['FT8', 'FT4'] as const;
+export const DIGITAL_MODES = ['FT8', 'FT4', ...PSK_MODES] as const;
 export type DigitalMode = (typeof DIGITAL_MODES)[number];
 
 /** Keeps the whole signal inside the radio's transmit filter. */

@@ -24,7 +24,11 @@ function getFileName({ startedAt }: FaxImage): string {
   return `fax-${startedAt.slice(0, 16).replace('T', '-').replace(':', '')}Z.png`;
 }
 
-/** The received charts, newest first. Each is a record and a PNG file. */
+function getThumbnailPath({ id }: FaxImage): string {
+  return `fax/${id}.thumbnail.png`;
+}
+
+/** The received charts, newest first. Each is a record, a PNG file and a thumbnail. */
 export class FaxGallery {
   readonly store: PersistentStore<readonly FaxImage[]>;
 
@@ -36,22 +40,30 @@ export class FaxGallery {
   }
 
   /** Replaces the image with the same id, if any. Throws when the disk is full. */
-  storeImage(fields: Omit<FaxImage, 'filePath'>, pngBytes: Uint8Array): void {
+  storeImage(
+    fields: Omit<FaxImage, 'filePath'>,
+    pngBytes: Uint8Array,
+    thumbnailBytes: Uint8Array,
+  ): void {
     const image = { ...fields, filePath: `fax/${fields.id}.png` };
     this.files.writeFile(image.filePath, pngBytes);
+    this.files.writeFile(getThumbnailPath(image), thumbnailBytes);
     this.store.save([image, ...this.getOtherImages(image)]);
   }
 
   deleteImage(image: FaxImage): void {
-    // The file goes first, so that deletion also works on a full disk.
+    // The files go first, so that deletion also works on a full disk.
     this.files.deleteFile(image.filePath);
+    this.files.deleteFile(getThumbnailPath(image));
     this.store.save(this.getOtherImages(image));
   }
 
-  async readImage({ filePath }: FaxImage): Promise<Uint8Array> {
-    const bytes = await this.files.readFile(filePath);
-    if (!bytes) throw new CodedError('fileMissing', `filePath ${filePath} does not exist`);
-    return bytes;
+  readImage(image: FaxImage): Promise<Uint8Array> {
+    return this.readFile(image.filePath);
+  }
+
+  readThumbnail(image: FaxImage): Promise<Uint8Array> {
+    return this.readFile(getThumbnailPath(image));
   }
 
   async shareImage(image: FaxImage): Promise<void> {
@@ -68,6 +80,12 @@ export class FaxGallery {
       MIME_TYPE,
       await this.readImage(image),
     );
+  }
+
+  private async readFile(filePath: string): Promise<Uint8Array> {
+    const bytes = await this.files.readFile(filePath);
+    if (!bytes) throw new CodedError('fileMissing', `filePath ${filePath} does not exist`);
+    return bytes;
   }
 
   private getOtherImages({ id }: FaxImage): FaxImage[] {

@@ -7,6 +7,7 @@ import type { CoreServices } from '../../createCoreServices';
 import { encodePng, type GrayImage } from '../../files/encodePng';
 import type { Task } from '../../scheduling/TaskRunner';
 import type { PreferenceStore } from '../../storage/Storage';
+import { createThumbnail } from './createThumbnail';
 import { type FaxAdjustment, type FaxChart, NO_ADJUSTMENT } from './FaxChart';
 import { FaxDecoder } from './FaxDecoder';
 import { DEFAULT_LINE_RATE_LPM, LINE_RATES_LPM, type LineRateLpm } from './faxFormat';
@@ -236,8 +237,13 @@ export class FaxReceiver {
 
   private *storeImage({ chart: { image, lineRateLpm }, fields }: Reception): Task<void> {
     const pngBytes = yield* encodePng(image);
+    const thumbnailBytes = yield* encodePng(yield* createThumbnail(image));
     try {
-      this.gallery.storeImage({ ...fields, lpm: lineRateLpm, lineCount: image.height }, pngBytes);
+      this.gallery.storeImage(
+        { ...fields, lpm: lineRateLpm, lineCount: image.height },
+        pngBytes,
+        thumbnailBytes,
+      );
       this.store.setState({ hasSaveFailed: false });
     } catch {
       this.store.setState({ hasSaveFailed: true });

@@ -1,6 +1,7 @@
 import { createCqStation } from '../../../../dev/radio/band/ftxStations';
 import { createConnectedStation } from '../../../../dev/simulation/station';
 import { filterEntries, insertEntry } from '../../../../src/services/modes/digital/activity';
+import { createSpotReport } from '../../../../src/services/modes/digital/createSpotReport';
 import { findClearOffsetHz } from '../../../../src/services/modes/digital/findClearOffset';
 import { FTX_MODES } from '../../../../src/services/modes/ftx/ftxModes';
 import { createFtxStation, createReceivedMessage, waitForMessage } from '../../../support/ftx';
@@ -44,6 +45,12 @@ it('turns a decode into a spot at the signal’s radio frequency', async () => {
   expect(addSpot.mock.calls).toMatchObject([
     [{ call: 'K1ABC', freqHz: 14_080_600, mode: 'FT4', grid: 'FN42' }],
   ]);
+});
+
+it('makes no spot of a low-confidence decode', () => {
+  const message = createReceivedMessage('CQ K1ABC FN42', { isLowConfidence: true });
+
+  expect(createSpotReport(message, { mode: FTX_MODES.FT8, dialHz: 14_074_000 }, 0)).toBeUndefined();
 });
 
 it('reports no clock error while the clock is right', async () => {
