@@ -5,7 +5,7 @@ import { watchStore } from '../../common/stores';
 import type { CoreServices } from '../../createCoreServices';
 import type { PreferenceStore } from '../../storage/Storage';
 import type { FtxDecode } from '../ftx/decoder/decoderTypes';
-import { FTX_SAMPLE_RATE_HZ, type FtxMode, type FtxModeName } from '../ftx/ftxModes';
+import { type FtxMode, type FtxModeName } from '../ftx/ftxModes';
 import { isCallsign } from '../ftx/message/callsignField';
 import { CallsignHashTable } from '../ftx/message/CallsignHashTable';
 import { parseMessage } from '../ftx/message/parseMessage';
@@ -13,7 +13,6 @@ import { type ActivityEntry, insertEntry, type ReceivedMessage } from './activit
 import { ClockErrorEstimator } from './ClockErrorEstimator';
 import type { DigitalPreferences } from './digitalPreferences';
 import type { DigitalTuning } from './DigitalTuning';
-import { NetworkDelay } from './NetworkDelay';
 import type { Partner } from './sequencer';
 import { SlotStream } from './SlotStream';
 
@@ -36,7 +35,7 @@ export interface FtxReceiverState {
 
 export interface FtxReceiverDependencies extends Pick<
   CoreServices,
-  'connection' | 'decoderAudio' | 'getStation' | 'platform' | 'taskRunner' | 'transmit'
+  'decoderAudio' | 'getStation' | 'platform' | 'taskRunner' | 'transmit'
 > {
   digitalPreferences: PreferenceStore<DigitalPreferences>;
   digitalTuning: DigitalTuning;
@@ -49,7 +48,6 @@ export class FtxReceiver {
   readonly onMessage = this.messageEmitter.subscribe;
   /** Its signal is decoded first, and with prior knowledge of the callsigns. */
   partner?: Partner;
-  readonly networkDelay: NetworkDelay;
 
   private readonly hashTable = new CallsignHashTable();
   private clockEstimator = new ClockErrorEstimator();
@@ -59,8 +57,7 @@ export class FtxReceiver {
   private unsubscribe?: Unsubscribe;
 
   constructor(private readonly dependencies: FtxReceiverDependencies) {
-    const { connection, digitalPreferences, digitalTuning } = dependencies;
-    this.networkDelay = new NetworkDelay(connection);
+    const { digitalPreferences, digitalTuning } = dependencies;
     digitalTuning.store.subscribe(() => {
       this.store.setState({ entries: [] });
       this.restartDecoding();
@@ -119,15 +116,13 @@ export class FtxReceiver {
   }
 
   private addBlock({ samples, startEpochMs }: AudioBlock): void {
-    const { digitalPreferences, platform, transmit } = this.dependencies;
+    const { digitalPreferences, transmit } = this.dependencies;
     // With its monitor on, the radio returns the operator's own signal.
     if (transmit.store.getState().phase === 'transmitting') return;
-    const endEpochMs = startEpochMs + (1000 * samples.length) / FTX_SAMPLE_RATE_HZ;
-    const lagMs = platform.clock.getEpochMs() - this.networkDelay.delayMs - endEpochMs;
     const correctedStartMs = startEpochMs + digitalPreferences.getState().clockCorrectionMs;
-    this.stream?.addSamples(samples, correctedStartMs, lagMs);
+    this.stream?.addSamples(samples, correctedStartMs);
     for (const { shiftMs, stream } of this.probes)
-      stream.addSamples(samples, correctedStartMs + shiftMs, lagMs);
+      stream.addSamples(samples, correctedStartMs + shiftMs);
   }
 
   private handleDecode(decode: FtxDecode, slotIndex: number): void {

@@ -4,8 +4,9 @@ import { SlotDecoder } from '../ftx/decoder/SlotDecoder';
 import { FTX_SAMPLE_RATE_HZ } from '../ftx/ftxModes';
 import { getSlotIndex } from './slots';
 
-/** Audio that is earlier than its slot by more than this means that the clock was set back. */
-const MAX_EARLY_MS = 1_500;
+const SAMPLES_PER_MS = FTX_SAMPLE_RATE_HZ / 1000;
+/** Within a slot, drift of the timestamps is ignored: a dropped or doubled sample breaks the phase. */
+const MAX_DRIFT_MS = 15;
 
 interface SlotStreamOptions extends Pick<
   SlotDecoderOptions,
@@ -19,7 +20,7 @@ interface SlotStreamOptions extends Pick<
 
 interface Slot {
   index: number;
-  timestampErrorMs: number;
+  nextSampleIndex: number;
   decoder: SlotDecoder;
   decodes: FtxDecode[];
   isTaskRunning: boolean;
@@ -29,26 +30,20 @@ interface Slot {
 export class SlotStream {
   /** The current slot, then the two before it. */
   private slots: Slot[] = [];
-  private minLagMs = Infinity;
   private isClosed = false;
 
   constructor(private readonly options: SlotStreamOptions) {}
 
-  /**
-   * startEpochMs counts samples, so it drifts with the radio's clock. lagMs is how much later than
-   * that the samples arrived: its minimum over a slot is the drift, free of network jitter.
-   */
-  addSamples(samples: Float32Array, startEpochMs: number, lagMs: number): void {
+  addSamples(samples: Float32Array, startEpochMs: number): void {
     const { mode } = this.options;
-    const getSlotTimeMs = (slot: Slot): number =>
-      startEpochMs + slot.timestampErrorMs - slot.index * mode.slotMs;
-    this.minLagMs = Math.min(this.minLagMs, lagMs);
-
-    let slot: Slot | undefined = this.slots[0];
-    if (!slot || getSlotTimeMs(slot) >= mode.slotMs || getSlotTimeMs(slot) < -MAX_EARLY_MS) {
-      slot = this.startSlot(getSlotIndex(mode, startEpochMs + (slot?.timestampErrorMs ?? lagMs)));
-    }
-    slot.decoder.addSamples(samples, Math.round((getSlotTimeMs(slot) * FTX_SAMPLE_RATE_HZ) / 1000));
+    const index = getSlotIndex(mode, startEpochMs);
+    const slot = this.slots[0]?.index === index ? this.slots[0] : this.startSlot(index);
+    const sampleIndex = Math.round(SAMPLES_PER_MS * (startEpochMs - index * mode.slotMs));
+    const isContinuous =
+      Math.abs(sampleIndex - slot.nextSampleIndex) < SAMPLES_PER_MS * MAX_DRIFT_MS;
+    if (!isContinuous) slot.nextSampleIndex = sampleIndex;
+    slot.decoder.addSamples(samples, slot.nextSampleIndex);
+    slot.nextSampleIndex += samples.length;
     this.runDecoder(slot);
   }
 
@@ -71,9 +66,8 @@ export class SlotStream {
         options.onDecode(decode, index);
       },
     });
-    const slot = { index, timestampErrorMs: this.minLagMs, decoder, decodes, isTaskRunning: false };
+    const slot = { index, nextSampleIndex: -Infinity, decoder, decodes, isTaskRunning: false };
     this.slots = [slot, ...slots.slice(0, 2)];
-    this.minLagMs = Infinity;
     options.onSlotStart?.();
     return slot;
   }

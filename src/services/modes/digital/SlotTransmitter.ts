@@ -6,6 +6,7 @@ import type { FtxMode } from '../ftx/ftxModes';
 import type { SentMessage } from './activity';
 import type { DigitalPreferences } from './digitalPreferences';
 import type { FtxReceiver } from './FtxReceiver';
+import type { NetworkDelay } from './NetworkDelay';
 import { composeMessage } from './qsoMessages';
 import {
   completeTransmission,
@@ -35,6 +36,7 @@ export interface SlotTransmitterDependencies extends Pick<
 > {
   digitalPreferences: PreferenceStore<DigitalPreferences>;
   ftxReceiver: FtxReceiver;
+  networkDelay: NetworkDelay;
 }
 
 interface SequenceAccess {
@@ -79,8 +81,8 @@ export class SlotTransmitter {
 
   /** Returns when audio that is sent now will be on the air. */
   private getAirEpochMs(): number {
-    const { connection, ftxReceiver } = this.dependencies;
-    return ftxReceiver.getEpochMs() + ftxReceiver.networkDelay.delayMs + connection.transmitDelayMs;
+    const { connection, ftxReceiver, networkDelay } = this.dependencies;
+    return ftxReceiver.getEpochMs() + networkDelay.delayMs + connection.transmitDelayMs;
   }
 
   private pollSlot(): void {

@@ -8,6 +8,7 @@ import { DigitalTuning } from './DigitalTuning';
 import { FtxLogger } from './FtxLogger';
 import { FtxOperator } from './FtxOperator';
 import { FtxReceiver } from './FtxReceiver';
+import { NetworkDelay } from './NetworkDelay';
 
 export interface DigitalServices {
   digitalPreferences: PreferenceStore<DigitalPreferences>;
@@ -23,7 +24,7 @@ export function createDigitalServices(
     Pick<LogbookServices, 'logbook'> &
     Pick<SpotServices, 'lookup' | 'spots'>,
 ): DigitalServices {
-  const { logbook, lookup, platform, spots, storage } = dependencies;
+  const { connection, logbook, lookup, platform, spots, storage } = dependencies;
   const digitalPreferences = openDigitalPreferences(storage);
   const digitalTuning = new DigitalTuning(dependencies, digitalPreferences);
   const ftxReceiver = new FtxReceiver({ ...dependencies, digitalPreferences, digitalTuning });
@@ -34,6 +35,7 @@ export function createDigitalServices(
     digitalTuning,
     ftxLogger,
     ftxReceiver,
+    networkDelay: new NetworkDelay(connection),
   });
 
   ftxReceiver.onMessage((message) => {
