@@ -1,7 +1,7 @@
 import { DECODER_SAMPLE_RATE_HZ } from '../../src/services/audio/DecoderAudio';
 import type { Waveform } from '../../src/services/modes/text/modem';
 
-const { ceil, cos, imul, log, PI, sqrt } = Math;
+const { abs, ceil, cos, imul, log, max, PI, sqrt } = Math;
 
 /** Of a carrier with a peak of 0.5. */
 export const KEY_DOWN_POWER = 0.125;
@@ -33,8 +33,8 @@ export function createNoise(durationSeconds: number, seed: number): Float32Array
 
 /** Returns the mean square from the first to the last sample above 1% of the peak. */
 export function measureMeanPower(samples: Float32Array): number {
-  const threshold = 0.01 * samples.reduce((peak, sample) => Math.max(peak, sample));
-  const isAudible = (sample: number): boolean => Math.abs(sample) > threshold;
+  const threshold = 0.01 * samples.reduce((peak, sample) => max(peak, sample));
+  const isAudible = (sample: number): boolean => abs(sample) > threshold;
   const endIndex = samples.length - samples.slice().reverse().findIndex(isAudible);
   const signal = samples.subarray(samples.findIndex(isAudible), endIndex);
   return signal.reduce((sum, sample) => sum + sample * sample, 0) / signal.length;

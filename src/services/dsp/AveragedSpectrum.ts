@@ -1,12 +1,14 @@
+import { clamp } from '../common/numbers';
 import { SpectrumAnalyzer } from './SpectrumAnalyzer';
 
-const { floor, log10, max, round } = Math;
+const { floor, log10, max, min, round } = Math;
 
 const FFT_SIZE = 4_096;
 const HOP_LENGTH = FFT_SIZE / 2;
 const MAX_FREQUENCY_HZ = 4_000;
 /** The noise bandwidth of a Hann window, in bins. */
 const WINDOW_BANDWIDTH = 1.5;
+const EARLIER_SMOOTHING = 0.15;
 const SNR_BANDWIDTH_HZ = 2_500;
 /** About the quantization noise of 16-bit audio. It keeps ratios finite in digital silence. */
 const MIN_BIN_POWER = 1e-12;
@@ -15,26 +17,37 @@ const MIN_BIN_POWER = 1e-12;
 export class AveragedSpectrum {
   readonly binWidthHz: number;
   private readonly analyzer = new SpectrumAnalyzer(FFT_SIZE, HOP_LENGTH);
+  /** The sum of spectra. */
   private readonly powers: Float64Array;
+  private readonly earlierPowers: Float32Array;
   private readonly spectra: Float32Array[];
   private spectrumCount = 0;
 
   constructor(sampleRateHz: number, durationSeconds: number) {
     this.binWidthHz = sampleRateHz / FFT_SIZE;
     this.powers = new Float64Array(this.getBin(MAX_FREQUENCY_HZ));
+    this.earlierPowers = new Float32Array(this.powers.length);
     this.spectra = Array.from(
       { length: round((durationSeconds * sampleRateHz) / HOP_LENGTH) },
       () => new Float32Array(this.powers.length),
     );
   }
 
+  /** Rises to 1 as the average fills. Until then, noise has higher peaks. */
+  get fillFraction(): number {
+    return min(1, this.spectrumCount / this.spectra.length);
+  }
+
   addSamples(samples: Float32Array, onUpdate: () => void): void {
     this.analyzer.addSamples(samples, (newest) => {
-      const { powers, spectra } = this;
+      const { powers, earlierPowers, spectra } = this;
       const binCount = powers.length;
-      const weight = 1 / spectra.length;
       const oldest = spectra[this.spectrumCount++ % spectra.length];
-      for (let bin = 0; bin < binCount; bin++) powers[bin] += weight * (newest[bin] - oldest[bin]);
+      const earlierGain = max(EARLIER_SMOOTHING, 1 / max(1, this.spectrumCount - spectra.length));
+      for (let bin = 0; bin < binCount; bin++) {
+        powers[bin] += newest[bin] - oldest[bin];
+        earlierPowers[bin] += earlierGain * (oldest[bin] - earlierPowers[bin]);
+      }
       oldest.set(newest.subarray(0, binCount));
       onUpdate();
     });
@@ -46,7 +59,12 @@ export class AveragedSpectrum {
 
   /** A bin outside the spectrum is silent. */
   getPower(bin: number): number {
-    return max(MIN_BIN_POWER, this.powers[bin] ?? 0);
+    return this.getMean(this.powers[bin]);
+  }
+
+  /** Returns the power of bin in the seconds before the average; Infinity until they have passed. */
+  getEarlierPower(bin: number): number {
+    return this.spectrumCount > 1.5 * this.spectra.length ? this.earlierPowers[bin] : Infinity;
   }
 
   /** Returns the power below which the given fraction of the bins around centerHz lie. */
@@ -54,7 +72,7 @@ export class AveragedSpectrum {
     const sorted = this.powers
       .slice(max(0, this.getBin(centerHz - halfWidthHz)), this.getBin(centerHz + halfWidthHz) + 1)
       .sort();
-    return max(MIN_BIN_POWER, sorted[floor(fraction * sorted.length)] ?? 0);
+    return this.getMean(sorted[floor(fraction * sorted.length)]);
   }
 
   /** Measures what exceeds noisePower, the power of a bin without a signal, around centerHz. */
@@ -74,7 +92,7 @@ export class AveragedSpectrum {
     }
     power = max(power, noisePower);
     return {
-      centroidHz: (centerBin + moment / power) * this.binWidthHz,
+      centroidHz: (centerBin + clamp(moment / power, -halfWidth, halfWidth)) * this.binWidthHz,
       snrDb: 10 * log10((power * this.binWidthHz) / (noisePower * SNR_BANDWIDTH_HZ)),
     };
   }
@@ -107,5 +125,9 @@ export class AveragedSpectrum {
       score = upper;
     }
     return peakHz;
+  }
+
+  private getMean(powerSum = 0): number {
+    return max(MIN_BIN_POWER, powerSum / min(this.spectrumCount, this.spectra.length));
   }
 }

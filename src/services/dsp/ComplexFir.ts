@@ -1,3 +1,5 @@
+const { cos, PI } = Math;
+
 /** A finite impulse response filter with real, symmetric taps, for complex samples. */
 export class ComplexFir {
   /** The result of the latest computeOutput. */
@@ -45,5 +47,5 @@ export class ComplexFir {
 
 /** Returns the Hann window at a position between -1 and 1. */
 export function getHannWeight(position: number): number {
-  return (1 + Math.cos(Math.PI * position)) / 2;
+  return (1 + cos(PI * position)) / 2;
 }

@@ -5,7 +5,8 @@ const SPECTRUM_SECONDS = 1.2;
 /** Narrow enough to lie inside a CW filter. */
 const NOISE_HALF_WIDTH_HZ = 60;
 const MIN_PEAK_TO_NOISE_RATIO = 5;
-/** A new carrier must also be narrower than noise through the radio's narrowest filter. */
+/** A new carrier must also start suddenly, or be narrower than noise through the narrowest filter. */
+const MIN_ONSET_RATIO = 15;
 const SKIRT_HALF_WIDTH_HZ = 25;
 const MIN_PEAK_TO_SKIRT_RATIO = 8.5;
 const CARRIER_HANG_SECONDS = 1.5;
@@ -64,9 +65,11 @@ export class PitchTracker {
     const { spectrum } = this;
     const peakHz = spectrum.findPeakHz(this.searchCenterHz, this.searchHalfWidthHz, getScore);
     if (peakHz === undefined) return undefined;
-    const power = spectrum.getPower(spectrum.getBin(peakHz));
+    const peakBin = spectrum.getBin(peakHz);
+    const power = Math.sqrt(spectrum.fillFraction) * spectrum.getPower(peakBin);
     const isLine =
       this.hasCarrier ||
+      power > MIN_ONSET_RATIO * spectrum.getEarlierPower(peakBin) ||
       power > MIN_PEAK_TO_SKIRT_RATIO * spectrum.getQuantile(peakHz, SKIRT_HALF_WIDTH_HZ, 0.4);
     return isLine && power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(peakHz)
       ? peakHz

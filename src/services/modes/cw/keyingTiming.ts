@@ -2,7 +2,7 @@ import { clamp } from '../../common/numbers';
 import { TICK_RATE_HZ } from './KeyingEnvelope';
 import { getDitSeconds } from './morse';
 
-const { exp, log, max, PI } = Math;
+const { exp, log, max, PI, sqrt } = Math;
 
 export type Interval = 'dit' | 'dah' | 'elementGap' | 'characterGap' | 'wordGap';
 
@@ -104,7 +104,7 @@ export function updateTiming(timing: Timing, interval: Interval, logLength: numb
   let { logUnit, unitVariance, logWeight, logDahRatio, ratioVariance, irregularity } = timing;
   let { logCharacterGapRatio, characterGapVariance } = timing;
   const variance = getVariance(timing, interval);
-  const maxError = 3 * Math.sqrt(variance);
+  const maxError = 3 * sqrt(variance);
   const error = clamp(logLength - getExpectedLogLength(timing, interval), -maxError, maxError);
 
   const unitGain = unitVariance / variance;

@@ -16,11 +16,13 @@ const TRACKING_GAINS = [0.16, 0.6];
 /** Between the mean fit of noise and that of the weakest readable signal. */
 const MIN_SIGNAL_FIT = 0.42;
 const SQUELCH_THRESHOLD = 8;
+const MIN_PREAMBLE_LENGTH = 9;
 const SPECTRUM_SECONDS = 1.5;
 const NOISE_HALF_WIDTH_HZ = 250;
 /** The least energy per symbol, relative to the noise density, that attracts the AFC. */
 const MIN_SYMBOL_SNR_DB = 3;
-const COARSE_AFC_GAIN = 0.4;
+const MIN_JUMP_SCORE_RATIO = 2.5;
+const COARSE_AFC_GAIN = 0.3;
 const FINE_AFC_GAIN = 0.025;
 /** How fast the search range follows a locked signal, per spectrum. */
 const SEARCH_CENTER_GAIN = 0.02;
@@ -28,8 +30,8 @@ const SEARCH_CENTER_GAIN = 0.02;
 // Widths in multiples of the symbol rate.
 const SIGNAL_HALF_WIDTH = 0.7;
 const SEARCH_HALF_WIDTH = 1;
-/** The detectors also lock, with inverted bits, at an error of half the symbol rate. */
-const FALSE_LOCK_ERROR = 0.35;
+/** Below half the symbol rate, at which error the detectors also lock, with inverted bits. */
+const MIN_JUMP = 0.3;
 
 interface PskDecoderOptions extends DecoderOptions {
   mode: PskMode;
@@ -49,6 +51,7 @@ export class PskDecoder implements Decoder {
   private snrDb = 0;
   private hasCarrier = false;
   private recentFit = 0;
+  private zeroCount = 0;
 
   constructor(private readonly options: PskDecoderOptions) {
     this.format = PSK_FORMATS[options.mode];
@@ -89,7 +92,10 @@ export class PskDecoder implements Decoder {
       if (detector.meanFit > best.meanFit) best = detector;
     }
     this.fits.addValue(best.fit);
-    this.squelch.addText(this.varicode.addBit(best.getBit(decisionDelay)));
+    const bit = best.getBit(decisionDelay);
+    this.zeroCount = bit === 0 ? this.zeroCount + 1 : 0;
+    if (this.zeroCount === MIN_PREAMBLE_LENGTH) this.squelch.markPreamble();
+    this.squelch.addText(this.varicode.addBit(bit));
     this.squelch.addEvidence(this.fits.getDelayedValue(decisionDelay) - MIN_SIGNAL_FIT);
 
     this.recentFit += (best.fit - this.recentFit) / 16;
@@ -101,37 +107,45 @@ export class PskDecoder implements Decoder {
 
   /** Measures the SNR, and brings the signal within the range of the detectors' own AFC. */
   private followSpectrum(): void {
-    const { spectrum } = this;
+    const { spectrum, frequencyHz } = this;
     const { baud } = this.format;
-    const peakHz = this.options.hasAfc
-      ? spectrum.findPeakHz(this.searchCenterHz, SEARCH_HALF_WIDTH * baud, (bin) =>
-          this.getSymmetricPower(bin),
-        )
-      : undefined;
+    const otherSignalHz = this.options.hasAfc ? this.findOtherSignalHz() : undefined;
     const { centroidHz, snrDb } = spectrum.measureSignal(
-      peakHz ?? this.frequencyHz,
+      otherSignalHz ?? frequencyHz,
       SIGNAL_HALF_WIDTH * baud,
-      spectrum.getQuantile(this.frequencyHz, NOISE_HALF_WIDTH_HZ, 0.45),
+      spectrum.getQuantile(frequencyHz, NOISE_HALF_WIDTH_HZ, 0.45),
     );
     this.snrDb = snrDb;
-    if (peakHz === undefined || snrDb + 10 * log10(2_500 / baud) < MIN_SYMBOL_SNR_DB) return;
+    const symbolSnrDb = snrDb + 10 * log10((spectrum.fillFraction * 2_500) / baud);
+    if (!this.options.hasAfc || symbolSnrDb < MIN_SYMBOL_SNR_DB) return;
 
-    const errorHz = centroidHz - this.frequencyHz;
-    if (min(abs(errorHz), abs(peakHz - this.frequencyHz)) > FALSE_LOCK_ERROR * baud) {
-      this.shiftFrequency(errorHz);
-    } else if (!this.hasCarrier) {
-      this.shiftFrequency(COARSE_AFC_GAIN * errorHz);
-    } else {
-      this.searchCenterHz += SEARCH_CENTER_GAIN * (this.frequencyHz - this.searchCenterHz);
+    if (otherSignalHz !== undefined) {
+      this.shiftFrequency(otherSignalHz - frequencyHz);
+    } else if (this.hasCarrier || this.squelch.isOpen) {
+      this.searchCenterHz += SEARCH_CENTER_GAIN * (frequencyHz - this.searchCenterHz);
+    } else if (abs(centroidHz - this.searchCenterHz) < SEARCH_HALF_WIDTH * baud) {
+      this.shiftFrequency(COARSE_AFC_GAIN * (centroidHz - frequencyHz));
     }
+  }
+
+  /** Returns a centre frequency that is clearly more likely than the present one. */
+  private findOtherSignalHz(): number | undefined {
+    const { spectrum, frequencyHz } = this;
+    const { baud } = this.format;
+    const getScore = (bin: number): number => this.getSymmetricPower(bin);
+    const peakHz = spectrum.findPeakHz(this.searchCenterHz, SEARCH_HALF_WIDTH * baud, getScore);
+    if (peakHz === undefined || abs(peakHz - frequencyHz) < MIN_JUMP * baud) return undefined;
+    const minScore = MIN_JUMP_SCORE_RATIO * getScore(spectrum.getBin(frequencyHz));
+    return getScore(spectrum.getBin(peakHz)) > minScore ? peakHz : undefined;
   }
 
   /** Returns the power that is mirrored about centerBin, which excludes a neighbouring signal. */
   private getSymmetricPower(centerBin: number): number {
     const { spectrum } = this;
     const halfWidth = spectrum.getBin(SIGNAL_HALF_WIDTH * this.format.baud);
-    let power = spectrum.getPower(centerBin) / 2;
-    for (let offset = 1; offset <= halfWidth; offset++) {
+    let power = 0;
+    // The middle bins are left out, or each of the two tones of an idle signal would be a centre.
+    for (let offset = 2; offset < halfWidth; offset++) {
       power += min(spectrum.getPower(centerBin - offset), spectrum.getPower(centerBin + offset));
     }
     return power;

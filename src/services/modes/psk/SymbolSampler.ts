@@ -2,7 +2,8 @@ import { ComplexFir, getHannWeight } from '../../dsp/ComplexFir';
 import { Oscillator } from '../../dsp/Oscillator';
 import { SampleHistory } from '../../dsp/SampleHistory';
 
-const { atan2, PI, round } = Math;
+const { atan2, min, PI, round } = Math;
+const { EPSILON } = Number;
 
 export const SAMPLES_PER_SYMBOL = 16;
 /**
@@ -20,7 +21,7 @@ export class SymbolSampler {
   private readonly symbolClock = new Oscillator(SAMPLES_PER_SYMBOL, 1);
   private readonly realSymbols = new SampleHistory(3);
   private readonly imaginarySymbols = new SampleHistory(3);
-  private meanPower = Number.EPSILON;
+  private meanPower = EPSILON;
   /** The component of the power at the symbol rate. Its phase is that of the symbol centres. */
   private timingReal = 0;
   private timingImaginary = 0;
@@ -36,9 +37,9 @@ export class SymbolSampler {
 
     const power =
       matchedFilter.real * matchedFilter.real + matchedFilter.imaginary * matchedFilter.imaginary;
-    this.meanPower += POWER_SMOOTHING * (power + Number.EPSILON - this.meanPower);
+    this.meanPower += POWER_SMOOTHING * (power + EPSILON - this.meanPower);
     // The limit keeps the onset of a signal from outweighing the symbols that follow it.
-    const ripple = Math.min(power / this.meanPower, 4) - 1;
+    const ripple = min(power / this.meanPower, 4) - 1;
     this.timingReal += ripple * symbolClock.real - TIMING_SMOOTHING * this.timingReal;
     this.timingImaginary +=
       ripple * symbolClock.imaginary - TIMING_SMOOTHING * this.timingImaginary;

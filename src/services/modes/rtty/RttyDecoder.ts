@@ -2,7 +2,7 @@ import { DECODER_SAMPLE_RATE_HZ } from '../../audio/DecoderAudio';
 import { AveragedSpectrum } from '../../dsp/AveragedSpectrum';
 import type { Decoder, DecoderOptions, DecoderStatus } from '../text/modem';
 import { Squelch } from '../text/Squelch';
-import { BaudotDecoder } from './baudot';
+import { BaudotDecoder, LETTERS_CODE } from './baudot';
 import { type Frame, FrameSynchronizer } from './FrameSynchronizer';
 import { getMarkOffsetHz, type RttyFormat } from './rttyFormat';
 import { MIN_MAGNITUDE, ThresholdCorrector } from './ThresholdCorrector';
@@ -97,6 +97,7 @@ export class RttyDecoder implements Decoder {
 
     squelch.addEvidence(-EVIDENCE_PER_DB * excessChangeDb);
     if (squelch.isIdle) baudot.resetShift();
+    if (code === LETTERS_CODE) squelch.markPreamble();
     squelch.addText(baudot.decodeCode(code));
     squelch.addEvidence(evidence);
   }
@@ -115,7 +116,7 @@ export class RttyDecoder implements Decoder {
     if (peakHz === undefined) return;
     const peakBin = spectrum.getBin(peakHz);
     const hasBothTones = [peakBin - toneOffset, peakBin + toneOffset].every(
-      (bin) => this.getTonePower(bin) > MIN_TONE_POWER_RATIO * noisePower,
+      (bin) => spectrum.fillFraction * this.getTonePower(bin) > MIN_TONE_POWER_RATIO * noisePower,
     );
     if (!hasBothTones) return;
     this.shiftFrequency(

@@ -1,6 +1,8 @@
 import { MovingSum } from '../../dsp/MovingSum';
 import type { SampleHistory } from '../../dsp/SampleHistory';
 
+const { max } = Math;
+
 /** Far below the noise of 16-bit audio, and far above the rounding error of a moving sum. */
 export const MIN_MAGNITUDE = 1e-6;
 
@@ -16,7 +18,7 @@ class ToneLevel {
 
   /** Returns the new level. */
   addMagnitude(magnitude: number, otherMagnitude: number): number {
-    const weight = Math.max(0, magnitude - otherMagnitude);
+    const weight = max(0, magnitude - otherMagnitude);
     const weightSum = this.weightSum.addValue(weight) + MIN_MAGNITUDE;
     return this.weightedSum.addValue(weight * magnitude) / weightSum;
   }

@@ -21,6 +21,11 @@ export class Squelch {
     this.pendingText += text;
   }
 
+  /** A transmission may be starting, so text held by a closed squelch came from noise. */
+  markPreamble(): void {
+    if (!this.isOpen) this.pendingText = '';
+  }
+
   /** evidence is positive on average for a signal, and negative for noise. */
   addEvidence(evidence: number): void {
     this.evidenceSum += evidence;

@@ -75,12 +75,13 @@ export class TextSender {
     if (text === '') return { type: 'empty' };
     const characters = findUnsendableCharacters(family, text);
     if (characters.length > 0) return { type: 'unsendableCharacters', characters };
-    if (!canSendIn(family, getTransmitMode(parameters.store.getState())))
+    const { isSending } = this.store.getState();
+    // While CW is sent as a tone, the radio is briefly in a data mode.
+    if (!isSending && !canSendIn(family, getTransmitMode(parameters.store.getState())))
       return { type: 'wrongRadioMode' };
     const { waveform } = this.createTransmission(mode, text);
     if (waveform.durationSeconds > MAX_MESSAGE_SECONDS) return { type: 'tooLong' };
 
-    const { isSending } = this.store.getState();
     const refusal = transmit.findRefusal();
     if (refusal && !(refusal === 'busy' && isSending)) {
       transmit.refuse(family, refusal);
