@@ -1,0 +1,134 @@
+import { clamp } from '../common/numbers';
+import type { CoreServices } from '../createCoreServices';
+import type { TextModeServices } from '../modes/text/createTextModeServices';
+import type { RadioModel } from '../radio/models';
+import { MAX_RIT_OFFSET_HZ } from '../radio/RadioState';
+import { getRegion } from '../settings/settings';
+
+const RIT_STEP_HZ = 10;
+const FILTER_COUNT = 3;
+
+export type MidiTargets = Pick<
+  CoreServices,
+  'audioPreferences' | 'connection' | 'parameters' | 'settings' | 'transmit' | 'tuning' | 'voice'
+> &
+  Pick<TextModeServices, 'sendCwMacro'>;
+
+interface StepAction {
+  type: 'step';
+  applySteps(targets: MidiTargets, stepCount: number): void;
+}
+
+/** Moves through a short list, by one item however fast the control is turned. */
+interface ChoiceAction {
+  type: 'choice';
+  selectNext(targets: MidiTargets, direction: 1 | -1): void;
+}
+
+export interface LevelAction {
+  type: 'level';
+  getPercent(targets: MidiTargets): number;
+  setPercent(targets: MidiTargets, percent: number): void;
+}
+
+interface TriggerAction {
+  type: 'trigger';
+  trigger(targets: MidiTargets): void;
+}
+
+export type MidiAction = (
+  StepAction | ChoiceAction | LevelAction | TriggerAction | { type: 'ptt' }
+) & {
+  needsTransmitter?: boolean;
+};
+
+function defineCwMacro(macroIndex: number): MidiAction {
+  return {
+    type: 'trigger',
+    needsTransmitter: true,
+    trigger: (targets) => targets.sendCwMacro(macroIndex),
+  };
+}
+
+const ACTIONS = {
+  tune: { type: 'step', applySteps: ({ tuning }, stepCount) => tuning.tuneBySteps(stepCount) },
+  tuningStep: {
+    type: 'choice',
+    selectNext: ({ tuning }, direction) => tuning.stepTuningStep(direction),
+  },
+  band: {
+    type: 'choice',
+    selectNext: ({ settings, tuning }, direction) =>
+      tuning.stepBand(direction, getRegion(settings.getState())),
+  },
+  mode: { type: 'choice', selectNext: ({ tuning }, direction) => tuning.stepMode(direction) },
+  filter: {
+    type: 'choice',
+    selectNext({ parameters, tuning }, direction) {
+      const filterIndex = parameters.store.getState().mode.filterNumber - 1;
+      void tuning.setMode({
+        filterNumber: ((filterIndex + direction + FILTER_COUNT) % FILTER_COUNT) + 1,
+      });
+    },
+  },
+  swapVfos: { type: 'trigger', trigger: ({ tuning }) => void tuning.swapVfos() },
+  rit: {
+    type: 'step',
+    needsTransmitter: true,
+    applySteps({ parameters }, stepCount) {
+      const { isRitOn, ritOffsetHz } = parameters.store.getState();
+      const offsetHz = ritOffsetHz + stepCount * RIT_STEP_HZ;
+      if (!isRitOn) void parameters.write('isRitOn', true);
+      void parameters.write('ritOffsetHz', clamp(offsetHz, -MAX_RIT_OFFSET_HZ, MAX_RIT_OFFSET_HZ));
+    },
+  },
+  clearRit: {
+    type: 'trigger',
+    needsTransmitter: true,
+    trigger({ parameters }) {
+      void parameters.write('isRitOn', false);
+      void parameters.write('ritOffsetHz', 0);
+    },
+  },
+  volume: {
+    type: 'level',
+    getPercent: ({ audioPreferences }) => audioPreferences.getState().volumePercent,
+    setPercent: ({ audioPreferences }, volumePercent) => audioPreferences.update({ volumePercent }),
+  },
+  squelch: {
+    type: 'level',
+    getPercent: ({ parameters }) => parameters.store.getState().squelchPercent,
+    setPercent: ({ parameters }, percent) => void parameters.write('squelchPercent', percent),
+  },
+  rfPower: {
+    type: 'level',
+    needsTransmitter: true,
+    getPercent: ({ parameters }) => parameters.store.getState().rfPowerPercent,
+    setPercent: ({ parameters }, percent) => void parameters.write('rfPowerPercent', percent),
+  },
+  ptt: { type: 'ptt', needsTransmitter: true },
+  cwMacro1: defineCwMacro(0),
+  cwMacro2: defineCwMacro(1),
+  cwMacro3: defineCwMacro(2),
+  cwMacro4: defineCwMacro(3),
+  cwMacro5: defineCwMacro(4),
+  cwMacro6: defineCwMacro(5),
+  stopTransmit: {
+    type: 'trigger',
+    needsTransmitter: true,
+    trigger: ({ transmit }) => transmit.stop('stopped'),
+  },
+} satisfies Record<string, MidiAction>;
+
+export type MidiActionId = keyof typeof ACTIONS;
+export const MIDI_ACTIONS: Record<MidiActionId, MidiAction> = ACTIONS;
+
+/** Without a connected model, every action can be mapped. */
+export function isActionAvailable(actionId: MidiActionId, model: RadioModel | undefined): boolean {
+  return !MIDI_ACTIONS[actionId].needsTransmitter || !model || model.transmitter !== undefined;
+}
+
+export function isButtonAction(actionId: MidiActionId): boolean {
+  const { type } = MIDI_ACTIONS[actionId];
+  return type === 'trigger' || type === 'ptt';
+}

@@ -1,0 +1,68 @@
+import {
+  connectCatClient,
+  learnControl,
+  openMidiScreen,
+  sendCatLine,
+  sendMidiBytes,
+  switchCatServerOn,
+} from './externalControl';
+import { expect, test } from './previewTest';
+
+const KNOB_TURN = [0xb0, 16, 65, 16, 65, 16, 65, 16, 63, 16, 63];
+
+function pollRadioFrequency(page, model) {
+  return expect.poll(() =>
+    page.evaluate((name) => window.preview.fakeRadios[name].rig.selectedVfo.frequencyHz, model),
+  );
+}
+
+test('the IC-7300 asks for its cable, and connects when it is plugged in', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.evaluate(() => window.preview.platform.usb.setCablePluggedIn(false));
+  await app.pressButton(/^Club station,/);
+  await expect(page.getByRole('alert')).toContainText('USB');
+
+  await page.evaluate(() => window.preview.platform.usb.setCablePluggedIn(true));
+
+  await expect(page.getByRole('img', { name: 'Spectrum and waterfall' })).toBeVisible();
+});
+
+test('a CAT client tunes the radio after the operator allows it', async ({ app, page }) => {
+  await app.openConnected();
+  await switchCatServerOn(app);
+  await expect(page.getByText('Address to type')).toBeVisible();
+  await connectCatClient(page);
+  await app.pressButton('Allow');
+  await expect(page.getByText('Connected now')).toBeVisible();
+
+  await sendCatLine(page, 'F 7074000');
+
+  await pollRadioFrequency(page, 'IC-7610').toBe(7_074_000);
+});
+
+test('a MIDI knob that is reassigned from Volume tunes the radio', async ({ app, page }) => {
+  await app.openConnected();
+  await page.evaluate(() => window.preview.platform.midi.attachDevice());
+  await openMidiScreen(app);
+  await learnControl(app, 'Volume', KNOB_TURN);
+  await app.pressButton('Assign');
+  await learnControl(app, 'Tuning dial', KNOB_TURN);
+  await app.pressButton('Reassign');
+  await expect(app.getButton('Volume: Learn')).toBeVisible();
+
+  await sendMidiBytes(page, [0xb0, 16, 66]);
+
+  await pollRadioFrequency(page, 'IC-7610').toBe(14_225_200);
+});
+
+test('MIDI offers no transmit action on the IC-R8600', async ({ app }) => {
+  await app.openConnected('Attic receiver');
+
+  await openMidiScreen(app);
+
+  await expect(app.getButton('Volume: Learn')).toBeVisible();
+  await expect(app.getButton(/PTT|RF power|CW macro|transmit/)).toHaveCount(0);
+});
