@@ -6,10 +6,12 @@ import { Resampler } from '../../src/services/dsp/Resampler';
 /** Returns the first channel of a WAV file at DECODER_SAMPLE_RATE_HZ. */
 export function readWavFile(filePath: string): Float32Array {
   const wav = new WaveFile(readFileSync(filePath));
-  wav.toBitDepth('32f');
+  if (wav.bitDepth !== '16') wav.toBitDepth('16');
   const { sampleRate, numChannels } = wav.fmt as { sampleRate: number; numChannels: number };
-  const samples = Float32Array.from(wav.getSamples(true)).filter(
-    (_, index) => index % numChannels === 0,
+  // getSamples unpacks byte by byte, which takes seconds for a minute of audio.
+  const pcm = new Int16Array(new Uint8Array((wav.data as { samples: Uint8Array }).samples).buffer);
+  const samples = new Float32Array(pcm.length / numChannels).map(
+    (_, index) => pcm[index * numChannels] / 0x8000,
   );
   return new Resampler(sampleRate, DECODER_SAMPLE_RATE_HZ).process(samples);
 }
