@@ -20,6 +20,7 @@ import { TransmitBar } from './components/transmit/TransmitBar';
 import { TransmitFrame } from './components/transmit/TransmitFrame';
 import { ServicesContext } from './hooks/useServices';
 import { useSettings } from './hooks/useSettings';
+import { CatApprovalSheet } from './screens/cat/CatApprovalSheet';
 import { QuickLogSheet } from './screens/qsoEditor/QuickLogSheet';
 import { AppNotices } from './screens/root/AppNotices';
 import { CrashBoundary } from './screens/root/CrashBoundary';
@@ -77,6 +78,7 @@ function ThemedApp(): ReactNode {
                       <RootNavigator />
                       <QuickLogSheet />
                       <AppNotices />
+                      <CatApprovalSheet />
                     </BottomSheetModalProvider>
                   </SheetBannerContext>
                 </NavigationContainer>

@@ -3,12 +3,17 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { RADIUS, SPACING, Text, THEME_COLORS } from '../../components';
 import { App } from '../../src/App';
 import { BrowserDateField } from './BrowserDateField';
+import { CatPanel } from './CatPanel';
+import type { Preview } from './createPreview';
 import type { Preview } from './createPreview';
 import { LinkPanel } from './LinkPanel';
+import { LinkPanel } from './LinkPanel';
 import { LogServicesPanel } from './LogServicesPanel';
+import { MidiPanel } from './MidiPanel';
 import { PhonePanel } from './PhonePanel';
 import { RadioPanel } from './RadioPanel';
 import { SpotsPanel } from './SpotsPanel';
+import { UsbPanel } from './UsbPanel';
 
 const MIN_PANEL_WINDOW_WIDTH = 760;
 
@@ -28,6 +33,9 @@ export function PreviewPage({ preview }: { preview: Preview }): ReactNode {
           <RadioPanel preview={preview} />
           <PhonePanel preview={preview} />
           <LogServicesPanel preview={preview} />
+          <UsbPanel preview={preview} />
+          <MidiPanel preview={preview} />
+          <CatPanel preview={preview} />
           <SpotsPanel preview={preview} />
         </ScrollView>
       )}

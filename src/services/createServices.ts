@@ -29,7 +29,7 @@ export function createServices(platform: Platform): Services {
   const digital = createDigitalServices({ ...core, ...logbook, ...spots });
   const textModes = createTextModeServices({ ...core, ...logbook, ...spots });
   const fax = createFaxServices(core);
-  const externalControl = createExternalControlServices(core);
+  const externalControl = createExternalControlServices({ ...core, ...textModes });
   return {
     ...core,
     ...logbook,

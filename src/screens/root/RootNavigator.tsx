@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { useHasSession } from '../../hooks/useConnection';
 import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
+import { CatScreen } from '../cat/CatScreen';
 import { FaxChartScreen } from '../fax/FaxChartScreen';
 import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
 import { LogbookScreen } from '../logbook/LogbookScreen';
 import { MacroEditorScreen } from '../macros/MacroEditorScreen';
 import { MacrosScreen } from '../macros/MacrosScreen';
 import { MemoryEditorScreen } from '../memories/MemoryEditorScreen';
+import { MidiScreen } from '../midi/MidiScreen';
 import { OperateScreen } from '../operate/OperateScreen';
 import { QsoEditorScreen } from '../qsoEditor/QsoEditorScreen';
 import { RadioEditorScreen } from '../radioEditor/RadioEditorScreen';
@@ -72,6 +74,8 @@ export function RootNavigator(): ReactNode {
         <RootStack.Screen name="QsoEditor" component={QsoEditorScreen} />
         <RootStack.Screen name="RadioEditor" component={RadioEditorScreen} />
         <RootStack.Screen name="SetupGuide" component={SetupGuideScreen} />
+        <RootStack.Screen name="Cat" component={CatScreen} />
+        <RootStack.Screen name="Midi" component={MidiScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licences" component={LicencesScreen} />
       </RootStack.Group>

@@ -36,6 +36,8 @@ export type RootStackParams = {
   QsoEditor: { qsoId?: number };
   RadioEditor: { profileId?: string };
   SetupGuide: { modelName?: ModelName };
+  Cat: undefined;
+  Midi: undefined;
   About: undefined;
   Licences: undefined;
 };

@@ -3,6 +3,7 @@ import { Screen, ScrollContent } from '../../../components';
 import { FtxSettingsSection } from '../digital/FtxSettingsSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
+import { ExternalControlSection } from './ExternalControlSection';
 import { LogbookSection } from './LogbookSection';
 import { StationSection } from './StationSection';
 
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <StationSection />
         <LogbookSection />
+        <ExternalControlSection />
         <DisplaySection />
         <FtxSettingsSection />
         <AboutSection />
