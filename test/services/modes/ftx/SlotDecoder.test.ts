@@ -117,7 +117,7 @@ describe('SlotDecoder', () => {
 });
 
 describe('a reply at -24 dB', () => {
-  const audio = createAudio(FT8, { ...REPLY, snrDb: -24 });
+  const audio = synthesizeFtxSlot(FT8, [{ ...REPLY, snrDb: -24 }], new SeededRandom(2));
 
   it('is too weak without a-priori knowledge', () => {
     expect(decodeMessages(FT8, audio)).toEqual([]);

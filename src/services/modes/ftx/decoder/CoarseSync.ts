@@ -1,5 +1,6 @@
 import type { FrequencyRange } from '../../../common/numbers';
 import type { Task } from '../../../scheduling/TaskRunner';
+import type { FtxModeName } from '../ftxModes';
 import { BINS_PER_TONE, FRAMES_PER_SYMBOL, type Spectrogram } from './Spectrogram';
 import type { SignalPosition, SubBands } from './SubBands';
 import { SyncCorrelator } from './SyncCorrelator';
@@ -7,8 +8,10 @@ import { SyncCorrelator } from './SyncCorrelator';
 const { ceil, floor, max, min, round } = Math;
 
 const MIN_SYNC_SCORE = 3.3;
+/** FT4 has fewer positions at which noise can peak, so it can afford to try lower scores. */
+const BASE_BONUSES: Record<FtxModeName, number> = { FT8: 0, FT4: 0.5 };
 /** Added to the score where a station is due, so that weaker signals are tried there. */
-const EXPECTED_SIGNAL_BONUS = 1.5;
+const EXPECTED_SIGNAL_BONUS = 2;
 /** With a smaller share of its symbols received, a signal cannot be decoded. */
 const MIN_RECEIVED_SHARE = 0.68;
 /** With this share of its symbols received, waiting for the rest gains nothing. */
@@ -17,7 +20,7 @@ const SCORED_BINS_PER_STEP = 16;
 const SCANNED_BINS_PER_STEP = 256;
 
 export interface Candidate extends SignalPosition {
-  /** The match with the sync arrays, in standard deviations of noise. */
+  /** The match with the sync arrays, in standard deviations of noise, plus any bonus. */
   score: number;
   /** False if a later search will offer the candidate again, with more of its symbols. */
   isComplete: boolean;
@@ -49,7 +52,7 @@ export class CoarseSync {
     this.earliestFrame = floor((mode.waveformStartMs - maxTimeOffsetMs) / this.frameMs);
     this.lagCount = ceil((2 * maxTimeOffsetMs) / this.frameMs) + 2;
     this.scores = new Float32Array((binRange.end + 1) * this.lagCount);
-    this.bonuses = new Float32Array(this.scores.length);
+    this.bonuses = new Float32Array(this.scores.length).fill(BASE_BONUSES[mode.name]);
     this.finishedLagCounts = new Int32Array(binRange.end);
     this.correlator = new SyncCorrelator(mode, spectrogram);
   }
