@@ -18,8 +18,8 @@ import type { SavedSession } from './SavedSession';
 const CONTROL_HANDSHAKE_TIMEOUT_MS = 15_000;
 const DATA_HANDSHAKE_TIMEOUT_MS = 5_000;
 const PROBE_TIMEOUT_MS = 1_500;
-/** How long a silent session gets to recover once the radio is known to be reachable. */
-const RESUME_TIMEOUT_MS = 1_000;
+/** Once it is reachable again, an IC-7610 takes up to 2 s to serve the old session. */
+const RESUME_TIMEOUT_MS = 2_500;
 
 interface SessionOptions {
   profile: RadioProfile;
@@ -98,7 +98,7 @@ export class NetworkSession {
    */
   async canResume(): Promise<boolean> {
     if (this.hasEnded || this.control.isExpired) return false;
-    if (this.control.stream.isSilent && !(await this.probeRadio())) return true;
+    if (!this.control.stream.isReachable && !(await this.probeRadio())) return true;
     await waitForDelay(this.context.clock, RESUME_TIMEOUT_MS);
     return this.silenceMs < UNSTABLE_SILENCE_MS;
   }

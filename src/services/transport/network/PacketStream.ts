@@ -76,6 +76,7 @@ export class PacketStream {
   private nextPingSequence = 0;
   private isLastPacketIdle = false;
   private lastTrackedPacketAtMs = 0;
+  private lastPingReplyAtMs = -Infinity;
   /** The newest comes first. */
   private roundTripsMs: number[] = [];
   private cancelPings?: CancelTimer;
@@ -118,6 +119,11 @@ export class PacketStream {
 
   get isSilent(): boolean {
     return this.silenceMs >= UNSTABLE_SILENCE_MS;
+  }
+
+  /** True when packets pass in both directions. */
+  get isReachable(): boolean {
+    return this.context.clock.getMonotonicMs() - this.lastPingReplyAtMs < UNSTABLE_SILENCE_MS;
   }
 
   async bind(remoteHost: string, localPort?: number): Promise<void> {
@@ -259,8 +265,9 @@ export class PacketStream {
     const ping = decodePing(datagram);
     if (!ping) return;
     if (ping.isReply) {
+      this.lastPingReplyAtMs = this.context.clock.getMonotonicMs();
       // The timestamp has 32 bits, so the difference is taken modulo 2^32.
-      const roundTripMs = (this.context.clock.getMonotonicMs() - ping.timestampMs) >>> 0;
+      const roundTripMs = (this.lastPingReplyAtMs - ping.timestampMs) >>> 0;
       this.roundTripsMs = [roundTripMs, ...this.roundTripsMs].slice(0, ROUND_TRIP_SAMPLE_COUNT);
     } else {
       this.sendPacket(PACKET_TYPE.ping, sequence, encodePing({ ...ping, isReply: true }));
