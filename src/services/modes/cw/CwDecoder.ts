@@ -11,7 +11,8 @@ import { PitchTracker } from './PitchTracker';
 const { exp, max, min } = Math;
 
 /** The audio is delayed, so that the pitch is known before the first element is demodulated. */
-const LOOKAHEAD_LENGTH = 0.6 * DECODER_SAMPLE_RATE_HZ;
+const LOOKAHEAD_SECONDS = 0.6;
+const LOOKAHEAD_LENGTH = LOOKAHEAD_SECONDS * DECODER_SAMPLE_RATE_HZ;
 const BLOCK_LENGTH = 240;
 const CUTOFF_HZ = 50;
 const DEFAULT_SEARCH_HALF_WIDTH_HZ = 60;
@@ -27,7 +28,7 @@ const SQUELCH_HANG_TICKS = 2.5 * TICK_RATE_HZ;
 const MIN_MARK_SCORE = 5;
 const MAX_MARK_EVIDENCE = 10;
 /** Three clear marks open the squelch, so that a static crash does not. */
-const SQUELCH_THRESHOLD = 3 * MAX_MARK_EVIDENCE;
+const SQUELCH_THRESHOLD = 2.5 * MAX_MARK_EVIDENCE;
 
 interface CwDecoderOptions extends DecoderOptions {
   /** How far from frequencyHz a signal is sought. */
@@ -45,9 +46,9 @@ export class CwDecoder implements Decoder {
     onSample: (real, imaginary) =>
       this.envelope.addSample(real, imaginary, this.pitchTracker.noiseDensity * TICK_RATE_HZ),
   });
-  private readonly envelope: KeyingEnvelope = new KeyingEnvelope((edge) => {
-    if (this.pitchTracker.hasCarrier) this.search.addEdge(edge);
-  });
+  private readonly envelope: KeyingEnvelope = new KeyingEnvelope((edge) =>
+    this.search.addEdge(edge),
+  );
   private readonly search = new MorseSearch(this.envelope);
   private readonly squelch: Squelch;
   /** The end of the latest character that was passed to the squelch. */
@@ -98,6 +99,8 @@ export class CwDecoder implements Decoder {
     this.decidedTick = endTick;
     // Frees the older characters.
     character.previous = undefined;
+    const ageSeconds = LOOKAHEAD_SECONDS + (this.envelope.tick - endTick) / TICK_RATE_HZ;
+    if (!this.pitchTracker.hasCarrierSince(ageSeconds)) return;
     this.squelch.addText(isWordStart ? ` ${node.symbol}` : node.symbol);
     this.squelch.addEvidence(
       min(signalScore - markCount * MIN_MARK_SCORE, markCount * MAX_MARK_EVIDENCE),

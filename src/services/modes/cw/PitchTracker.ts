@@ -34,9 +34,9 @@ export class PitchTracker {
     this.pitchHz = searchCenterHz;
   }
 
-  /** A spectral line has recently stood out. Noise has none, however narrow the filter is. */
-  get hasCarrier(): boolean {
-    return this.samplesSinceCarrier < CARRIER_HANG_SECONDS * DECODER_SAMPLE_RATE_HZ;
+  /** Returns whether a spectral line has stood out, which noise through no filter does. */
+  hasCarrierSince(ageSeconds: number): boolean {
+    return this.samplesSinceCarrier < (ageSeconds + CARRIER_HANG_SECONDS) * DECODER_SAMPLE_RATE_HZ;
   }
 
   addSamples(samples: Float32Array): void {
@@ -68,7 +68,7 @@ export class PitchTracker {
     const peakBin = spectrum.getBin(peakHz);
     const power = Math.sqrt(spectrum.fillFraction) * spectrum.getPower(peakBin);
     const isLine =
-      this.hasCarrier ||
+      this.hasCarrierSince(0) ||
       power > MIN_ONSET_RATIO * spectrum.getEarlierPower(peakBin) ||
       power > MIN_PEAK_TO_SKIRT_RATIO * spectrum.getQuantile(peakHz, SKIRT_HALF_WIDTH_HZ, 0.4);
     return isLine && power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(peakHz)
