@@ -40,6 +40,7 @@ export class Lookup {
   constructor(private readonly dependencies: LookupDependencies) {
     this.account = new LookupAccount(dependencies);
     this.cache = new LookupCache(dependencies);
+    dependencies.logbook.onQsoLogged((qso) => this.learnQso(qso));
   }
 
   /** Remembers a grid that call sent on the air. */

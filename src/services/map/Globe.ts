@@ -17,6 +17,7 @@ import {
   type Vector,
 } from './projection';
 
+const DEFAULT_CENTER: Coordinates = { latitude: 30, longitude: 0 };
 /** At zoom 1 the whole globe fits the uncovered part of the viewport. */
 const MIN_ZOOM = 0.92;
 const MAX_ZOOM = 24;
@@ -43,7 +44,7 @@ export class Globe {
   readonly onFrame = this.frameEmitter.subscribe;
   private readonly frameThrottle: Throttle;
   private viewport: Viewport = { width: 0, height: 0, insets: { top: 0, bottom: 0, left: 0 } };
-  private center: Coordinates = { latitude: 30, longitude: 0 };
+  private center = DEFAULT_CENTER;
   private zoom = MIN_ZOOM;
   private graticule?: Vector[][];
   private coarseOutlines: readonly Outline[] = [];
@@ -67,6 +68,12 @@ export class Globe {
     this.viewport = viewport;
     if (!this.graticule) void this.loadGeometry();
     this.frameThrottle.requestRun();
+  }
+
+  /** Shows the path between the stations, or the hemisphere of the only known one. */
+  showStations(origin: Coordinates | undefined, target: Coordinates | undefined): void {
+    if (origin && target) this.showPath(origin, target);
+    else this.showHemisphere(target ?? origin ?? DEFAULT_CENTER);
   }
 
   showHemisphere(center: Coordinates): void {

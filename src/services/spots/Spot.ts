@@ -24,8 +24,8 @@ export type SpotReport = z.infer<typeof spotReportSchema>;
 export interface Spot extends SpotReport {
   id: string;
   mode: string;
-  /** The ADIF name; absent outside the amateur bands. */
-  band?: string;
+  /** The ADIF name; undefined outside the amateur bands. */
+  band: string | undefined;
   /** The pattern of the enabled alert that call matches. */
   alertPattern?: string;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { WorkedIndex } from '../logbook/WorkedIndex';
 import type { PreferenceStore, Storage } from '../storage/Storage';
 import type { Spot } from './Spot';
 import { getModeGroup, MODE_GROUPS } from './spotModes';
@@ -27,12 +28,16 @@ export function isListedSpot({ source, alertPattern }: Spot): boolean {
   return source === 'cluster' || alertPattern !== undefined;
 }
 
-/** A spot that matches an alert always counts as needed. */
+/** A spot is needed when it matches an alert or is a new country, band or grid. */
 export function filterSpots(
   spots: readonly Spot[],
   { bands, modeGroups, isNeededOnly }: SpotFilter,
-  isNeeded: (spot: Spot) => boolean,
+  workedIndex: Pick<WorkedIndex, 'getStatus'>,
 ): Spot[] {
+  const isNeeded = (spot: Spot): boolean => {
+    const status = workedIndex.getStatus(spot);
+    return status !== undefined && status !== 'worked';
+  };
   return spots.filter(
     (spot) =>
       (bands.length === 0 || bands.includes(spot.band ?? '')) &&

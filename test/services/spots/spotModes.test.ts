@@ -40,9 +40,9 @@ it.each([
     { call: 'JA1XEE', band: '20m', mode: 'FT8' },
     { call: '5H3XJJ', band: '15m', mode: 'CW' },
   ];
-  const isNeeded = ({ call }) => call === '5H3XJJ';
+  const workedIndex = { getStatus: ({ call }) => (call === '5H3XJJ' ? 'newCountry' : 'worked') };
 
-  const filteredSpots = filterSpots(spots, { ...EMPTY_SPOT_FILTER, ...filter }, isNeeded);
+  const filteredSpots = filterSpots(spots, { ...EMPTY_SPOT_FILTER, ...filter }, workedIndex);
 
   expect(filteredSpots.map(({ call }) => call)).toEqual(expectedCalls);
 });

@@ -20,6 +20,10 @@ function sanitizeArgument(text: string): string {
   return text.replace(/([^!-~]|[\\;])+/g, ' ').trim();
 }
 
+export function formatKilohertz(frequencyHz: number): string {
+  return (frequencyHz / 1_000).toFixed(1);
+}
+
 export const outgoingSpotFormSchema = z
   .object({
     call: z.string().trim().toUpperCase().refine(isCallsign, 'Enter a callsign, like K1ABC.'),
@@ -90,7 +94,7 @@ export class SpotOutbox {
 
   private writeSpot(spot: QueuedSpot): void {
     const { call, freqHz, comment } = spot;
-    const kilohertz = (freqHz / 1_000).toFixed(1);
+    const kilohertz = formatKilohertz(freqHz);
     this.cluster.sendCommand(`DX ${kilohertz} ${sanitizeArgument(`${call} ${comment}`)}`);
     this.lastSent = { call, atMs: this.clock.getMonotonicMs() };
     this.finishSpot(spot, 'sent');
