@@ -1,6 +1,8 @@
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/{services,screens,components,dev}/**/*.test.ts'],
+  // Jest's sandbox makes each access to a global slow, which dominates sample loops.
+  sandboxInjectedGlobals: ['Math', 'DataView', 'Float32Array', 'Uint8Array'],
   testTimeout: 60_000,
   transform: { '\\.m?[jt]s$': '<rootDir>/test/esbuildTransformer.js' },
   // These packages ship only ES modules.
