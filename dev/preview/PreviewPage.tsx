@@ -5,8 +5,6 @@ import { App } from '../../src/App';
 import { BrowserDateField } from './BrowserDateField';
 import { CatPanel } from './CatPanel';
 import type { Preview } from './createPreview';
-import type { Preview } from './createPreview';
-import { LinkPanel } from './LinkPanel';
 import { LinkPanel } from './LinkPanel';
 import { LogServicesPanel } from './LogServicesPanel';
 import { MidiPanel } from './MidiPanel';

@@ -16,6 +16,7 @@ import { type Axis, AXIS_HEIGHT } from './axis';
 import { AxisLabels } from './AxisLabels';
 import { BandPlanOverlay } from './BandPlanOverlay';
 import { ScopeCanvas } from './ScopeCanvas';
+import { SpotLabels } from './SpotLabels';
 import { useScopeGesture } from './useScopeGesture';
 import { VfoMarkers } from './VfoMarkers';
 
@@ -74,6 +75,7 @@ function ScopeView({
       <GestureDetector gesture={useScopeGesture(axis.width)}>
         <View role="img" aria-label="Spectrum and waterfall" style={StyleSheet.absoluteFill} />
       </GestureDetector>
+      <SpotLabels axis={axis} height={spectrumHeight} />
     </>
   );
 }

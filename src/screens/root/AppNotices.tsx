@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button, Sheet, Text, useToast } from '../../../components';
 import { SpeakerNotice } from '../../components/link/SpeakerNotice';
+import { SpotNotices } from '../../components/spots/SpotNotices';
 import { TransmitNotices } from '../../components/transmit/TransmitNotices';
 import { useConnection } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useServices';
@@ -38,6 +39,7 @@ export function AppNotices(): ReactNode {
 
   return (
     <>
+      <SpotNotices />
       <TransmitNotices />
       <SpeakerNotice />
       {problem && (

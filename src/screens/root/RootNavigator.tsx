@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { useHasSession } from '../../hooks/useConnection';
 import { AboutScreen } from '../about/AboutScreen';
 import { LicencesScreen } from '../about/LicencesScreen';
+import { AlertsScreen } from '../alerts/AlertsScreen';
 import { CatScreen } from '../cat/CatScreen';
+import { ClusterScreen } from '../cluster/ClusterScreen';
 import { FaxChartScreen } from '../fax/FaxChartScreen';
 import { FaxGalleryScreen } from '../fax/FaxGalleryScreen';
 import { LogbookScreen } from '../logbook/LogbookScreen';
 import { MacroEditorScreen } from '../macros/MacroEditorScreen';
 import { MacrosScreen } from '../macros/MacrosScreen';
+import { MapScreen } from '../map/MapScreen';
 import { MemoryEditorScreen } from '../memories/MemoryEditorScreen';
 import { MidiScreen } from '../midi/MidiScreen';
 import { OperateScreen } from '../operate/OperateScreen';
@@ -54,6 +57,8 @@ function MainNavigator(): ReactNode {
     >
       <MainTabs.Screen name="Radio" component={RadioNavigator} />
       <MainTabs.Screen name="Log" component={LogbookScreen} />
+      <MainTabs.Screen name="Cluster" component={ClusterScreen} />
+      <MainTabs.Screen name="Map" component={MapScreen} />
       <MainTabs.Screen name="Settings" component={SettingsScreen} />
     </MainTabs.Navigator>
   );
@@ -76,6 +81,7 @@ export function RootNavigator(): ReactNode {
         <RootStack.Screen name="SetupGuide" component={SetupGuideScreen} />
         <RootStack.Screen name="Cat" component={CatScreen} />
         <RootStack.Screen name="Midi" component={MidiScreen} />
+        <RootStack.Screen name="Alerts" component={AlertsScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licences" component={LicencesScreen} />
       </RootStack.Group>

@@ -38,6 +38,7 @@ export type RootStackParams = {
   SetupGuide: { modelName?: ModelName };
   Cat: undefined;
   Midi: undefined;
+  Alerts: undefined;
   About: undefined;
   Licences: undefined;
 };

@@ -5,6 +5,7 @@ import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { ExternalControlSection } from './ExternalControlSection';
 import { LogbookSection } from './LogbookSection';
+import { LookupSection } from './LookupSection';
 import { StationSection } from './StationSection';
 
 export function SettingsScreen(): ReactNode {
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
         <StationSection />
         <LogbookSection />
         <ExternalControlSection />
+        <LookupSection />
         <DisplaySection />
         <FtxSettingsSection />
         <AboutSection />
