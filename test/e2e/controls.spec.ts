@@ -1,3 +1,4 @@
+import { REGISTER } from '../../dev/radio/rigSpecifications';
 import { measureTone } from '../support/audio';
 import { expect, test } from './previewTest';
 
@@ -31,7 +32,14 @@ async function findAudibleTonesHz(page) {
   return [700, 1_900].filter((toneHz) => measureTone(samples, sampleRateHz, toneHz) > 0.08);
 }
 
-test.beforeEach(({ app }) => app.openConnected('Home shack'));
+test.beforeEach(async ({ app, page }) => {
+  await app.openConnected('Home shack');
+  // Drawing the sweeps in software can delay the fake's replies beyond their timeout.
+  await page.evaluate(
+    (register) => window.preview.fakeRadios['IC-7610'].rig.registers.setValue(register, 0),
+    REGISTER.scopeOutput,
+  );
+});
 
 test('dual watch plays both VFOs and shows its indicator', async ({ page }) => {
   const dualWatch = page.getByRole('switch', { name: 'Dual watch' });

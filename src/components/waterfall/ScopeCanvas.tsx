@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useScopeContrastPercent } from '../../hooks/useTuning';
@@ -40,9 +40,7 @@ export function ScopeCanvas({
   const [history] = useState(() => new WaterfallHistory(pointCount, ROW_COUNT));
   const [trace] = useState(() => new SpectrumTrace(pointCount));
 
-  useSubscription(scope.onSweep, ({ amplitudes, range }) => {
-    if (!isFocused || platform.lifecycle.getState() === 'background') return;
-    trace.addRow(history.addRow(amplitudes, range, dynamicRange));
+  const drawScope = (): void => {
     const waterfallTop = spectrumHeight + AXIS_HEIGHT;
     redraw((canvas) => {
       drawSpectrum(canvas, trace.levels, { x: 0, y: 0, width, height: spectrumHeight });
@@ -53,7 +51,15 @@ export function ScopeCanvas({
         height: height - waterfallTop,
       });
     });
+  };
+  useSubscription(scope.onSweep, ({ amplitudes, range }) => {
+    if (!isFocused || platform.lifecycle.getState() === 'background') return;
+    trace.addRow(history.addRow(amplitudes, range, dynamicRange));
+    drawScope();
   });
+  // The next sweep may be late, or never come on a lost link.
+  const handleResize = useEffectEvent(drawScope);
+  useEffect(() => handleResize(), [width, height]);
 
   return <LiveCanvas picture={picture} />;
 }

@@ -22,7 +22,6 @@ const NO_PASSBAND = { lowerHz: 0, upperHz: 0 };
 
 interface MarkerProps {
   axis: Axis;
-  /** Where the waterfall starts, below the spectrum and the axis. */
   labelTop: number;
 }
 
@@ -47,7 +46,7 @@ export function VfoMarkers({ axis, labelTop }: MarkerProps): ReactNode {
   const otherHz = useRadioState((state) => state[frequencyName]);
   // Only VFO A's filter width is known.
   const hasSameMode = useRadioState((state) => state[modeName].name === state.mode.name);
-  const isOtherInUse = isDualWatch || transmitVfo !== 'A';
+  const isOtherInUse = otherHz > 0 && (isDualWatch || transmitVfo !== 'A');
   const otherColor = isOnAir && transmitVfo === otherVfo ? 'danger' : 'info';
   return (
     <>

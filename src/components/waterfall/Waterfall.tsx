@@ -22,6 +22,10 @@ import { VfoMarkers } from './VfoMarkers';
 
 const SPECTRUM_HEIGHT_RATIO = 0.36;
 const MAX_SPECTRUM_HEIGHT = 160;
+/** Below this, captions would cover the frequency axis. */
+const MIN_CAPTIONED_HEIGHT = 84;
+/** Below this, a marker's label would meet the captions, so it moves up to the spectrum. */
+const MIN_LABELLED_WATERFALL_HEIGHT = 124;
 
 /** The radio's spectrum and waterfall. It is dark in both themes, and so are its children. */
 export function Waterfall({ children }: { children?: ReactNode }): ReactNode {
@@ -40,7 +44,7 @@ export function Waterfall({ children }: { children?: ReactNode }): ReactNode {
         ) : (
           <ScopeStatus isUsb={model?.connection === 'usb'} />
         )}
-        {children}
+        {height >= MIN_CAPTIONED_HEIGHT && children}
       </View>
     </ThemeContext>
   );
@@ -66,7 +70,10 @@ function ScopeView({
         spectrumHeight={spectrumHeight}
       />
       <BandPlanOverlay axis={axis} stripTop={spectrumHeight} />
-      <VfoMarkers axis={axis} labelTop={spectrumHeight + AXIS_HEIGHT} />
+      <VfoMarkers
+        axis={axis}
+        labelTop={height < MIN_LABELLED_WATERFALL_HEIGHT ? 0 : spectrumHeight + AXIS_HEIGHT}
+      />
       <AxisLabels
         axis={axis}
         top={spectrumHeight}

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Grid, Tile } from '../../../components';
 import { formatPercent } from '../../components/formatControls';
 import { DUPLEX_OPTIONS } from '../../components/repeaterFields';
@@ -10,9 +9,7 @@ import { AudioTile } from './AudioTile';
 import { type MorePage, MoreSheet } from './MoreSheet';
 import { AgcTile, AntennaTile, FilterTile, ModeTile, SquelchTile } from './radioTiles';
 import { PowerTile, TunerTile } from './transmitTiles';
-
-/** Beyond this, a tile's value no longer fits a quarter of a phone's width. */
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+import { useHasLargeText } from './useHasLargeText';
 
 function summarizeActiveControls(state: RadioState): string {
   const labels = Object.entries({
@@ -29,7 +26,7 @@ function summarizeActiveControls(state: RadioState): string {
 }
 
 export function ControlTiles(): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const columnCount = useHasLargeText() ? 3 : 4;
   const [morePage, setMorePage] = useState<MorePage>();
   const hasTransmitter = useHasTransmitter();
   const hasTuner = useHasParameter('tunerState');
@@ -40,7 +37,7 @@ export function ControlTiles(): ReactNode {
   const summary = useRadioState(summarizeActiveControls);
   return (
     <>
-      <Grid columnCount={fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4}>
+      <Grid columnCount={columnCount}>
         <ModeTile />
         <FilterTile />
         <AgcTile />

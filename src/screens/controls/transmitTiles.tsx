@@ -44,7 +44,7 @@ export function PowerTile(): ReactNode {
       sheetTitle="Transmit"
       value={useParameterText('rfPowerPercent', formatPower)}
     >
-      <Column gap="none">
+      <Column>
         <ParameterSlider name="rfPowerPercent" label="RF power" formatValue={formatPower} />
         <ParameterSwitch
           name="isCompressorOn"

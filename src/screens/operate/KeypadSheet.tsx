@@ -1,5 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   Column,
@@ -20,6 +21,8 @@ import { parseFrequencyHz } from '../../services/radio/parseFrequency';
 
 const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0'];
 const MAX_ENTRY_LENGTH = 12;
+/** A shorter window, as a phone in landscape, has the keys in two rows. */
+const MIN_FOUR_ROW_HEIGHT = 520;
 
 interface KeypadSheetProps extends SheetProps {
   title: string;
@@ -46,6 +49,7 @@ export function KeypadSheet({
   onClose,
 }: KeypadSheetProps): ReactNode {
   const styles = useStyles();
+  const columnCount = useWindowDimensions().height < MIN_FOUR_ROW_HEIGHT ? 6 : 3;
   const [{ text, error }, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
 
   const submitEntry = (unitHz: number): void => {
@@ -73,7 +77,7 @@ export function KeypadSheet({
         </Text>
         {error !== undefined && <Notice severity="error" text={error} />}
       </Column>
-      <Grid columnCount={3}>
+      <Grid columnCount={columnCount}>
         {KEYS.map((key) => (
           <Touchable
             key={key}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useLayoutSize } from '../../../components';
 import { useConnection } from '../../hooks/useConnection';
 import { LinkLostCard } from '../connection/LinkLostCard';
+import { useHasLargeText } from '../controls/useHasLargeText';
 import { Indicators } from './Indicators';
 import { OperateHeader } from './OperateHeader';
 import type { OperateTab } from './operateTabs';
@@ -15,9 +16,11 @@ import { VfoBRow } from './VfoBRow';
 const TWO_COLUMN_MIN_WIDTH = 620;
 const MAX_SIDE_COLUMN_WIDTH = 440;
 const COMPACT_DISPLAY_HEIGHT = 104;
-const MIN_DISPLAY_HEIGHT = 132;
+const MIN_DISPLAY_HEIGHT = 96;
 /** The tab bar, two rows of tiles, the dial and PTT. */
 const CONTROLS_HEIGHT = 284;
+/** With large text the tiles take three taller rows. */
+const LARGE_TEXT_CONTROLS_HEIGHT = 378;
 
 /** The frequency and display of tab, with the tabs below them, or beside them on a wide screen. */
 export function OperateLayout({
@@ -34,7 +37,8 @@ export function OperateLayout({
   // On a small phone, a send box has room above the keyboard only without the display.
   const isTyping = useKeyboardState((state) => state.isVisible);
   const isCompact = tab.isCompact && !isWide;
-  const stackedStyle = isCompact ? styles.flexible : styles.controls;
+  const controlsHeight = useHasLargeText() ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
+  const stackedStyle = isCompact ? styles.flexible : { flexShrink: 1, height: controlsHeight };
 
   return (
     <View
@@ -87,7 +91,6 @@ const styles = StyleSheet.create({
   compactDisplay: { height: COMPACT_DISPLAY_HEIGHT },
   collapsedDisplay: { height: 0, overflow: 'hidden' },
   wideDisplay: { height: 0 },
-  controls: { flexShrink: 1, height: CONTROLS_HEIGHT },
   sideColumn: { width: '48%', maxWidth: MAX_SIDE_COLUMN_WIDTH },
   inactive: { opacity: 0.3, pointerEvents: 'none' },
 });

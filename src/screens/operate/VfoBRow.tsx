@@ -79,7 +79,8 @@ function SecondaryVfoRow({
   const isTransmitting = useIsOnAir() && transmitVfo === vfo;
   const isSubReceiver = useSubReceiverVfo() === vfo;
   const frequency = frequencyHz > 0 ? formatFrequency(frequencyHz) : '';
-  const detail = frequencyHz > 0 ? mode : 'Not set';
+  const emptyText = useHasParameter(SECONDARY_VFOS[vfo].frequencyName) ? '–' : 'Not set';
+  const detail = frequencyHz > 0 ? mode : emptyText;
   return (
     <Row gap="xs">
       <Touchable

@@ -24,6 +24,8 @@ const MAX_REFUSAL_COUNT = 2;
  */
 export class RadioPoller {
   private readonly lastPolledAtMs = new Map<ParameterName, number>();
+  /** The parameters whose latest poll gave no value. */
+  private readonly failedNames = new Set<ParameterName>();
   /** Incremented to end the running loop. */
   private loopId = 0;
   private cancelDelay?: CancelTimer;
@@ -84,9 +86,9 @@ export class RadioPoller {
     for (let name = this.findMostOverdue(); name; name = this.findNextAfter(name)) {
       this.lastPolledAtMs.set(name, this.clock.getMonotonicMs());
       // The SWR protects the transmitter, so it does not wait for a slider that is being dragged.
-      await this.parameters.read(name, {
-        isPoll: !this.parameters.store.getState().isTransmitting,
-      });
+      const isPoll = !this.parameters.store.getState().isTransmitting;
+      if ((await this.parameters.read(name, { isPoll })) === undefined) this.failedNames.add(name);
+      else this.failedNames.delete(name);
       if (loopId !== this.loopId) return;
     }
     this.cancelDelay = this.clock.setTimeout(
@@ -126,6 +128,7 @@ export class RadioPoller {
   /** A refused parameter, or one of the unselected receiver, is read once per invalidation. */
   private isPollable(name: ParameterName): boolean {
     if (!this.lastPolledAtMs.has(name)) return true;
-    return !this.isRefused(name) && !this.parameters.requiresSelection(name);
+    if (this.isRefused(name)) return false;
+    return this.failedNames.has(name) || !this.parameters.requiresSelection(name);
   }
 }

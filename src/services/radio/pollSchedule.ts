@@ -36,6 +36,8 @@ const TRANSMIT_INTERVALS_MS: PollIntervalsMs = {
   frequencyHz: 1_500,
   supplyVolts: 2_000,
   tunerState: 3_000,
+  mode: SETTING_INTERVAL_MS,
+  rfPowerPercent: SETTING_INTERVAL_MS,
 };
 const TUNER_CYCLE_INTERVAL_MS = 150;
 

@@ -177,6 +177,18 @@ describe('an IC-9700', () => {
     });
   });
 
+  it('reads Sub again when the first read goes unanswered', async () => {
+    const { clock, fakeRadio, parameters } = await createConnectedStation({ model: 'IC-9700' });
+    await clock.waitForPromise(parameters.write('isDualWatch', true));
+    fakeRadio.network.isLinkDown = true;
+    await clock.advanceTimeMs(3_500);
+
+    fakeRadio.network.isLinkDown = false;
+    await clock.advanceTimeMs(5_000);
+
+    expect(parameters.store.getState().frequencySubHz).toBe(432_250_000);
+  });
+
   it('is polled without changes of the selection', async () => {
     const { clock, fakeRadio } = await createDualWatchStation('IC-9700');
     const commands = recordCommands(fakeRadio);
