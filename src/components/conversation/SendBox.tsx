@@ -24,6 +24,8 @@ export function SendBox({ mode, hasStop }: { mode: TextMode; hasStop: boolean })
   const problem: SendProblem | undefined =
     characters.length > 0 ? { type: 'unsendableCharacters', characters } : sendProblem;
 
+  const canSend = draft.trim() !== '' && characters.length === 0;
+
   const handleChange = (text: string): void => {
     conversations[family].setDraft(text);
     setSendProblem(undefined);
@@ -57,10 +59,10 @@ export function SendBox({ mode, hasStop }: { mode: TextMode; hasStop: boolean })
       <IconButton
         label="Send"
         icon={ArrowUp}
-        color="onPrimaryFill"
-        isDisabled={draft.trim() === '' || characters.length > 0}
+        color={canSend ? 'onPrimaryFill' : 'text'}
+        isDisabled={!canSend}
         onPress={sendDraft}
-        style={styles.sendButton}
+        style={[styles.sendButton, canSend && styles.enabled]}
       />
     </Row>
   );
@@ -72,6 +74,7 @@ const useStyles = createStyles((colors) => ({
     width: 46,
     height: 46,
     borderRadius: RADIUS.field,
-    backgroundColor: colors.primaryFill,
+    backgroundColor: colors.border,
   },
+  enabled: { backgroundColor: colors.primaryFill },
 }));

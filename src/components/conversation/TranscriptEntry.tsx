@@ -9,6 +9,7 @@ import {
   type TextProps,
   useToast,
 } from '../../../components';
+import { useOpenLookup } from '../../hooks/useOpenLookup';
 import { useServices } from '../../hooks/useServices';
 import { useStation } from '../../hooks/useSettings';
 import { formatUtcTime } from '../../services/logbook/utcTime';
@@ -33,7 +34,7 @@ interface EntryProps {
 
 export const TranscriptEntry = memo(function TranscriptEntry(props: EntryProps): ReactNode {
   const { startEpochMs, sendStatus } = props.entry;
-  const time = formatUtcTime(startEpochMs);
+  const time = formatUtcTime(startEpochMs).slice(0, 'HH:MM'.length);
   return (
     <Column gap="xs">
       <Text variant="label" color="textSecondary" isMono>
@@ -52,6 +53,7 @@ function ReceivedText({ mode, entry, isReceiving }: EntryProps): ReactNode {
   const styles = useStyles();
   const { quickLog, textReceiver } = useServices();
   const { callsign } = useStation();
+  const openLookup = useOpenLookup();
   const showToast = useToast();
   return (
     <Span>
@@ -61,8 +63,10 @@ function ReceivedText({ mode, entry, isReceiving }: EntryProps): ReactNode {
         if (!logField || value === callsign) return token.text;
         const fieldLabel = FIELD_LABELS[logField];
         const handlePress = (): void => {
+          if (value === quickLog.store.getState().pendingEntry.call) return openLookup(value);
           quickLog.prefill({ ...textReceiver.getLogFields(mode), [logField]: value });
-          showToast(`${fieldLabel} ${value} is ready for the log`);
+          const hint = logField === 'call' ? ' Tap it again to look it up.' : '';
+          showToast(`${fieldLabel} ${value} is in the log form.${hint}`);
         };
         return (
           <Span

@@ -7,7 +7,8 @@ import { DATA_AUDIO_RANGE } from '../../services/modes/text/TextReceiver';
 export function RttyDisplay(): ReactNode {
   const { textReceiver } = useServices();
   const frequencyHz = useDecoderFrequencyHz('rtty');
-  const { shiftHz } = useTextPreferences().rttyFormat;
+  const { baud, shiftHz } = useTextPreferences().rttyFormat;
+  const halfWidthHz = shiftHz / 2 + 1.5 * baud;
   useDecoding('RTTY');
   return (
     <AudioWaterfall
@@ -17,7 +18,7 @@ export function RttyDisplay(): ReactNode {
       durationSeconds={8}
       fftSize={2_048}
       markers={[
-        { lowerHz: frequencyHz - shiftHz / 2, upperHz: frequencyHz + shiftHz / 2, color: 'accent' },
+        { lowerHz: frequencyHz - halfWidthHz, upperHz: frequencyHz + halfWidthHz, color: 'accent' },
       ]}
       onChange={(selectedHz) => textReceiver.selectSignal('rtty', selectedHz)}
     />

@@ -28,13 +28,15 @@ export class ToneKeyingMode {
   constructor(
     private readonly dependencies: Pick<CoreServices, 'connection' | 'parameters' | 'transmit'>,
   ) {
-    dependencies.connection.addDisconnectTask(() => this.restoreVfoOnce());
+    dependencies.connection.addDisconnectTask(async () => {
+      if (dependencies.transmit.store.getState().phase === 'idle') await this.restoreVfoOnce();
+    });
   }
 
   /** Resolves to whether the radio is ready. restoreMode must follow in either case. */
   async enterMode(): Promise<boolean> {
     const { parameters, transmit } = this.dependencies;
-    // Only now does the dial show the frequency that will be radiated.
+    // Checked before the dial moves, while it still shows the frequency that will be radiated.
     const refusal = transmit.findRefusal();
     if (refusal) {
       transmit.refuse('cw', refusal);

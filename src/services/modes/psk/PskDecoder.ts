@@ -21,7 +21,8 @@ const SPECTRUM_SECONDS = 1.5;
 const NOISE_HALF_WIDTH_HZ = 250;
 /** The least energy per symbol, relative to the noise density, that attracts the AFC. */
 const MIN_SYMBOL_SNR_DB = 3;
-const MIN_JUMP_SCORE_RATIO = 2.5;
+const JUMP_SCORE_RATIO = 2.5;
+const LOCKED_JUMP_SCORE_RATIO = 7;
 const COARSE_AFC_GAIN = 0.3;
 const FINE_AFC_GAIN = 0.025;
 /** How fast the search range follows a locked signal, per spectrum. */
@@ -135,7 +136,8 @@ export class PskDecoder implements Decoder {
     const getScore = (bin: number): number => this.getSymmetricPower(bin);
     const peakHz = spectrum.findPeakHz(this.searchCenterHz, SEARCH_HALF_WIDTH * baud, getScore);
     if (peakHz === undefined || abs(peakHz - frequencyHz) < MIN_JUMP * baud) return undefined;
-    const minScore = MIN_JUMP_SCORE_RATIO * getScore(spectrum.getBin(frequencyHz));
+    const minRatio = this.squelch.isOpen ? LOCKED_JUMP_SCORE_RATIO : JUMP_SCORE_RATIO;
+    const minScore = minRatio * getScore(spectrum.getBin(frequencyHz));
     return getScore(spectrum.getBin(peakHz)) > minScore ? peakHz : undefined;
   }
 

@@ -166,11 +166,15 @@ export class TextReceiver {
   private addSamples(mode: TextMode, samples: Float32Array): void {
     const { parameters, platform } = this.dependencies;
     const nowMs = platform.clock.getMonotonicMs();
-    if (nowMs < this.restartAtMs) return;
+    const { isTransmitting, mode: radioMode } = parameters.store.getState();
+    // Speech has harmonics that pass for CW, so outside CW mode the operator picks the signal.
+    const isAwaitingSelection =
+      mode === 'CW' && !radioMode.name.startsWith('CW') && !this.isCwSignalSelected;
+    if (nowMs < this.restartAtMs || isAwaitingSelection) return;
     this.decoder ??= this.createDecoder(mode);
     // The radio's monitor must not be decoded. Silence lets the decoder finish the received text.
     if (this.silence.length !== samples.length) this.silence = new Float32Array(samples.length);
-    this.decoder.addSamples(parameters.store.getState().isTransmitting ? this.silence : samples);
+    this.decoder.addSamples(isTransmitting ? this.silence : samples);
 
     if (nowMs < this.nextStatusAtMs) return;
     this.nextStatusAtMs = nowMs + STATUS_INTERVAL_MS;

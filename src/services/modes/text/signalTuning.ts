@@ -7,8 +7,6 @@ import type { RadioState } from '../../radio/RadioState';
 import type { RttyFormat } from '../rtty/rttyFormat';
 import type { ModeFamily } from './modem';
 
-type ReceiverState = Pick<RadioState, 'frequencyHz' | 'mode' | 'cwPitchHz'>;
-
 /** With the radio's factory settings. */
 const LOWER_SIDEBAND_MODES: readonly RadioMode[] = ['LSB', 'CW', 'RTTY', 'PSK-R'];
 export const RTTY_MARK_PITCH_HZ = 2_125;
@@ -20,16 +18,17 @@ export function isLowerSideband({ name }: ModeSetting): boolean {
 }
 
 /** Returns the audio frequency of a signal that is exactly on the dial frequency. */
-function getDialPitchHz({ mode: { name }, cwPitchHz }: ReceiverState): number {
+function getDialPitchHz({ mode: { name }, cwPitchHz }: RadioState): number {
   if (name.startsWith('CW')) return cwPitchHz;
   if (name.startsWith('RTTY')) return RTTY_MARK_PITCH_HZ;
   return name.startsWith('PSK') ? PSK_PITCH_HZ : 0;
 }
 
 /** Returns the radio frequency of the signal that is heard at audioFrequencyHz. */
-export function getSignalFrequencyHz(state: ReceiverState, audioFrequencyHz: number): number {
+export function getSignalFrequencyHz(state: RadioState, audioFrequencyHz: number): number {
   const offsetHz = audioFrequencyHz - getDialPitchHz(state);
-  return Math.round(state.frequencyHz + (isLowerSideband(state.mode) ? -offsetHz : offsetHz));
+  const receiveHz = state.frequencyHz + (state.isRitOn ? state.ritOffsetHz : 0);
+  return Math.round(receiveHz + (isLowerSideband(state.mode) ? -offsetHz : offsetHz));
 }
 
 /** Converts a format on the air to the format of the audio in mode. */
