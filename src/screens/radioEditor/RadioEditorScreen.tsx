@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
@@ -7,6 +8,7 @@ import {
   DetailScreen,
   FormField,
   Grid,
+  IconButton,
   Notice,
   ScrollContent,
   Section,
@@ -16,7 +18,6 @@ import {
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { CALLSIGN_FIELD_PROPS, LOCATOR_FIELD_PROPS } from '../../components/fieldProps';
 import { ModelPicker } from '../../components/link/ModelPicker';
-import { SetupGuideButton } from '../../components/link/SetupGuideButton';
 import { useConnection } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -85,6 +86,15 @@ export function RadioEditorScreen({
     <DetailScreen
       title={profile ? 'Edit radio' : 'Add radio'}
       onBack={navigation.goBack}
+      actions={
+        <IconButton
+          label="How to set up your radio"
+          icon={CircleQuestionMark}
+          shape="plain"
+          color="accent"
+          onPress={() => navigation.navigate('SetupGuide', { modelName: model.name })}
+        />
+      }
       footer={
         <>
           {outcome === 'failed' && (
@@ -124,7 +134,6 @@ export function RadioEditorScreen({
             />
           </Grid>
         </Section>
-        <SetupGuideButton modelName={model.name} />
         {profile && (
           <Button label="Delete radio" variant="destructive" onPress={deleteConfirmation.open} />
         )}

@@ -12,13 +12,19 @@ const MAX_WAIT_FRAME_COUNT = 400 / AUDIO_FRAME_MS;
 const MAX_FILL_FRAME_COUNT = 2_000 / AUDIO_FRAME_MS;
 const TIMING_TOLERANCE_MS = 10;
 const MAX_TIMING_ERROR_MS = 250;
+/** The first frames may have waited behind a render, so until then the time jumps more readily. */
+const SETTLING_FRAME_COUNT = 2_000 / AUDIO_FRAME_MS;
+const MAX_SETTLING_ERROR_MS = 30;
 /** 500 ppm, which outpaces the drift of the radio's clock and is an eighth of a sample. */
 const SLEW_PER_FRAME_MS = 0.01;
 
 export interface AudioBlock {
   /** Valid only during the call. */
   samples: Float32Array;
-  /** When the radio received the first sample. It jumps only after an outage or a clock change. */
+  /**
+   * When the radio received the first sample. It jumps only in the first 2 s, after an outage or
+   * after a clock change.
+   */
   startEpochMs: number;
 }
 
@@ -27,6 +33,7 @@ interface Stream {
   resampler: Resampler;
   transit: TransitEstimator;
   heldFrames: Map<number, Float32Array>;
+  firstIndex: number;
   nextIndex: number;
   minRoundTripMs: number;
   /** The time of the frame with index 0. */
@@ -84,7 +91,8 @@ export class DecoderAudio {
     // The radio sends a frame when it has received the frame's last sample.
     const originMs = stream.transit.baseTransitMs - pathDelayMs - AUDIO_FRAME_MS;
     const errorMs = originMs + clock.getEpochMs() - clock.getMonotonicMs() - stream.originEpochMs;
-    if (Math.abs(errorMs) > MAX_TIMING_ERROR_MS) {
+    const isSettling = stream.nextIndex - stream.firstIndex < SETTLING_FRAME_COUNT;
+    if (Math.abs(errorMs) > (isSettling ? MAX_SETTLING_ERROR_MS : MAX_TIMING_ERROR_MS)) {
       stream.originEpochMs += errorMs;
     } else if (Math.abs(errorMs) > TIMING_TOLERANCE_MS) {
       stream.originEpochMs += Math.sign(errorMs) * SLEW_PER_FRAME_MS;
@@ -97,6 +105,7 @@ function createStream(firstIndex: number, sampleRateHz: number): Stream {
     resampler: new Resampler(sampleRateHz, DECODER_SAMPLE_RATE_HZ),
     transit: new TransitEstimator(),
     heldFrames: new Map(),
+    firstIndex,
     nextIndex: firstIndex,
     minRoundTripMs: Infinity,
     originEpochMs: 0,

@@ -68,6 +68,15 @@ it('dates a block by when the radio received it', async () => {
   expect(blocks.at(-1).ageMs).toBeCloseTo(120, 0);
 });
 
+it('corrects its time when the first frames were late', async () => {
+  const { blocks, clock } = await createDecodingStation();
+
+  clock.blockThread(200);
+  await clock.advanceTimeMs(1_000);
+
+  expect(blocks.at(-1).ageMs).toBeCloseTo(22, -1.8);
+});
+
 it('follows the drift of the radio’s clock', async () => {
   const { blocks, clock } = await createDecodingStation({ clockDriftPpm: -400 });
 
