@@ -41,7 +41,8 @@ export class FakeLogServices {
     if (!file || this.behavior === 'reject') {
       return '<!-- .UPL. rejected -->\n<!-- .UPLMESSAGE. The certificate has\nbeen replaced -->';
     }
-    this.lotwRecords.push(...readRecords(strFromU8(gunzipSync(strToU8(file, true)))));
+    const signedLog = strFromU8(gunzipSync(strToU8(file, true)));
+    this.lotwRecords.push(...readRecords(signedLog.replaceAll('<QSO_TIME:', '<TIME_ON:')));
     return '<!-- .UPL.  accepted -->\n<!-- .UPLMESSAGE. File queued for processing -->';
   }
 

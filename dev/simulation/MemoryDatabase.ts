@@ -1,10 +1,11 @@
 import type { Database as Connection, SqlJsStatic } from 'sql.js';
 import type { Database, SqlValue, WriteResult } from '../../src/services/platform/Database';
 
+let sqliteModule: Promise<SqlJsStatic> | undefined;
+
 /** The first call compiles WebAssembly, which takes real time that a virtual clock does not await. */
-export async function loadSqlite(): Promise<SqlJsStatic> {
-  const { default: initSqlJs } = await import('sql.js');
-  return initSqlJs();
+export function loadSqlite(): Promise<SqlJsStatic> {
+  return (sqliteModule ??= import('sql.js').then(({ default: initSqlJs }) => initSqlJs()));
 }
 
 /** SQLite in memory, through sql.js. Unlike the phone's, it runs on the JS thread. */

@@ -8,7 +8,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback, useState } from 'react';
 import {
   Button,
-  Chip,
   EmptyState,
   IconButton,
   Screen,
@@ -82,21 +81,13 @@ export function LogbookScreen(): ReactNode {
     setResetCount(resetCount + 1);
   };
   const addQso = (): void => navigation.navigate('QsoEditor', {});
-  const isAllSelected = selectedCount > 0 && selectedCount >= matchCount;
 
   return (
     <Screen
       title={selection.isActive ? `${formatInteger(selectedCount)} selected` : 'Logbook'}
       actions={
         selection.isActive ? (
-          <>
-            <Chip
-              label={isAllSelected ? 'Select none' : 'Select all'}
-              text={isAllSelected ? 'None' : 'Select all'}
-              onPress={() => selection.selectAll(!isAllSelected)}
-            />
-            <IconButton label="End selection" icon={X} onPress={selection.endSelection} />
-          </>
+          <IconButton label="End selection" icon={X} onPress={selection.endSelection} />
         ) : (
           <>
             <IconButton label="Logbook menu" icon={Ellipsis} onPress={menu.open} />
@@ -143,7 +134,11 @@ export function LogbookScreen(): ReactNode {
       )}
       {/* Neither a sheet nor the back button may act while another tab is in use. */}
       {isFocused && selection.isActive && (
-        <SelectionBar selection={selection} qsoCount={selectedCount} />
+        <SelectionBar
+          selection={selection}
+          qsoCount={selectedCount}
+          isComplete={selectedCount >= matchCount}
+        />
       )}
       {isFocused && <ImportSheet />}
       {menu.isOpen && (

@@ -1,4 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -22,13 +23,14 @@ import { DELETION_TEXT, formatQsoCount, WRITE_FAILURE_TEXT } from './qsoText';
 import { useExport } from './useExport';
 import type { Selection } from './useSelection';
 
-export function SelectionBar({
-  selection,
-  qsoCount,
-}: {
+interface SelectionBarProps {
   selection: Selection;
   qsoCount: number;
-}): ReactNode {
+  /** Whether every match is selected. */
+  isComplete: boolean;
+}
+
+export function SelectionBar({ selection, qsoCount, isComplete }: SelectionBarProps): ReactNode {
   const { logbook } = useServices();
   const styles = useStyles();
   const showToast = useToast();
@@ -46,7 +48,14 @@ export function SelectionBar({
       showToast(WRITE_FAILURE_TEXT, 'error');
     }
   };
+  const toggleAll = (): void => selection.selectAll(!isComplete);
   const actions = [
+    {
+      label: isComplete ? 'Deselect' : 'Select all',
+      icon: ListChecks,
+      color: 'accent',
+      onPress: toggleAll,
+    },
     { label: 'Change', icon: Pencil, color: 'text', onPress: () => setSheetName('change') },
     { label: 'Upload', icon: CloudUpload, color: 'text', onPress: () => setSheetName('upload') },
     { label: 'Export', icon: Share, color: 'text', onPress: () => startExport(filter) },
@@ -59,12 +68,12 @@ export function SelectionBar({
         <Touchable
           key={label}
           label={label}
-          isDisabled={qsoCount === 0}
+          isDisabled={qsoCount === 0 && onPress !== toggleAll}
           onPress={onPress}
           style={styles.action}
         >
           <Icon glyph={icon} color={color} />
-          <Text variant="label" weight="medium" color={color}>
+          <Text variant="label" weight="medium" color={color} align="center">
             {label}
           </Text>
         </Touchable>

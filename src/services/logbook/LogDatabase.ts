@@ -2,6 +2,9 @@ import { CodedError } from '../common/CodedError';
 import type { Database, SqlValue, WriteResult } from '../platform/Database';
 import { MIGRATIONS } from './migrations';
 
+/** Holds the list's index for 100,000 QSOs. */
+const CACHE_SIZE_KIB = 24_000;
+
 export class LogbookError extends CodedError<'readFailed' | 'writeFailed'> {}
 
 /**
@@ -47,7 +50,9 @@ export class LogDatabase {
   }
 
   private async applyMigrations(): Promise<void> {
-    await this.connection.runScript('PRAGMA foreign_keys = ON');
+    await this.connection.runScript(
+      `PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_SIZE_KIB}`,
+    );
     const [{ version }] = await this.connection.readRows<{ version: number }>(
       'SELECT user_version AS version FROM pragma_user_version',
     );

@@ -34,8 +34,8 @@ export const MIGRATIONS: readonly string[] = [
    );
    -- Holds every column that the list filters or sorts by, so any combination scans only this index.
    CREATE INDEX qsosForList ON qsos (
-     startAt DESC, id DESC, call, band, modeName, confirmUploadStatus, dbLogUploadStatus,
-     wavelengthMm, rstSentValue, confirmUploadRank, dbLogUploadRank, state, searchText
+     startAt DESC, id DESC, searchText, band, modeName, confirmUploadRank, dbLogUploadRank,
+     call, wavelengthMm, rstSentValue, state
    );
    CREATE INDEX qsosByCall ON qsos (call, startAt);
 

@@ -17,6 +17,9 @@ export interface QsoFilter {
   excludedIds?: readonly number[];
 }
 
+/** The list's index holds an upload status as this number. */
+const STATUS_RANK = `instr('notSent rejected sent accepted', ?)`;
+
 const SORT_COLUMNS = {
   date: 'startAt',
   call: 'call',
@@ -61,8 +64,8 @@ export function createCondition(filter: QsoFilter): SqlCondition {
     ['startAt < ?', filter.untilMs],
     ['band IN (SELECT value FROM json_each(?))', filter.bands],
     ['modeName IN (SELECT value FROM json_each(?))', filter.modeNames],
-    ['confirmUploadStatus = ?', filter.confirmUploadStatus],
-    ['dbLogUploadStatus = ?', filter.dbLogUploadStatus],
+    [`confirmUploadRank = ${STATUS_RANK}`, filter.confirmUploadStatus],
+    [`dbLogUploadRank = ${STATUS_RANK}`, filter.dbLogUploadStatus],
     ['id IN (SELECT value FROM json_each(?))', filter.ids],
     ['id NOT IN (SELECT value FROM json_each(?))', filter.excludedIds],
   ];

@@ -5,7 +5,7 @@ import { findValueEnd } from './findValueEnd';
 const LOOKAHEAD_LENGTH = 16_384;
 const MAX_TAG_LENGTH = 100;
 const MAX_CACHED_TAG_COUNT = 10_000;
-const TAG_PATTERN = /^<\s*([^<>:,{}]+?)\s*(?::\s*([^<>:]*?)\s*(?::[^<>:]*)?)?>$/;
+const TAG_PATTERN = /^([^:,{}]+)(?::([^:]*)(?::[^:]*)?)?>$/;
 const CALL_OR_END_PATTERN = /<(?:(call):|eor>)/i;
 
 export interface AdifRecord {
@@ -18,15 +18,20 @@ export interface AdifRecord {
   hasEnd: boolean;
 }
 
+/**
+ * A segment is the text from one "<" to the next. Records repeat their layout and many of their
+ * values, so a tag remembers both, and most segments need only a comparison on Hermes.
+ */
 interface Tag {
-  /** Includes both angle brackets. */
+  /** The start of its segment, such as "CALL:5>". */
   text: string;
   name: string;
   /** NaN when it is not a number, and undefined for a tag without a value. */
-  length?: number;
+  length: number | undefined;
   isKnown: boolean;
-  /** The tag that followed last time. Records repeat their layout, so it is usually next again. */
-  successor?: Tag;
+  lastSuccessor: Tag | undefined;
+  lastSegment: string | undefined;
+  lastValue: string;
 }
 
 function createRecord(): AdifRecord {
@@ -58,80 +63,97 @@ export class AdifReader {
   /** Reads the tags that start before endIndex. */
   private readTags(endIndex: number): AdifRecord[] {
     const { text } = this;
+    const remainderStart = text.indexOf('<', Math.max(0, endIndex));
+    const segments = (remainderStart < 0 ? text : text.slice(0, remainderStart)).split('<');
     const records: AdifRecord[] = [];
     let { record } = this;
     let previousTag: Tag | undefined;
-    let index = text.indexOf('<');
-    while (index >= 0 && index < endIndex) {
-      const tagStart = index;
-      index = text.indexOf('<', tagStart + 1);
-      let tag = previousTag?.successor;
-      if (!tag || !text.startsWith(tag.text, tagStart)) {
-        tag = this.findTag(tagStart);
-        if (!tag) continue;
-        if (previousTag) previousTag.successor = tag;
+    let segmentEnd = segments[0].length;
+    /** A value that contains "<" spans the segments up to this index. */
+    let valueEnd = 0;
+
+    for (let index = 1; index < segments.length; index++) {
+      const segment = segments[index];
+      const tagStart = segmentEnd;
+      segmentEnd += 1 + segment.length;
+      if (tagStart < valueEnd) continue;
+
+      let tag = previousTag?.lastSuccessor;
+      if (tag === undefined || segment !== tag.lastSegment) {
+        if (tag === undefined || !segment.startsWith(tag.text)) tag = this.findTag(segment);
+        if (tag === undefined) continue;
+        if (previousTag) previousTag.lastSuccessor = tag;
+        if (segment !== tag.lastSegment) {
+          tag.lastSegment = segment;
+          tag.lastValue = segment.slice(tag.text.length).trim();
+          if (tag.lastValue.length !== tag.length)
+            valueEnd = this.correctValue(tag, tagStart, record);
+        }
       }
       previousTag = tag;
 
-      const { name, length } = tag;
-      if (length === undefined) {
+      const { name, lastValue: value } = tag;
+      if (tag.length === undefined) {
         if (name !== 'EOR' && name !== 'EOH') continue;
         record.hasEnd = true;
         if (name === 'EOH') this.header = record.extraFields;
         else records.push(record);
         record = createRecord();
-        continue;
-      }
-
-      const valueStart = tagStart + tag.text.length;
-      let value = text.slice(valueStart, index < 0 ? text.length : index).trim();
-      if (value.length !== length) {
-        const valueEnd =
-          length < LOOKAHEAD_LENGTH ? findValueEnd(text, valueStart, length) : undefined;
-        if (valueEnd !== undefined) {
-          value = text.slice(valueStart, valueEnd).trim();
-          index = text.indexOf('<', valueEnd);
-        } else if (/^[\s,;|]/.test(value.slice(length))) {
-          // ADIF allows any text between fields.
-          value = value.slice(0, length);
-        } else {
-          record.damagedNames.push(name);
+      } else if (value !== '' && tag.isKnown) {
+        if (record.fields[name] !== undefined && this.isNextRecord(record, tagStart, value)) {
+          records.push(record);
+          record = createRecord();
         }
-      }
-      if (value === '') continue;
-
-      if (!tag.isKnown) {
+        record.fields[name] = value;
+      } else if (value !== '') {
         record.extraFields[name] = value;
-        continue;
       }
-      if (record.fields[name] !== undefined && this.isNextRecord(record, tagStart, value)) {
-        records.push(record);
-        record = createRecord();
-      }
-      record.fields[name] = value;
     }
-    this.text = index < 0 ? '' : text.slice(index);
+    this.text = text.slice(Math.max(segmentEnd, valueEnd));
     this.record = record;
     return records;
   }
 
-  private findTag(tagStart: number): Tag | undefined {
-    const candidate = this.text.slice(tagStart, tagStart + MAX_TAG_LENGTH);
-    const text = candidate.slice(0, candidate.indexOf('>') + 1);
+  /** Corrects tag.lastValue where the value is not the whole rest of its segment. Returns its end. */
+  private correctValue(tag: Tag, tagStart: number, record: AdifRecord): number {
+    const { length, lastValue } = tag;
+    const valueStart = tagStart + 1 + tag.text.length;
+    if (length === undefined) return valueStart;
+    const valueEnd =
+      length < LOOKAHEAD_LENGTH ? findValueEnd(this.text, valueStart, length) : undefined;
+    if (valueEnd !== undefined) {
+      tag.lastValue = this.text.slice(valueStart, valueEnd).trim();
+      // The result then depends on the following segments, so it cannot be used again.
+      if (length > lastValue.length) tag.lastSegment = undefined;
+    } else if (/^[\s,;|]/.test(lastValue.slice(length))) {
+      // ADIF allows any text between fields.
+      tag.lastValue = lastValue.slice(0, length);
+    } else {
+      record.damagedNames.push(tag.name);
+      tag.lastSegment = undefined;
+    }
+    return valueEnd ?? valueStart;
+  }
+
+  private findTag(segment: string): Tag | undefined {
+    const text = segment.slice(0, segment.indexOf('>') + 1);
     const cachedTag = this.tags.get(text);
     if (cachedTag) return cachedTag;
 
-    const match = TAG_PATTERN.exec(text);
+    const match = text.length <= MAX_TAG_LENGTH && TAG_PATTERN.exec(text);
     if (!match) return undefined;
-    const name = match[1].toUpperCase();
+    // Object.keys returns the interned string, which Hermes need not hash at each use as a key.
+    const [name] = Object.keys({ [match[1].trim().toUpperCase()]: true });
+    const lengthText: string | undefined = match[2];
     const tag: Tag = {
       text,
       name,
-      length: undefined,
+      length: lengthText === undefined ? undefined : Number(/^\s*\d+\s*$/.exec(lengthText)?.[0]),
       isKnown: this.knownNames.has(name),
-      successor: undefined,
+      lastSuccessor: undefined,
+      lastSegment: undefined,
+      lastValue: '',
     };
-    if (match[2] !== undefined) tag.length = /^\d+$/.test(match[2]) ? Number(match[2]) : NaN;
     if (this.tags.size < MAX_CACHED_TAG_COUNT) this.tags.set(text, tag);
     return tag;
   }

@@ -27,6 +27,26 @@ export const QSO_FIELD_NAMES: ReadonlySet<string> = new Set([
 const FREQUENCY_UNITS_HZ = [1e6, 1e3, 1];
 const BANDS_BY_NAME = new Map(QSO_BANDS.map((band) => [band.name, band]));
 
+/** Neighbouring records mostly share their date, mode and station. */
+function memoizeLastCall<TResult>(parseText: (text: string) => TResult): typeof parseText {
+  let lastText = '';
+  let lastResult = parseText('');
+  return (text) => {
+    if (text !== lastText) lastResult = parseText((lastText = text));
+    return lastResult;
+  };
+}
+
+const parseStartDate = memoizeLastCall(parseUtcDate);
+const parseTime = memoizeLastCall(parseUtcTime);
+const parseMode = memoizeLastCall(resolveMode);
+const parseBand = memoizeLastCall(parseBandName);
+const parseStationLocator = memoizeLastCall(normalizeLocator);
+/** By ADIF's rule OPERATOR stands in for the station's call, but some programs put a name there. */
+const parseOperator = memoizeLastCall((text) =>
+  isCallsign(text.toUpperCase()) ? text.toUpperCase() : undefined,
+);
+
 export type RecordProblem =
   | { reason: 'missingEnd' }
   | { reason: 'missingField' | 'wrongLength'; fieldName: EssentialFieldName }
@@ -64,17 +84,10 @@ function parseEndTime({ fields }: AdifRecord, startDayMs: number, startAt: numbe
   const isSameDate = fields.QSO_DATE_OFF === undefined || fields.QSO_DATE_OFF === fields.QSO_DATE;
   const endAt =
     (isSameDate ? startDayMs : parseUtcDate(fields.QSO_DATE_OFF ?? '')) +
-    parseUtcTime(fields.TIME_OFF);
+    parseTime(fields.TIME_OFF);
   if (Number.isNaN(endAt)) return startAt;
   const isPastMidnight = fields.QSO_DATE_OFF === undefined && startAt - endAt >= 60_000;
   return isPastMidnight ? endAt + DAY_MS : endAt;
-}
-
-/** By ADIF's rule OPERATOR stands in for the station's call, but some programs put a name there. */
-function readStationCallsign({ fields, extraFields }: AdifRecord): string | undefined {
-  if (fields.STATION_CALLSIGN !== undefined) return fields.STATION_CALLSIGN.toUpperCase();
-  const operator = extraFields.OPERATOR?.toUpperCase();
-  return operator && isCallsign(operator) ? operator : undefined;
 }
 
 /** Returns the QSO that record describes, or why it describes none. */
@@ -87,17 +100,17 @@ export function readQsoRecord(record: AdifRecord): QsoRecord | RecordProblem {
 
   const call = fields.CALL?.toUpperCase() ?? '';
   if (!isLoggableCall(call)) return describeField(record, 'CALL');
-  const startDayMs = parseUtcDate(fields.QSO_DATE ?? '');
+  const startDayMs = parseStartDate(fields.QSO_DATE ?? '');
   if (Number.isNaN(startDayMs)) return describeField(record, 'QSO_DATE');
-  const startAt = startDayMs + parseUtcTime(fields.TIME_ON ?? '');
+  const startAt = startDayMs + parseTime(fields.TIME_ON ?? '');
   if (Number.isNaN(startAt)) return describeField(record, 'TIME_ON');
   if (fields.MODE === undefined) return describeField(record, 'MODE');
-  const bandName = fields.BAND && parseBandName(fields.BAND);
+  const bandName = fields.BAND && parseBand(fields.BAND);
   const freqHz = fields.FREQ === undefined ? undefined : parseFrequencyField(fields.FREQ, bandName);
   if (!bandName && !freqHz) return describeField(record, fields.FREQ ? 'FREQ' : 'BAND');
   if (fields.FREQ && !freqHz) extraFields.FREQ = fields.FREQ;
 
-  const { mode, submode } = resolveMode(fields.MODE);
+  const { mode, submode } = parseMode(fields.MODE);
   return {
     call,
     startAt,
@@ -113,8 +126,9 @@ export function readQsoRecord(record: AdifRecord): QsoRecord | RecordProblem {
     state: fields.STATE?.toUpperCase(),
     country: fields.COUNTRY,
     comment: fields.COMMENT,
-    stationCallsign: readStationCallsign(record),
-    stationLocator: fields.MY_GRIDSQUARE && normalizeLocator(fields.MY_GRIDSQUARE),
+    stationCallsign:
+      fields.STATION_CALLSIGN?.toUpperCase() ?? parseOperator(extraFields.OPERATOR ?? ''),
+    stationLocator: fields.MY_GRIDSQUARE && parseStationLocator(fields.MY_GRIDSQUARE),
     confirmUploadStatus: readLotwStatus(extraFields, fields[LOTW_STATUS_FIELD]),
     dbLogUploadStatus: readQrzStatus(extraFields, fields[QRZ_STATUS_FIELD]),
     udpForwarded: false,

@@ -1,3 +1,4 @@
+import { splitText } from '../../logbook/adif/decodeInChunks';
 import { parseAdif } from '../../logbook/adif/parseAdif';
 import { DAY_MS, formatUtcDate } from '../../logbook/utcTime';
 import type { Task } from '../../scheduling/TaskRunner';
@@ -7,17 +8,11 @@ import type { LotwAccount } from './LotwAccount';
 
 const REPORT_URL = 'https://lotw.arrl.org/lotwuser/lotwreport.adi';
 const REQUEST_TIMEOUT_MS = 300_000;
-const CHUNK_LENGTH = 16_384;
 
 export interface ReportSummary {
   acceptedCount: number;
   /** Sent, but not in the report yet. */
   waitingCount: number;
-}
-
-function* splitText(text: string): Generator<string> {
-  for (let start = 0; start < text.length; start += CHUNK_LENGTH)
-    yield text.slice(start, start + CHUNK_LENGTH);
 }
 
 /** Returns a JSON array of the call, band and minute of each QSO in the report. */
