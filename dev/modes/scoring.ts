@@ -1,4 +1,4 @@
-export interface Score {
+interface Score {
   errorCount: number;
   characterCount: number;
 }

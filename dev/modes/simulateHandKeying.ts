@@ -7,7 +7,7 @@ const { exp, PI, round, sin } = Math;
 /** Rounds the edges over about 4 ms. */
 const ENVELOPE_SMOOTHING = 0.05;
 
-export interface Fist {
+interface Fist {
   frequencyHz: number;
   speedWpm: number;
   /** Lengths in dits. */

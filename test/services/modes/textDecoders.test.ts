@@ -131,6 +131,17 @@ describe('CW', () => {
     expect(decode(addNoise(samples, { snrDb: 3 }), { mode })).toContain(AFTER_ACQUISITION);
   });
 
+  it('does not move to a distant signal while the tuned station pauses', () => {
+    const neighbour = renderSignal({ mode, frequencyHz: 1_200 }, 'TEST W1AW TEST W1AW TEST');
+    const over = renderSignal({ mode }, 'R TU');
+    const samples = Float32Array.from(
+      [...over, ...new Float32Array(60_000), ...over],
+      (sample, index) => sample + neighbour[index] / 4,
+    );
+
+    expect(decode(samples, { mode, searchHalfWidthHz: 280 })).toBe('R TU R TU');
+  });
+
   it('follows an answer at another speed, pitch and strength', () => {
     const call = renderSignal({ mode, speedWpm: 32 }, 'CQ DE W1AW K');
     const answer = renderSignal({ mode, speedWpm: 14, frequencyHz: 1_030 }, 'DE DK5HH');

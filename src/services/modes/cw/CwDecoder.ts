@@ -15,7 +15,6 @@ const LOOKAHEAD_SECONDS = 0.6;
 const LOOKAHEAD_LENGTH = LOOKAHEAD_SECONDS * DECODER_SAMPLE_RATE_HZ;
 const BLOCK_LENGTH = 240;
 const CUTOFF_HZ = 50;
-const DEFAULT_SEARCH_HALF_WIDTH_HZ = 60;
 
 /** A character is printed when it is this old, in dit lengths and at least in ticks. */
 const DECISION_DELAY_UNITS = 12;
@@ -31,7 +30,7 @@ const MAX_MARK_EVIDENCE = 10;
 const SQUELCH_THRESHOLD = 2.5 * MAX_MARK_EVIDENCE;
 
 interface CwDecoderOptions extends DecoderOptions {
-  /** How far from frequencyHz a signal is sought. */
+  /** How far from frequencyHz a signal is sought while there is none near it. */
   searchHalfWidthHz?: number;
 }
 
@@ -54,11 +53,7 @@ export class CwDecoder implements Decoder {
   /** The end of the latest character that was passed to the squelch. */
   private decidedTick = -Infinity;
 
-  constructor({
-    frequencyHz,
-    searchHalfWidthHz = DEFAULT_SEARCH_HALF_WIDTH_HZ,
-    onText,
-  }: CwDecoderOptions) {
+  constructor({ frequencyHz, searchHalfWidthHz, onText }: CwDecoderOptions) {
     this.pitchTracker = new PitchTracker(frequencyHz, searchHalfWidthHz);
     this.squelch = new Squelch(SQUELCH_THRESHOLD, onText);
   }

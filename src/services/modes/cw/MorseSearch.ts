@@ -40,7 +40,7 @@ export interface MorseCharacter {
 }
 
 /** One reading of the signal so far. */
-export interface Hypothesis {
+interface Hypothesis {
   score: number;
   timing: Timing;
   /** Of the recent marks, or 0 before a sender's first. */

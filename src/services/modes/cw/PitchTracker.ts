@@ -2,6 +2,9 @@ import { DECODER_SAMPLE_RATE_HZ } from '../../audio/DecoderAudio';
 import { AveragedSpectrum } from '../../dsp/AveragedSpectrum';
 
 const SPECTRUM_SECONDS = 1.2;
+/** A signal this near the centre has priority, also through a pause of CENTER_HOLD_SECONDS. */
+const CENTER_HALF_WIDTH_HZ = 60;
+const CENTER_HOLD_SECONDS = 15;
 /** Narrow enough to lie inside a CW filter. */
 const NOISE_HALF_WIDTH_HZ = 60;
 const MIN_PEAK_TO_NOISE_RATIO = 5;
@@ -26,21 +29,23 @@ export class PitchTracker {
   pitchHz: number;
   private readonly spectrum = new AveragedSpectrum(DECODER_SAMPLE_RATE_HZ, SPECTRUM_SECONDS);
   private samplesSinceCarrier = Infinity;
+  private samplesSinceCenterCarrier = Infinity;
 
   constructor(
-    private readonly searchCenterHz: number,
-    private readonly searchHalfWidthHz: number,
+    private readonly centerHz: number,
+    private readonly searchHalfWidthHz?: number,
   ) {
-    this.pitchHz = searchCenterHz;
+    this.pitchHz = centerHz;
   }
 
-  /** Returns whether a spectral line has stood out, which noise through no filter does. */
+  /** Returns whether a spectral line has stood out. Noise has none, however narrow the filter. */
   hasCarrierSince(ageSeconds: number): boolean {
     return this.samplesSinceCarrier < (ageSeconds + CARRIER_HANG_SECONDS) * DECODER_SAMPLE_RATE_HZ;
   }
 
   addSamples(samples: Float32Array): void {
     this.samplesSinceCarrier += samples.length;
+    this.samplesSinceCenterCarrier += samples.length;
     this.spectrum.addSamples(samples, () => {
       this.followPeak();
       this.measureNoise();
@@ -48,32 +53,40 @@ export class PitchTracker {
   }
 
   private followPeak(): void {
-    const { spectrum } = this;
-    const peakHz =
-      this.findCarrierHz((bin) => {
-        const distance = (bin * spectrum.binWidthHz - this.pitchHz) / CAPTURE_DISTANCE_HZ;
-        return spectrum.getPower(bin) / (1 + distance * distance);
-      }) ?? this.findCarrierHz((bin) => spectrum.getPower(bin));
+    let peakHz = this.findCarrierHz(CENTER_HALF_WIDTH_HZ);
+    const isCenterIdle =
+      this.samplesSinceCenterCarrier > CENTER_HOLD_SECONDS * DECODER_SAMPLE_RATE_HZ;
+    if (peakHz !== undefined) this.samplesSinceCenterCarrier = 0;
+    else if (isCenterIdle && this.searchHalfWidthHz)
+      peakHz = this.findCarrierHz(this.searchHalfWidthHz);
     if (peakHz === undefined) return;
     this.samplesSinceCarrier = 0;
     const errorHz = peakHz - this.pitchHz;
     this.pitchHz += Math.abs(errorHz) < TRACKING_RANGE_HZ ? TRACKING_GAIN * errorHz : errorHz;
   }
 
-  /** Returns the peak of getScore if it stands out from the noise around it. */
-  private findCarrierHz(getScore: (bin: number) => number): number | undefined {
+  /** Prefers a carrier near the present pitch to a stronger one. */
+  private findCarrierHz(halfWidthHz: number): number | undefined {
     const { spectrum } = this;
-    const peakHz = spectrum.findPeakHz(this.searchCenterHz, this.searchHalfWidthHz, getScore);
-    if (peakHz === undefined) return undefined;
+    const getPower = (bin: number): number => spectrum.getPower(bin);
+    const getWeightedPower = (bin: number): number => {
+      const distance = (bin * spectrum.binWidthHz - this.pitchHz) / CAPTURE_DISTANCE_HZ;
+      return getPower(bin) / (1 + distance * distance);
+    };
+    return [getWeightedPower, getPower]
+      .flatMap((getScore) => spectrum.findPeakHz(this.centerHz, halfWidthHz, getScore) ?? [])
+      .find((peakHz) => this.isCarrier(peakHz));
+  }
+
+  private isCarrier(peakHz: number): boolean {
+    const { spectrum } = this;
     const peakBin = spectrum.getBin(peakHz);
     const power = Math.sqrt(spectrum.fillFraction) * spectrum.getPower(peakBin);
     const isLine =
       this.hasCarrierSince(0) ||
       power > MIN_ONSET_RATIO * spectrum.getEarlierPower(peakBin) ||
       power > MIN_PEAK_TO_SKIRT_RATIO * spectrum.getQuantile(peakHz, SKIRT_HALF_WIDTH_HZ, 0.4);
-    return isLine && power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(peakHz)
-      ? peakHz
-      : undefined;
+    return isLine && power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(peakHz);
   }
 
   private measureNoise(): void {

@@ -4,7 +4,7 @@ import { getDitSeconds } from './morse';
 
 const { exp, log, max, PI, sqrt } = Math;
 
-export type Interval = 'dit' | 'dah' | 'elementGap' | 'characterGap' | 'wordGap';
+type Interval = 'dit' | 'dah' | 'elementGap' | 'characterGap' | 'wordGap';
 
 /** What is known of one sender's timing. Durations are log-normal, so lengths are logarithms. */
 export interface Timing {

@@ -7,7 +7,7 @@ const CODE_TABLE = `
   ? ..--..  @ .--.-.  = -...-   + .-.-.`;
 
 /** The characters that an Icom keyer sends, with their dits and dahs. */
-export const MORSE_CODES: ReadonlyMap<string, string> = new Map(
+const MORSE_CODES: ReadonlyMap<string, string> = new Map(
   Array.from(CODE_TABLE.matchAll(/(\S) ([.-]+)/g), ([, character, code]) => [character, code]),
 );
 
@@ -23,7 +23,7 @@ export function splitMorseSymbols(text: string): string[] {
   return text.match(/<[A-Z]{2,3}>|[^]/gu) ?? [];
 }
 
-export function isProsign(symbol: string): boolean {
+function isProsign(symbol: string): boolean {
   return /^<.+>$/.test(symbol);
 }
 

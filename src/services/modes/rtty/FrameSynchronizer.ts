@@ -5,7 +5,7 @@ import { HISTORY_LENGTH } from './ToneDetector';
 const { abs, round } = Math;
 
 /** The start bit, the data bits and the first stop bit. */
-export const FRAME_BIT_COUNT = DATA_BIT_COUNT + 2;
+const FRAME_BIT_COUNT = DATA_BIT_COUNT + 2;
 const DECISION_DELAY_BITS = 24;
 
 // Penalties, in units of the score of one clean bit.

@@ -28,7 +28,7 @@ const RESTART_DELAY_MS = 100;
 /** Decoding continues this long after its tab is left, so that a visit to Controls loses no text. */
 const RELEASE_DELAY_MS = 60_000;
 
-export type TextReceiverState = Record<ModeFamily, DecoderStatus>;
+type TextReceiverState = Record<ModeFamily, DecoderStatus>;
 
 type Dependencies = Pick<CoreServices, 'decoderAudio' | 'parameters' | 'platform' | 'tuning'>;
 

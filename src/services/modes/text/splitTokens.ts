@@ -1,4 +1,4 @@
-export interface Token {
+interface Token {
   text: string;
   /** What the token can be copied into. Absent for ordinary text. */
   logField?: 'call' | 'rstRcvd' | 'grid';
