@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { LookupResult } from '../services/lookup/Lookup';
 import type { LookupAccountState } from '../services/lookup/LookupAccount';
 import { useServices } from './useServices';
+import { useSubscription } from './useSubscription';
 
 /** The lookup service handles being offline and has the lasting cache. */
 const queryClient = new QueryClient({
@@ -21,10 +22,9 @@ export function useLookupAccount(): LookupAccountState {
   return useStore(useServices().lookup.account.store);
 }
 
-/** Looks call up, and again when the network or the account changes. An empty call has no result. */
+/** Looks call up, and again when the network, the account or its QSOs change. call may be empty. */
 export function useLookup(call: string): LookupQuery {
-  const { lookup, platform } = useServices();
-  const account = useLookupAccount();
+  const { logbook, lookup, platform } = useServices();
   const isOnline = useStore(platform.networkStatus, (state) => state.isOnline);
   const getCachedResult = useCallback(
     () => (call ? lookup.getCachedResult(call) : undefined),
@@ -32,12 +32,15 @@ export function useLookup(call: string): LookupQuery {
   );
   const { data, isFetching, refetch } = useQuery(
     {
-      queryKey: [call, account, isOnline],
+      queryKey: [call, isOnline],
       queryFn: () => lookup.lookUpCall(call),
       placeholderData: getCachedResult,
       enabled: call !== '',
     },
     queryClient,
   );
-  return { result: data, isFetching, refetch: () => void (call && refetch()) };
+  const repeatLookup = (): void => void (call && refetch());
+  useSubscription(lookup.account.store.subscribe, repeatLookup);
+  useSubscription(logbook.onQsoLogged, (qso) => qso.call === call && repeatLookup());
+  return { result: data, isFetching, refetch: repeatLookup };
 }

@@ -10,8 +10,6 @@ import {
   useLayoutSize,
 } from '../../../components';
 import { useLookup } from '../../hooks/useLookup';
-import { useServices } from '../../hooks/useServices';
-import { useSubscription } from '../../hooks/useSubscription';
 import type { MainTabParams } from '../root/routes';
 import { CallSearch } from './CallSearch';
 import { OverviewCard } from './OverviewCard';
@@ -19,6 +17,7 @@ import { StationCard } from './StationCard';
 import { StationMap } from './StationMap';
 
 const SIDE_PANEL_WIDTH = 380;
+const MIN_SIDE_PANEL_SCREEN_WIDTH = 600;
 const SEARCH_HEIGHT = TOUCH_TARGET_SIZE + SPACING.md;
 
 export function MapScreen({
@@ -26,16 +25,13 @@ export function MapScreen({
   route,
 }: BottomTabScreenProps<MainTabParams, 'Map'>): ReactNode {
   const styles = useStyles();
-  const { logbook, lookup } = useServices();
   const { top, left } = useSafeAreaInsets();
   const [{ width, height }, handleLayout] = useLayoutSize();
   const [{ height: cardHeight }, handleCardLayout] = useLayoutSize();
   const call = route.params?.call?.toUpperCase() ?? '';
   const { result, isFetching, refetch } = useLookup(call);
-  useSubscription(lookup.account.store.subscribe, refetch);
-  useSubscription(logbook.onQsoLogged, (qso) => qso.call === call && refetch());
 
-  const hasSidePanel = width > height;
+  const hasSidePanel = width > height && width >= MIN_SIDE_PANEL_SCREEN_WIDTH;
   const viewport = useMemo(() => {
     const insets = hasSidePanel
       ? { top, bottom: 0, left: left + SIDE_PANEL_WIDTH }

@@ -16,10 +16,13 @@ import {
 import { Callsign } from '../../components/Callsign';
 import { formatDistance } from '../../components/formatDistance';
 import { LookupAccountSheet } from '../../components/LookupAccountSheet';
+import { useOpenSpot } from '../../components/spots/useOpenSpot';
+import { useConnection } from '../../hooks/useConnection';
 import { useCallHistory } from '../../hooks/useLogQuery';
 import { useLookupAccount } from '../../hooks/useLookup';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useStation } from '../../hooks/useSettings';
+import { useSpots } from '../../hooks/useSpots';
 import {
   getDistanceKm,
   getHeadingDegrees,
@@ -69,11 +72,21 @@ export function StationCard({
         <Text variant="caption" color="textSecondary" style={styles.history}>
           {history && describeHistory(history)}
         </Text>
+        <TuneButton call={call} />
         <Button label="Log QSO" isCompact onPress={openQuickLog} />
       </Row>
       {accountSheet.isOpen && <LookupAccountSheet onClose={accountSheet.close} />}
     </Card>
   );
+}
+
+/** Offered while call is spotted and a radio is connected. */
+function TuneButton({ call }: { call: string }): ReactNode {
+  const openSpot = useOpenSpot();
+  const isConnected = useConnection(({ link }) => link === 'connected');
+  const spot = useSpots().find((candidate) => candidate.call === call);
+  if (!spot || !isConnected) return null;
+  return <Button label="Tune" variant="secondary" isCompact onPress={() => openSpot(spot)} />;
 }
 
 function PathFigures({ result }: { result: LookupResult }): ReactNode {

@@ -15,6 +15,17 @@ it('tunes to the dial frequency of an FT8 spot in data mode', async () => {
   });
 });
 
+it.each([
+  ['FT4', 14_091_300, 'FT4'],
+  ['PSK63', 14_071_200, 'BPSK63'],
+])('selects the decoder for a %s spot', async (mode, freqHz, expectedMode) => {
+  const station = await createConnectedStation();
+
+  tuneToSpot(station, { call: 'K1ABC', freqHz, mode });
+
+  expect(station.digitalPreferences.getState().mode).toBe(expectedMode);
+});
+
 it('fills in the quick log with what an earlier QSO taught the lookup', async () => {
   const station = await createConnectedStation();
   await station.clock.waitForPromise(
