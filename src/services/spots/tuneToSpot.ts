@@ -24,9 +24,9 @@ function tuneRadio(dependencies: TuneDependencies, spot: Spot): void {
   if (digitalMode) digitalPreferences.update({ mode: digitalMode });
 
   if (digitalMode === 'FT8' || digitalMode === 'FT4') digitalTuning.tuneToDial(frequencyHz);
-  else if (digitalMode) textReceiver.tuneToSignal('psk', spot.freqHz);
   else if (mode === 'RTTY') textReceiver.tuneToSignal('rtty', spot.freqHz);
   else void tuning.tuneTo(frequencyHz, mode, isData);
+  if (spot.mode.includes('PSK')) textReceiver.selectSignal('psk', spot.freqHz - frequencyHz);
 }
 
 /** Sets the radio's frequency and mode for spot, and fills in the quick log. */
