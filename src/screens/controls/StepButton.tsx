@@ -51,7 +51,7 @@ export function StepButton(): ReactNode {
           />
           <SwitchRow
             label="Lock tuning"
-            description="Ignores the dial, the waterfall and MIDI knobs"
+            description="Ignores the dial, the waterfall and MIDI tuning"
             isOn={isLocked}
             onChange={(isOn) => tuning.preferences.update({ isLocked: isOn })}
           />

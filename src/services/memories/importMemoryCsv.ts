@@ -89,6 +89,12 @@ function getGroupName(getCell: GetCell, defaultGroup: string): string {
   return truncateText(group, MAX_GROUP_LENGTH);
 }
 
+/** An accent that is stored apart from its letter must not count against the name's length. */
+function getChannelName(getCell: GetCell): string {
+  const name = unescapeFormula(getCell('name'));
+  return name.length > MAX_NAME_LENGTH ? name.normalize() : name;
+}
+
 function getContentKey(channel: ChannelDraft): string {
   const { name, freqHz, mode, isData, duplex, offsetHz, toneMode, toneHz, dtcs } = channel;
   return [
@@ -139,7 +145,7 @@ export function* importMemoryCsv(
       const index = header.columnIndexes[column];
       return index === undefined ? '' : (row.cells[index] ?? '').trim();
     };
-    const name = unescapeFormula(getCell('name')).normalize();
+    const name = getChannelName(getCell);
     const isHeader = findColumn(getCell('frequency')) === 'frequency';
     // Icom writes an unused channel as its number alone.
     const isBlank = !row.isMalformed && !name && !getCell('frequency') && !getCell('mode');

@@ -143,7 +143,10 @@ export class RadioParameters {
 
   /** Sends a command that changes the parameters in names, such as a swap, and reads them back. */
   async runCommand(command: readonly number[], names: readonly ParameterName[]): Promise<void> {
-    const [{ status }] = await Promise.all([this.civ.write(command), ...names.map((name) => this.read(name))]);
+    const [{ status }] = await Promise.all([
+      this.civ.write(command),
+      ...names.map((name) => this.read(name)),
+    ]);
     if (status === 'refused') this.refusalEmitter.emit(names[0]);
   }
 

@@ -220,7 +220,8 @@ export class Tuning {
   async swapVfos(): Promise<void> {
     const { connection, parameters, transmit } = this.dependencies;
     transmit.stop('retuned');
-    if (connection.model?.swapCommand) return parameters.runCommand(connection.model.swapCommand, VFO_PARAMETERS);
+    if (connection.model?.swapCommand)
+      return parameters.runCommand(connection.model.swapCommand, VFO_PARAMETERS);
     const { frequencyBHz, modeB } = parameters.store.getState();
     this.copyToVfoB();
     // A VFO B that the app keeps is empty until something has been copied to it.

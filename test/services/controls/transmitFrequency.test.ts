@@ -33,13 +33,16 @@ it.each([
   expect(voice.startTalking()).toBe('outOfRange');
 });
 
-it.each([{ isSplit: true }, { frequencyHz: 145_650_000, duplex: 'minus' }])('transmits on the next signal that it tunes to after %j', async (values) => {
-  const { clock, fakeRadio, tuning } = await createStationWith(values);
+it.each([{ isSplit: true }, { frequencyHz: 145_650_000, duplex: 'minus' }])(
+  'transmits on the next signal that it tunes to after %j',
+  async (values) => {
+    const { clock, fakeRadio, tuning } = await createStationWith(values);
 
-  await clock.waitForPromise(tuning.tuneTo(21_300_000, 'USB'));
+    await clock.waitForPromise(tuning.tuneTo(21_300_000, 'USB'));
 
-  expect(fakeRadio.rig.transmitFrequencyHz).toBe(21_300_000);
-});
+    expect(fakeRadio.rig.transmitFrequencyHz).toBe(21_300_000);
+  },
+);
 
 it('starts a quick split above VFO A, in its mode', async () => {
   const { clock, fakeRadio, secondaryVfos } = await createConnectedStation();
