@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, Icon, RADIUS, SPACING, Touchable } from '../../../components';
 import { useOpenLookup } from '../../hooks/useOpenLookup';
+import { useServices } from '../../hooks/useServices';
 import { useSpots } from '../../hooks/useSpots';
 import { clamp } from '../../services/common/numbers';
 import { layoutSpotLabels } from '../../services/spots/layoutSpotLabels';
@@ -33,6 +34,7 @@ function getRowTop(rowIndex: number): number {
 export function SpotLabels({ axis, height }: { axis: Axis; height: number }): ReactNode {
   const styles = useStyles();
   const openLookup = useOpenLookup();
+  const { tuning } = useServices();
   const openSpot = useOpenSpot();
   const rowCount = clamp(Math.floor(height / ROW_HEIGHT) - 1, 1, MAX_ROW_COUNT);
   const labels = layoutSpotLabels(useSpots(), { ...axis, rowCount }, getLabelWidth);
@@ -55,7 +57,7 @@ export function SpotLabels({ axis, height }: { axis: Axis; height: number }): Re
             key={spot.id}
             label={`Tune to ${spellCallsign(spot.call)}${isAlert ? ', alert' : ''}`}
             hitSlop={HIT_SLOP}
-            onPress={() => openSpot(spot)}
+            onPress={() => !tuning.refuseIfLocked() && openSpot(spot)}
             onLongPress={() => openLookup(spot.call)}
             style={[
               styles.label,

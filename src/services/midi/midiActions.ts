@@ -1,8 +1,6 @@
-import { clamp } from '../common/numbers';
 import type { CoreServices } from '../createCoreServices';
 import type { TextModeServices } from '../modes/text/createTextModeServices';
 import type { RadioModel } from '../radio/models';
-import { MAX_RIT_OFFSET_HZ } from '../radio/RadioState';
 import { getRegion } from '../settings/settings';
 
 const RIT_STEP_HZ = 10;
@@ -71,15 +69,18 @@ const ACTIONS = {
       });
     },
   },
-  swapVfos: { type: 'trigger', trigger: ({ tuning }) => void tuning.swapVfos() },
+  swapVfos: {
+    type: 'trigger',
+    trigger: ({ tuning }) => {
+      if (!tuning.refuseIfLocked()) void tuning.swapVfos();
+    },
+  },
   rit: {
     type: 'step',
     needsTransmitter: true,
-    applySteps({ parameters }, stepCount) {
-      const { isRitOn, ritOffsetHz } = parameters.store.getState();
-      const offsetHz = ritOffsetHz + stepCount * RIT_STEP_HZ;
-      if (!isRitOn) void parameters.write('isRitOn', true);
-      void parameters.write('ritOffsetHz', clamp(offsetHz, -MAX_RIT_OFFSET_HZ, MAX_RIT_OFFSET_HZ));
+    applySteps({ parameters, tuning }, stepCount) {
+      if (!parameters.store.getState().isRitOn) void parameters.write('isRitOn', true);
+      tuning.shiftRitOffset(stepCount * RIT_STEP_HZ);
     },
   },
   clearRit: {
