@@ -12,7 +12,10 @@ export class NetworkDelay {
       connection.store,
       (state) => state.roundTripMs,
       (roundTripMs) => {
-        this.roundTripsMs = roundTripMs === undefined ? [] : [...this.roundTripsMs, roundTripMs].slice(-READING_COUNT);
+        this.roundTripsMs =
+          roundTripMs === undefined
+            ? []
+            : [...this.roundTripsMs, roundTripMs].slice(-READING_COUNT);
       },
     );
   }

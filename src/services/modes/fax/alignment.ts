@@ -7,8 +7,11 @@ const { abs, ceil, floor, max, min, round } = Math;
 /** A profile is the mean level of each column over a group of lines. */
 const PROFILE_LENGTH = 1_000;
 const LINES_PER_PROFILE = 8;
-/** Differences across this many columns favour the wide margin over the thin lines of a chart. */
-const EDGE_WIDTH = 6;
+/** Wide edges find the margin among the slanted lines of a chart; narrow ones locate it exactly. */
+const WIDE_EDGE_WIDTH = 16;
+const NARROW_EDGE_WIDTH = 4;
+/** A high power lets one edge that runs through every line outweigh many that run through some. */
+const EDGE_EXPONENT = 8;
 /** The black bar of some stations is narrower than the whole margin. */
 const BAR_WIDTH = 40;
 const MAX_BAR_LEVEL = 0.25 * WHITE_LEVEL;
@@ -60,13 +63,22 @@ function* sumProfiles(profiles: readonly Float32Array[], slantPpm: number): Task
   return sums;
 }
 
-function getEdgeEnergy(profile: Float32Array): number {
-  let energy = 0;
-  for (let column = 0; column < PROFILE_LENGTH; column++) {
-    const difference = profile[(column + EDGE_WIDTH) % PROFILE_LENGTH] - profile[column];
-    energy += difference * difference;
-  }
-  return energy;
+/** Returns, for each column, the mean of the width columns that start there. */
+function getStripMeans(profile: Float32Array, width: number): Float32Array {
+  let stripSum = profile.subarray(0, width).reduce((sum, level) => sum + level);
+  return profile.map((level, column) => {
+    const mean = stripSum / width;
+    stripSum += profile[(column + width) % PROFILE_LENGTH] - level;
+    return mean;
+  });
+}
+
+function getEdgeEnergy(profile: Float32Array, width: number): number {
+  const means = getStripMeans(profile, width);
+  return means.reduce((energy, mean, column) => {
+    const difference = means[(column + width) % PROFILE_LENGTH] - mean;
+    return energy + difference ** EDGE_EXPONENT;
+  }, 0);
 }
 
 /** Returns the error of the line period that makes the vertical edges of video sharpest. */
@@ -80,20 +92,25 @@ export function* estimateSlantPpm(
   // One step moves the last line by one column.
   const stepPpm = 1e6 / (PROFILE_LENGTH * LINES_PER_PROFILE * profiles.length);
   const stepCount = ceil(radiusPpm / stepPpm);
+  const wideEnergies: number[] = [];
   const energies: number[] = [];
   for (let step = -stepCount; step <= stepCount; step++) {
-    energies.push(getEdgeEnergy(yield* sumProfiles(profiles, centerPpm + step * stepPpm)));
+    const sums = yield* sumProfiles(profiles, centerPpm + step * stepPpm);
+    wideEnergies.push(getEdgeEnergy(sums, WIDE_EDGE_WIDTH));
+    energies.push(getEdgeEnergy(sums, NARROW_EDGE_WIDTH));
   }
 
-  const peakIndex = energies.indexOf(max(...energies));
+  let peakIndex = wideEnergies.indexOf(max(...wideEnergies));
+  while (energies[peakIndex + 1] > energies[peakIndex]) peakIndex++;
+  while (energies[peakIndex - 1] > energies[peakIndex]) peakIndex--;
   if (peakIndex === 0 || peakIndex === energies.length - 1) return centerPpm;
   const [before, peak, after] = energies.slice(peakIndex - 1);
-  const vertexOffset = (after - before) / (2 * (2 * peak - before - after));
+  const vertexOffset = (after - before) / (2 * (2 * peak - before - after)) || 0;
   return centerPpm + clamp((peakIndex - stepCount + vertexOffset) * stepPpm, -radiusPpm, radiusPpm);
 }
 
 /** Returns the middle of the columns around column that have about its level. It may be negative. */
-function findPlateauCenter(levels: readonly number[], column: number): number {
+function findPlateauCenter(levels: Float32Array, column: number): number {
   const getExtent = (direction: number): number =>
     levels.findIndex((_, distance) => {
       const level = levels[(column + direction * distance + PROFILE_LENGTH) % PROFILE_LENGTH];
@@ -110,12 +127,7 @@ export function* findMarginPosition(video: Uint8Array, lineLength: number): Task
   const profiles = yield* createProfiles(video, lineLength);
   if (profiles.length === 0) return 0;
   const sums = yield* sumProfiles(profiles, 0);
-  let stripSum = sums.subarray(0, BAR_WIDTH).reduce((total, sum) => total + sum);
-  const stripLevels = Array.from(sums, (sum, column) => {
-    const level = stripSum / (BAR_WIDTH * profiles.length);
-    stripSum += sums[(column + BAR_WIDTH) % PROFILE_LENGTH] - sum;
-    return level;
-  });
+  const stripLevels = getStripMeans(sums, BAR_WIDTH).map((sum) => sum / profiles.length);
   const darkestLevel = min(...stripLevels);
   const marginLevel = darkestLevel < MAX_BAR_LEVEL ? darkestLevel : max(...stripLevels);
   const centerColumn =
