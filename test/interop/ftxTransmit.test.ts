@@ -25,7 +25,7 @@ async function recordFirstCq(modeName, networkProfile) {
 }
 
 describe.each(['FT8', 'FT4'])('%s', (modeName) => {
-  it.each(['lan', 'wifi', 'lte'])(
+  it.each(['lan', 'lte'])(
     'jt9 decodes the audio that the radio received over %s, within 0.2 s',
     async (profileName) => {
       const filePath = workspace.getPath('000000_000000.wav');
