@@ -94,6 +94,14 @@ describe('SlotDecoder', () => {
     expect(decodePart(createAudio(FT8, CQ), 4, 15)).toEqual([CQ.message]);
   });
 
+  it('decodes audio that lost every tenth packet', () => {
+    const audio = createAudio(FT8, REPLY).map((sample, index) =>
+      index % 2_400 < 240 ? 0 : sample,
+    );
+
+    expect(decodeMessages(FT8, audio)).toEqual([REPLY.message]);
+  });
+
   it.each([-2.4, 2.4])('finds a station whose clock is off by %d s', (timeOffsetSeconds) => {
     const [decode] = decodeFtxSlot(FT8, createAudio(FT8, { ...CQ, timeOffsetSeconds }));
 

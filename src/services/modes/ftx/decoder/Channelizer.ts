@@ -14,6 +14,7 @@ const MARGIN_LENGTH = 6;
 const HOP_LENGTH = BLOCK_LENGTH - 2 * MARGIN_LENGTH;
 
 const BINS_PER_BAND = BLOCK_LENGTH / 2;
+const BANDS_PER_STEP = 12;
 const MAX_BIN_OFFSET = floor(STOPBAND_OFFSET * BLOCK_LENGTH);
 
 /** Splits audio into sub-bands by overlap-save: one large transform, and a small inverse for each. */
@@ -66,6 +67,7 @@ export class Channelizer {
       for (let index = subBands.bandRange.first; index < subBands.bandRange.end; index++) {
         this.synthesizeBand(index);
         subBands.samples[index].set(output, 2 * subBands.sampleCount);
+        if (index % BANDS_PER_STEP === 0) yield;
       }
     }
     subBands.sampleCount += outputLength;

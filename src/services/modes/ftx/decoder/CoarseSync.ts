@@ -78,14 +78,14 @@ export class CoarseSync {
     return this.finishedLagCounts[round(frequencyHz / this.spectrogram.binWidthHz)] === 0;
   }
 
-  /** Has every position that overlaps a signal at frequencyHz searched again. */
+  /** Marks every position that overlaps a signal at frequencyHz for another search. */
   reopenAround(frequencyHz: number): void {
     const bin = round(frequencyHz / this.spectrogram.binWidthHz);
     const reach = BINS_PER_TONE * this.subBands.mode.toneCount;
     this.finishedLagCounts.fill(0, max(bin - reach, 0), bin + reach + 1);
   }
 
-  /** Has the positions that lack symbols so far searched again. Call it before audio is added. */
+  /** Marks the positions that still lack symbols for another search. Call it before adding audio. */
   reopenIncomplete(): void {
     const { finishedLagCounts } = this;
     const completeLagCount = this.countLags(COMPLETE_SHARE);

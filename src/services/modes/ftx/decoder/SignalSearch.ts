@@ -7,13 +7,14 @@ import { Spectrogram } from './Spectrogram';
 import type { SubBands } from './SubBands';
 import { FILTER_REACH, Subtractor } from './Subtractor';
 
-const { max, min } = Math;
+const { max } = Math;
 
 const MAX_PASS_COUNT = 6;
 const MAX_CANDIDATES_PER_PASS = 200;
 /** A candidate that will be offered again is tried now only from this sync score. */
 const MIN_EARLY_SYNC_SCORE = 5.2;
-const STALE_SCORE_PENALTY = 1.8;
+/** Below this, a score from before a nearby subtraction is probably due to the subtracted signal. */
+const MIN_STALE_SYNC_SCORE = 7;
 /** Sync quality is the coarse score plus this multiple of the coherence from fine sync. */
 const COHERENCE_WEIGHT = 8;
 const MIN_SYNC_QUALITY = 7.5;
@@ -54,9 +55,16 @@ export class SignalSearch {
       const earlierCount = subtractions.length;
       for (const candidate of candidates.slice(0, MAX_CANDIDATES_PER_PASS)) {
         yield;
-        yield* this.tryCandidate(
-          this.coarseSync.isReopened(candidate) ? demoteCandidate(candidate) : candidate,
-        );
+        if (!this.coarseSync.isReopened(candidate)) {
+          yield* this.tryCandidate(candidate);
+        } else if (candidate.score >= MIN_STALE_SYNC_SCORE) {
+          // The next pass offers it again, so it gets the least effort now.
+          yield* this.tryCandidate({
+            ...candidate,
+            score: MIN_EARLY_SYNC_SCORE,
+            isComplete: false,
+          });
+        }
       }
       if (subtractions.length === earlierCount) return;
     }
@@ -99,13 +107,4 @@ export class SignalSearch {
     const firstSample = signal.startSample + first * subBands.samplesPerSymbol;
     this.spectrogram.invalidateSignal(signal.frequencyHz, firstSample);
   }
-}
-
-/** A score from before a nearby subtraction may be due to that signal. The next pass will tell. */
-function demoteCandidate(candidate: Candidate): Candidate {
-  return {
-    ...candidate,
-    score: min(candidate.score - STALE_SCORE_PENALTY, MIN_EARLY_SYNC_SCORE),
-    isComplete: false,
-  };
 }

@@ -30,9 +30,6 @@ interface Stages {
  *                  └───────────────────────────── Subtractor ←───────────────────────────┘
  */
 export class SlotDecoder {
-  /** The slot time of the audio that the last finished search of the whole band covered. */
-  searchedUntilMs = 0;
-
   private readonly schedule: SearchSchedule;
   private readonly audio: Float32Array;
   private receivedLength = 0;
@@ -78,6 +75,8 @@ export class SlotDecoder {
       yield* this.searchBandIfDue(stages, isLastSearch);
       this.isFinished = isLastSearch;
     }
+    // The stages hold about 2 MB.
+    if (this.isFinished) this.stages = undefined;
   }
 
   private get hasNextBlock(): boolean {
@@ -129,7 +128,6 @@ export class SlotDecoder {
     const audioMs = channelizer.processedLength / SAMPLES_PER_MS;
     if (!this.schedule.advanceTo(audioMs) && !isLastSearch) return;
     yield* search.searchRange(frequencyRange, isLastSearch);
-    this.searchedUntilMs = isLastSearch ? mode.slotMs : audioMs;
   }
 
   private reportSignal(signal: DecodedSignal, subBands: SubBands, noiseFloor: NoiseFloor): void {

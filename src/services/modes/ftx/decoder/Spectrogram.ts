@@ -29,7 +29,6 @@ export class Spectrogram {
 
   constructor(private readonly subBands: SubBands) {
     const { mode, samplesPerSymbol, bandRange } = subBands;
-
     this.binWidthHz = mode.toneSpacingHz / BINS_PER_TONE;
     this.binsPerBand = (BINS_PER_TONE * samplesPerSymbol) / 2;
     this.binRange = {
@@ -88,9 +87,8 @@ export class Spectrogram {
    * nearest four, which keeps 90% of its energy at half the cost of a zero-padded transform.
    */
   private computeFrames(bandIndex: number, firstFrame: number, endFrame: number): void {
-    const { powers, spectrum, binsPerBand, frameCapacity, hopLength } = this;
+    const { powers, window, spectrum, binsPerBand, frameCapacity, hopLength } = this;
     // fft.js reads the start of its input. Moving each frame there within a copy allocates nothing.
-    const { window } = this;
     window.set(this.subBands.samples[bandIndex]);
     const spectrumLength = spectrum.length;
     // Offsets count array elements, two a tone, from 0 Hz. The output lags two tones behind.
