@@ -103,5 +103,11 @@ export function SelectionBar({ selection, qsoCount, isComplete }: SelectionBarPr
 
 const useStyles = createStyles((colors) => ({
   bar: { margin: SPACING.sm, borderRadius: RADIUS.card, backgroundColor: colors.surfaceRaised },
-  action: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
 }));

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Button, Column, Grid, Row, Sheet, useToast } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Column, Grid, Row, Sheet, TRANSITION_MS, useToast } from '../../../components';
 import { useOpenQuickLogEntry } from '../../hooks/useQuickLog';
 import { useServices } from '../../hooks/useServices';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -20,10 +20,20 @@ import { QsoField, QsoModeField } from './qsoFields';
 function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
   const { platform, quickLog } = useServices();
   const { isWriting, failureNotice, runWrite } = useWrite();
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   const [defaultValues] = useState(() =>
     createQsoForm({ ...entry, startAt: platform.clock.getEpochMs() }),
   );
   const form = useForm<QsoForm>({ resolver: zodResolver(qsoFormSchema), defaultValues });
+
+  // autoFocus would raise the keyboard while the sheet is still sliding in.
+  useEffect(
+    () =>
+      entry.call
+        ? undefined
+        : platform.clock.setTimeout(() => form.setFocus('call'), 2 * TRANSITION_MS),
+    [entry.call, form, platform.clock],
+  );
 
   const logQso = form.handleSubmit((values) =>
     runWrite(() => quickLog.saveQso(createQsoDraft(values)), `${values.call} logged`),
@@ -35,7 +45,7 @@ function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
       <Column>
         <Row align="flex-start">
           <Column style={styles.call}>
-            <QsoField {...submitProps} name="call" autoFocus={!entry.call} />
+            <QsoField {...submitProps} name="call" />
           </Column>
           <Column isFlexible>
             <QsoField {...submitProps} name="rstSent" label="Sent" aria-label="RST sent" />
@@ -45,7 +55,7 @@ function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
           </Column>
         </Row>
         <CallSummary form={form} />
-        <Grid columnCount={3}>
+        <Grid columnCount={hasLargeText ? 2 : 3}>
           <QsoField form={form} name="frequency" />
           <QsoModeField form={form} />
           <QsoField form={form} name="time" />

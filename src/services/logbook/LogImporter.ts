@@ -17,7 +17,7 @@ import type { LogDatabase } from './LogDatabase';
 import { QSO_COLUMNS, SELECT_FROM_JSON } from './qsoRows';
 
 /** The length of JSON after which parsed records go to SQLite in one call. */
-const WRITE_THRESHOLD_LENGTH = 400_000;
+const WRITE_THRESHOLD_LENGTH = 200_000;
 const RECORDS_PER_STEP = 16;
 const MAX_EXPLAINED_RECORD_COUNT = 50;
 

@@ -5,12 +5,13 @@ import { findValueEnd } from './findValueEnd';
 const LOOKAHEAD_LENGTH = 16_384;
 const MAX_TAG_LENGTH = 100;
 const MAX_CACHED_TAG_COUNT = 10_000;
-const TAG_PATTERN = /^([^:,{}]+)(?::([^:]*)(?::[^:]*)?)?>$/;
 const CALL_OR_END_PATTERN = /<(?:(call):|eor>)/i;
 
 export interface AdifRecord {
   /** The fields whose names the reader was given. Empty fields are omitted. */
   fields: Partial<AdifFields>;
+  /** Which of them are present. */
+  knownBits: number;
   extraFields: AdifFields;
   /** The fields whose declared length cuts a word, overruns the next tag or is no number. */
   damagedNames: string[];
@@ -28,14 +29,15 @@ interface Tag {
   name: string;
   /** NaN when it is not a number, and undefined for a tag without a value. */
   length: number | undefined;
-  isKnown: boolean;
+  /** A bit of its own for each known name, and 0 for any other. */
+  knownBit: number;
   lastSuccessor: Tag | undefined;
   lastSegment: string | undefined;
   lastValue: string;
 }
 
 function createRecord(): AdifRecord {
-  return { fields: {}, extraFields: {}, damagedNames: [], hasEnd: false };
+  return { fields: {}, knownBits: 0, extraFields: {}, damagedNames: [], hasEnd: false };
 }
 
 /** Splits the text of an ADI file into records. A malformed field affects only its own record. */
@@ -46,7 +48,8 @@ export class AdifReader {
   private record = createRecord();
   private readonly tags = new Map<string, Tag>();
 
-  constructor(private readonly knownNames: ReadonlySet<string>) {}
+  /** knownNames has at most 31 elements. */
+  constructor(private readonly knownNames: readonly string[]) {}
 
   /** Returns the records that chunk, the next piece of the file, completes. */
   readChunk(chunk: string): AdifRecord[] {
@@ -99,12 +102,13 @@ export class AdifReader {
         if (name === 'EOH') this.header = record.extraFields;
         else records.push(record);
         record = createRecord();
-      } else if (value !== '' && tag.isKnown) {
-        if (record.fields[name] !== undefined && this.isNextRecord(record, tagStart, value)) {
+      } else if (value !== '' && tag.knownBit !== 0) {
+        if (record.knownBits & tag.knownBit && this.isNextRecord(record, tagStart, value)) {
           records.push(record);
           record = createRecord();
         }
         record.fields[name] = value;
+        record.knownBits |= tag.knownBit;
       } else if (value !== '') {
         record.extraFields[name] = value;
       }
@@ -140,16 +144,15 @@ export class AdifReader {
     const cachedTag = this.tags.get(text);
     if (cachedTag) return cachedTag;
 
-    const match = text.length <= MAX_TAG_LENGTH && TAG_PATTERN.exec(text);
-    if (!match) return undefined;
+    if (text === '' || text.length > MAX_TAG_LENGTH) return undefined;
+    const parts = text.slice(0, -1).split(':');
     // Object.keys returns the interned string, which Hermes need not hash at each use as a key.
-    const [name] = Object.keys({ [match[1].trim().toUpperCase()]: true });
-    const lengthText: string | undefined = match[2];
+    const name = Object.keys({ [parts[0].trim().toUpperCase()]: true })[0];
     const tag: Tag = {
       text,
       name,
-      length: lengthText === undefined ? undefined : Number(/^\s*\d+\s*$/.exec(lengthText)?.[0]),
-      isKnown: this.knownNames.has(name),
+      length: parts.length > 1 ? Math.abs(Number(parts[1])) : undefined,
+      knownBit: this.knownNames.includes(name) ? 1 << this.knownNames.indexOf(name) : 0,
       lastSuccessor: undefined,
       lastSegment: undefined,
       lastValue: '',

@@ -1,6 +1,6 @@
 import { decodeText } from '../../files/decodeText';
 
-const CHUNK_LENGTH = 16_384;
+const CHUNK_LENGTH = 8_192;
 const MAX_UTF8_CONTINUATION_COUNT = 3;
 
 export function* splitText(text: string): Generator<string, void> {

@@ -17,11 +17,11 @@ const ESSENTIAL_FIELD_NAMES = ['CALL', 'QSO_DATE', 'TIME_ON', 'MODE', 'BAND', 'F
 export type EssentialFieldName = (typeof ESSENTIAL_FIELD_NAMES)[number];
 
 /** The ADIF fields that become properties of a QsoRecord. */
-export const QSO_FIELD_NAMES: ReadonlySet<string> = new Set([
+export const QSO_FIELD_NAMES: readonly string[] = [
   ...ESSENTIAL_FIELD_NAMES,
   ...'QSO_DATE_OFF TIME_OFF SUBMODE RST_SENT RST_RCVD NAME GRIDSQUARE STATE COUNTRY'.split(' '),
   ...['COMMENT', 'STATION_CALLSIGN', 'MY_GRIDSQUARE', LOTW_STATUS_FIELD, QRZ_STATUS_FIELD],
-]);
+];
 
 /** FREQ should be in MHz, but some programs write kHz or Hz. */
 const FREQUENCY_UNITS_HZ = [1e6, 1e3, 1];

@@ -62,7 +62,7 @@ function formatPreamble({ certificate, location }: SigningStation): string {
   ].join('');
 }
 
-function formatContact(qso: QsoRecord, { location, signText }: SigningStation): string {
+function* signContact(qso: QsoRecord, { location, signText }: SigningStation): Task<string> {
   const { freqHz = 0, extraFields } = qso;
   const receiveBand = extraFields.BAND_RX?.toLowerCase();
   const isReceiveFrequencyValid =
@@ -80,7 +80,7 @@ function formatContact(qso: QsoRecord, { location, signText }: SigningStation): 
     QSO_TIME: `${formatUtcTime(qso.startAt)}Z`,
   };
   const signedText = joinSignedValues(location) + joinSignedValues(contact);
-  const signature = wrapBase64(signText(signedText));
+  const signature = wrapBase64(yield* signText(signedText));
   const trailer = `<SIGN_LOTW_V2.0:${signature.length}:6>${signature}${formatFields({ SIGNDATA: signedText }, '\n')}`;
   return formatRecord('tCONTACT', { STATION_UID: '1', ...contact }, trailer);
 }
@@ -92,8 +92,7 @@ export function* createSignedLog(qsos: QsoRecord[], station: SigningStation): Ta
   const gzip = new Gzip({ level: 0, mtime: 0 }, (chunk) => chunks.push(chunk));
   gzip.push(strToU8(formatPreamble(station)));
   for (const qso of qsos) {
-    yield;
-    gzip.push(strToU8(formatContact(qso, station)));
+    gzip.push(strToU8(yield* signContact(qso, station)));
   }
   gzip.push(new Uint8Array(), true);
   return chunks;
