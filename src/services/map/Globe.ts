@@ -55,6 +55,7 @@ export class Globe {
   constructor(
     private readonly clock: Clock,
     private readonly taskRunner: TaskRunner,
+    private readonly waitUntilReceiving: () => Promise<void>,
   ) {
     this.frameThrottle = new Throttle(clock, FRAME_INTERVAL_MS, () => this.publishCoarseFrame());
   }
@@ -132,6 +133,8 @@ export class Globe {
     this.graticule = createGraticule();
     this.coarseOutlines = await this.taskRunner.runTask(loadOutlines('coarse'));
     this.frameThrottle.requestRun();
+    // Evaluating the fine data is one indivisible step, which must not delay transmit audio.
+    await this.waitUntilReceiving();
     this.fineOutlines = await this.taskRunner.runTask(loadOutlines('fine'));
     this.frameThrottle.requestRun();
   }

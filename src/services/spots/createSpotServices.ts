@@ -1,3 +1,4 @@
+import { waitForState } from '../common/stores';
 import type { CoreServices } from '../createCoreServices';
 import type { LogbookServices } from '../logbook/createLogbookServices';
 import { Lookup } from '../lookup/Lookup';
@@ -21,10 +22,13 @@ export interface SpotServices {
 }
 
 export function createSpotServices(
-  dependencies: Pick<CoreServices, 'platform' | 'settings' | 'storage' | 'taskRunner'> &
+  dependencies: Pick<
+    CoreServices,
+    'platform' | 'settings' | 'storage' | 'taskRunner' | 'transmit'
+  > &
     Pick<LogbookServices, 'logbook'>,
 ): SpotServices {
-  const { platform, storage, taskRunner } = dependencies;
+  const { platform, storage, taskRunner, transmit } = dependencies;
   const alerts = new Alerts(dependencies);
   const spots = new SpotStore({ ...dependencies, alerts });
   const cluster = new ClusterClient({ platform, storage, spots });
@@ -39,7 +43,9 @@ export function createSpotServices(
   return {
     alerts,
     cluster,
-    globe: new Globe(platform.clock, taskRunner),
+    globe: new Globe(platform.clock, taskRunner, () =>
+      waitForState(transmit.store, ({ phase }) => phase === 'idle'),
+    ),
     lookup,
     spotFilter: openSpotFilter(storage),
     spotOutbox: new SpotOutbox(cluster, platform.clock),

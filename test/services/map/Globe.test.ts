@@ -12,7 +12,7 @@ import { TaskRunner } from '../../../src/services/scheduling/TaskRunner';
 const COARSE_FRAME_DELAY_MS = 20;
 const JO62 = getLocatorCenter('JO62');
 const clock = new VirtualClock();
-const globe = new Globe(clock, new TaskRunner(clock));
+const globe = new Globe(clock, new TaskRunner(clock), () => Promise.resolve());
 
 function projectCoordinates(coordinates) {
   return projectVector(globe.getFrame().projection, toUnitVector(coordinates));
