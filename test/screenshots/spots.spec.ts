@@ -51,7 +51,8 @@ test('cluster connection', async ({ app, page, capture }) => {
   await app.pressButton('Review');
   await capture('cluster-confirm');
   await app.pressButton('Send spot');
-  await page.getByRole('status').waitFor({ state: 'detached' });
+  await page.getByText(/waits up to/).waitFor();
+  await page.getByText(/waits up to/).waitFor({ state: 'detached' });
   await capture('cluster-offline');
   await setOnline(page, true);
   await page.getByText('Connected', { exact: true }).waitFor();

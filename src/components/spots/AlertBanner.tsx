@@ -30,7 +30,7 @@ export function AlertBanner({ notification, onOpen, onDismiss }: AlertBannerProp
   const insets = useSafeAreaInsets();
   const { title, body } = notification;
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
+    <View style={[styles.container, { top: insets.top }]}>
       <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.banner}>
         <Touchable label={`${title}: ${body}`} onPress={onOpen} style={styles.content}>
           <Icon glyph={BellRing} color="alert" />

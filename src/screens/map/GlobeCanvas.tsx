@@ -1,7 +1,8 @@
-import { Canvas, Picture, useFont } from '@shopify/react-native-skia';
-import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { Canvas, Picture, type SkPicture, useFont } from '@shopify/react-native-skia';
+import { memo, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { FONT_ASSETS, THEME_COLORS, ThemeContext, TOUCH_TARGET_SIZE } from '../../../components';
 import { useLivePicture } from '../../components/waterfall/useLivePicture';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +18,19 @@ interface GlobeCanvasProps {
   scene: MapScene;
   onSelectCall: (call: string) => void;
 }
+
+/** Memoized, because Skia's Canvas registers its frame callback again on every render. */
+const PictureLayers = memo(function PictureLayers({
+  lower,
+  upper,
+}: Record<'lower' | 'upper', SharedValue<SkPicture>>): ReactNode {
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Picture picture={lower} />
+      <Picture picture={upper} />
+    </Canvas>
+  );
+});
 
 /** Fills its parent. A drag turns the globe, a pinch zooms it, and a tap selects a spot. */
 export function GlobeCanvas({ scene, onSelectCall }: GlobeCanvasProps): ReactNode {
@@ -75,10 +89,7 @@ export function GlobeCanvas({ scene, onSelectCall }: GlobeCanvasProps): ReactNod
         aria-label={labels.length > 0 ? `Map marking ${labels.join(' and ')}` : 'Map'}
         style={StyleSheet.absoluteFill}
       >
-        <Canvas style={StyleSheet.absoluteFill}>
-          <Picture picture={surfacePicture} />
-          <Picture picture={scenePicture} />
-        </Canvas>
+        <PictureLayers lower={surfacePicture} upper={scenePicture} />
       </View>
     </GestureDetector>
   );

@@ -75,5 +75,5 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  card: { flexGrow: 0, borderRadius: RADIUS.card },
+  card: { flexGrow: 0, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.border },
 }));

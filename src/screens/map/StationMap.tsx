@@ -2,9 +2,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, SPACING } from '../../../components';
+import { createStyles, IconButton, Row, SPACING } from '../../../components';
 import { useEpochMs } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { useStation } from '../../hooks/useSettings';
@@ -27,6 +26,7 @@ interface StationMapProps {
 
 /** The globe with the own station, the station of result and the recent spots. */
 export function StationMap({ viewport, result, onSelectCall }: StationMapProps): ReactNode {
+  const styles = useStyles();
   const { globe } = useServices();
   const { locator } = useStation();
   const safeArea = useSafeAreaInsets();
@@ -58,9 +58,20 @@ export function StationMap({ viewport, result, onSelectCall }: StationMapProps):
     <>
       <GlobeCanvas scene={scene} onSelectCall={onSelectCall} />
       <Row gap="xs" style={[styles.controls, controlsPosition]}>
-        <IconButton label="Zoom out" icon={Minus} onPress={() => globe.zoomBy(0.5)} />
-        <IconButton label="Zoom in" icon={Plus} onPress={() => globe.zoomBy(2)} />
         <IconButton
+          style={styles.button}
+          label="Zoom out"
+          icon={Minus}
+          onPress={() => globe.zoomBy(0.5)}
+        />
+        <IconButton
+          style={styles.button}
+          label="Zoom in"
+          icon={Plus}
+          onPress={() => globe.zoomBy(2)}
+        />
+        <IconButton
+          style={styles.button}
           label="Recentre the map"
           icon={LocateFixed}
           onPress={() => globe.showStations(ownPosition, position)}
@@ -70,4 +81,7 @@ export function StationMap({ viewport, result, onSelectCall }: StationMapProps):
   );
 }
 
-const styles = StyleSheet.create({ controls: { position: 'absolute' } });
+const useStyles = createStyles((colors) => ({
+  controls: { position: 'absolute' },
+  button: { borderWidth: 1, borderColor: colors.border },
+}));

@@ -23,7 +23,7 @@ import type { MapColors } from './mapColors';
 
 /** Skia draws a stroke of this width one pixel wide, by its fastest route. */
 const HAIRLINE_WIDTH = 0;
-const LABEL_BASELINE_OFFSET = 26;
+const LABEL_BASELINE_OFFSETS = { above: -17, below: 26 };
 
 /** Darkens the globe from sunset to the end of civil twilight, and draws a glow around it. */
 const LIGHTING_SHADER = `
@@ -126,15 +126,18 @@ export function drawStations(
       }
     });
 
-  const drawStation = (station: MapStation, color: string): void => {
+  const drawStation = (station: MapStation, color: string, otherStation = station): void => {
     drawDots([station], 11, withOpacity(color, 0.22));
     drawDots([station], 4.5, color);
     const point = projectVector(projection, station.vector);
     if (!point || !font) return;
     const glyphWidths = font.getGlyphWidths(font.getGlyphIDs(station.label));
     const x = point.x - glyphWidths.reduce((sum, width) => sum + width, 0) / 2;
-    const drawLabel = (paint: SkPaint): void =>
-      canvas.drawText(station.label, x, point.y + LABEL_BASELINE_OFFSET, paint, font);
+    // The label takes the side that the path does not leave from.
+    const isPathDownward =
+      rotateVector(projection, otherStation.vector).y > rotateVector(projection, station.vector).y;
+    const y = point.y + LABEL_BASELINE_OFFSETS[isPathDownward ? 'above' : 'below'];
+    const drawLabel = (paint: SkPaint): void => canvas.drawText(station.label, x, y, paint, font);
     paintWith(withOpacity(colors.background, 0.75), drawLabel, 3);
     paintWith(colors.text, drawLabel);
   };
@@ -147,6 +150,6 @@ export function drawStations(
   const greatCircle = createPath(projectPolyline(projection, path), false);
   paintWith(colors.accent, (paint) => canvas.drawPath(greatCircle, paint), 2);
   greatCircle.dispose();
-  if (ownStation) drawStation(ownStation, colors.info);
-  if (target) drawStation(target, colors.accent);
+  if (ownStation) drawStation(ownStation, colors.info, target);
+  if (target) drawStation(target, colors.accent, ownStation);
 }

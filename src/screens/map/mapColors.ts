@@ -1,11 +1,11 @@
 import type { ThemeName } from '../../../components';
 
 const DARK_MAP_COLORS = {
-  ocean: '#12203A',
-  land: '#36445F',
-  border: '#1A2438',
+  ocean: '#182B4C',
+  land: '#4A5C7E',
+  border: '#22304A',
   graticule: '#9AA6B81F',
-  night: '#03050A8C',
+  night: '#03050A73',
   atmosphere: '#55CFE833',
 };
 
@@ -19,7 +19,7 @@ export const MAP_COLORS: Record<ThemeName, MapColors> = {
     land: '#FBFCFD',
     border: '#B4C1D3',
     graticule: '#56617324',
-    night: '#1B2B5233',
+    night: '#1B2B522B',
     atmosphere: '#06708A29',
   },
 };

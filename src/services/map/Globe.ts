@@ -22,7 +22,9 @@ const DEFAULT_CENTER: Coordinates = { latitude: 30, longitude: 0 };
 const MIN_ZOOM = 0.92;
 const MAX_ZOOM = 24;
 const MAX_FRAMING_ZOOM = 10;
-const FRAMING_MARGIN = 52;
+/** Leaves room for the labels, and below them for the zoom buttons. */
+const FRAMING_MARGIN = { x: 52, y: 84 };
+const MIN_BASE_RADIUS = 50;
 const FRAME_INTERVAL_MS = 15;
 const REFINE_DELAY_MS = 150;
 const MIN_VERTEX_SPACING = { coarse: 2.5, fine: 1.2 };
@@ -90,8 +92,8 @@ export class Globe {
     );
     const { width, height } = this.getUncoveredSize();
     const radius = Math.min(
-      Math.max(1, width / 2 - FRAMING_MARGIN) / Math.abs(x),
-      Math.max(1, height / 2 - FRAMING_MARGIN) / Math.abs(y),
+      Math.max(1, width / 2 - FRAMING_MARGIN.x) / Math.abs(x),
+      Math.max(1, height / 4, height / 2 - FRAMING_MARGIN.y) / Math.abs(y),
     );
     this.moveCamera(midpoint, Math.min(MAX_FRAMING_ZOOM, radius / this.getBaseRadius()));
   }
@@ -126,7 +128,7 @@ export class Globe {
 
   private getBaseRadius(): number {
     const { width, height } = this.getUncoveredSize();
-    return Math.max(FRAMING_MARGIN, Math.min(width, height) / 2);
+    return Math.max(MIN_BASE_RADIUS, Math.min(width, height) / 2);
   }
 
   private async loadGeometry(): Promise<void> {
