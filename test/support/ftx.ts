@@ -2,7 +2,7 @@ import { addFtxStations } from '../../dev/radio/band/addFtxStations';
 import { connectStation, createStation } from '../../dev/simulation/station';
 import { parseMessage } from '../../src/services/modes/ftx/message/parseMessage';
 
-export const DIAL_FREQUENCIES_HZ = { FT8: 14_074_000, FT4: 14_080_000 };
+const DIAL_FREQUENCIES_HZ = { FT8: 14_074_000, FT4: 14_080_000 };
 
 /** Returns a station that is tuned to stations, early in an even slot. */
 export async function createFtxStation({

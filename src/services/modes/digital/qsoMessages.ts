@@ -7,11 +7,7 @@ function hashIfNonstandard(callsign: string): string {
 }
 
 /** A nonstandard callsign leaves no room for the modifier or the locator. */
-export function composeCq({
-  ownCallsign,
-  ownGrid,
-  cqModifier,
-}: Omit<SequenceSettings, 'maxAttemptCount'>): string {
+function composeCq({ ownCallsign, ownGrid, cqModifier }: SequenceSettings): string {
   const words = isStandardCallsign(ownCallsign)
     ? [cqModifier, ownCallsign, ownGrid]
     : [ownCallsign];

@@ -49,7 +49,7 @@ export function isRunning(sequence: Sequence | undefined): boolean {
   return sequence?.status === 'sending' || sequence?.status === 'listening';
 }
 
-export function hasReachedStep({ step }: Sequence, otherStep: QsoStep): boolean {
+function hasReachedStep({ step }: Sequence, otherStep: QsoStep): boolean {
   return STEPS.indexOf(step) >= STEPS.indexOf(otherStep);
 }
 

@@ -7,6 +7,7 @@ const { abs, ceil, floor, max, min, round } = Math;
 /** A profile is the mean level of each column over a group of lines. */
 const PROFILE_LENGTH = 1_000;
 const LINES_PER_PROFILE = 8;
+const PROFILES_PER_STEP = 8;
 /** Wide edges find the margin among the slanted lines of a chart; narrow ones locate it exactly. */
 const WIDE_EDGE_WIDTH = 16;
 const NARROW_EDGE_WIDTH = 4;
@@ -53,12 +54,11 @@ function addShiftedProfile(sums: Float32Array, profile: Float32Array, shift: num
 }
 
 function* sumProfiles(profiles: readonly Float32Array[], slantPpm: number): Task<Float32Array> {
-  const profilesPerStep = 16;
   const shiftPerProfile = 1e-6 * slantPpm * PROFILE_LENGTH * LINES_PER_PROFILE;
   const sums = new Float32Array(PROFILE_LENGTH);
   for (let index = 0; index < profiles.length; index++) {
     addShiftedProfile(sums, profiles[index], index * shiftPerProfile);
-    if (index % profilesPerStep === 0) yield;
+    if (index % PROFILES_PER_STEP === 0) yield;
   }
   return sums;
 }
