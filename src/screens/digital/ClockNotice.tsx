@@ -17,10 +17,7 @@ export function ClockNotice(): ReactNode {
   return (
     <Row style={styles.notice}>
       <Column isFlexible>
-        <Notice
-          severity="warning"
-          text={`Your clock is ${errorText} the other stations, so they may not decode you.`}
-        />
+        <Notice severity="warning" text={`Your clock is ${errorText} the other stations.`} />
       </Column>
       <Chip label="Correct" isSelected onPress={correctClock} />
     </Row>

@@ -48,7 +48,10 @@ export function DecodeSheet({
         {entry.message}
       </Text>
       {entry.isLowConfidence && (
-        <Notice severity="warning" text="This signal was so weak that the decode may be wrong." />
+        <Notice
+          severity="warning"
+          text="The signal was weak or incomplete, so this decode may be wrong."
+        />
       )}
       <Grid columnCount={3}>
         {Object.entries(figures).map(([label, value]) => (

@@ -1,6 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Row, useDisclosure } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Column, EmptyState, Row, useDisclosure } from '../../../components';
 import { formatFrequency } from '../../components/format';
 import { useHasTransmitter } from '../../hooks/useConnection';
 import { useFtxChannel } from '../../hooks/useDigital';
@@ -13,6 +14,7 @@ import { DecodeList } from './DecodeList';
 import { DialSheet } from './DialSheet';
 import { SlotBar } from './SlotBar';
 import { TransmitPanel } from './TransmitPanel';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function FtxPanel({ modeName }: { modeName: FtxModeName }): ReactNode {
   const channel = useFtxChannel();
@@ -22,9 +24,11 @@ export function FtxPanel({ modeName }: { modeName: FtxModeName }): ReactNode {
     <>
       {channel ? (
         <>
-          <SlotBar channel={channel} onChooseBand={dialSheet.open} />
-          <ClockNotice />
-          <DecodeList channel={channel} />
+          <Column isFlexible gap="none" style={styles.reception}>
+            <SlotBar channel={channel} onChooseBand={dialSheet.open} />
+            <ClockNotice />
+            <DecodeList channel={channel} />
+          </Column>
           {hasTransmitter && <TransmitPanel mode={channel.mode} />}
         </>
       ) : (
@@ -44,10 +48,11 @@ function TunePrompt({
 }): ReactNode {
   const { digitalTuning } = useServices();
   const frequencyHz = useRadioState((state) => state.frequencyHz);
+  const isShort = useIsShortWindow();
   const dial = findNearestDialFrequency(digitalTuning.getAvailableDials(modeName), frequencyHz);
   return (
     <EmptyState
-      icon={AudioLines}
+      icon={isShort ? undefined : AudioLines}
       title={`Go to the ${modeName} frequency`}
       message="Decoding starts there by itself, and continues while you use other tabs."
     >
@@ -69,3 +74,6 @@ function TunePrompt({
     </EmptyState>
   );
 }
+
+// When room runs out this part is clipped, so that Stop stays on the screen.
+const styles = StyleSheet.create({ reception: { overflow: 'hidden' } });

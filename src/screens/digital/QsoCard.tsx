@@ -19,6 +19,7 @@ import { useOpenLookup } from '../../hooks/useOpenLookup';
 import type { Partner, QsoStep, Sequence } from '../../services/modes/digital/sequencer';
 import type { FtxMode } from '../../services/modes/ftx/ftxModes';
 import { QsoStatus } from './QsoStatus';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useStationDetails } from './useStationDetails';
 
 const STAGE_LABELS = ['Call', 'Report', 'Confirm', '73'];
@@ -39,6 +40,7 @@ interface QsoCardProps {
 
 export function QsoCard({ sequence, mode, onOpenSettings }: QsoCardProps): ReactNode {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const txOffsetHz = useTxOffsetHz();
   return (
     <Column style={styles.card}>
@@ -60,7 +62,7 @@ export function QsoCard({ sequence, mode, onOpenSettings }: QsoCardProps): React
           <Icon glyph={SlidersHorizontal} size={15} color="textSecondary" />
         </Touchable>
       </Row>
-      <Stages sequence={sequence} />
+      {!isShort && <Stages sequence={sequence} />}
       <QsoStatus sequence={sequence} mode={mode} />
     </Column>
   );

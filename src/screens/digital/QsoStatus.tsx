@@ -75,7 +75,8 @@ function CompletedStatus({
   const { ftxOperator } = useServices();
   const showProblem = useStartProblemToast();
   const logStatus = useCompletedQsos().at(-1)?.status ?? 'waiting';
-  const received = reportReceivedDb === undefined ? '' : ` Rcvd ${formatReport(reportReceivedDb)}`;
+  const received =
+    reportReceivedDb === undefined ? '' : ` Rcvd\u00a0${formatReport(reportReceivedDb)}`;
   return (
     <StatusRow
       status={LOG_STATUS_TEXTS[logStatus] ?? 'QSO complete'}
