@@ -82,9 +82,19 @@ class AppDriver {
 /** WebGL runs in software here, and at the full frame rate the waterfall starves the fake radio. */
 function limitFrameRate() {
   const frameIntervalMs = 80;
-  window.requestAnimationFrame = (callback) =>
-    setTimeout(() => callback(performance.now()), frameIntervalMs - (Date.now() % frameIntervalMs));
-  window.cancelAnimationFrame = (handle) => clearTimeout(handle);
+  const callbacks = new Map();
+  let lastHandle = 0;
+  window.requestAnimationFrame = (callback) => {
+    callbacks.set(++lastHandle, callback);
+    return lastHandle;
+  };
+  window.cancelAnimationFrame = (handle) => callbacks.delete(handle);
+  // Reanimated relies on callbacks running in the order of their requests.
+  setInterval(() => {
+    for (const [handle, callback] of [...callbacks]) {
+      if (callbacks.delete(handle)) callback(performance.now());
+    }
+  }, frameIntervalMs);
 }
 
 export const test = baseTest.extend({
