@@ -32,9 +32,13 @@ export const QSO_COLUMNS: readonly (keyof QsoRecord)[] = [
   'extraFields',
 ];
 
-/** Selects QSO_COLUMNS from its one parameter, a JSON array of records. */
+/**
+ * Selects QSO_COLUMNS from its one parameter, a JSON array of records. OFFSET stops SQLite from
+ * flattening the subquery, which would convert each record once for every column.
+ */
 export const SELECT_FROM_JSON = `
-  SELECT ${QSO_COLUMNS.map((column) => `value ->> '${column}'`).join()} FROM json_each(?)`;
+  SELECT ${QSO_COLUMNS.map((column) => `value ->> '${column}'`).join()}
+  FROM (SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)`;
 
 /** json_patch drops the null members, which leaves optional properties undefined. */
 const QSO_JSON = `json_patch('{}', json_object(
