@@ -46,6 +46,15 @@ describe('receiving', () => {
     expect(getTexts()).toContain('CQ TEST');
   });
 
+  it('does not decode CW in a voice mode until a signal is selected', async () => {
+    const { clock, getTexts, tuning } = await createReceivingStation('CW', 'CQ TEST');
+
+    void tuning.tuneTo(SIGNAL_HZ - 600, 'USB');
+    await clock.advanceTimeMs(12_000);
+
+    expect(getTexts()).toEqual([]);
+  });
+
   it('decodes RTTY in the radio’s own RTTY mode, where the tones are inverted', async () => {
     const { clock, getTexts, tuning } = await createReceivingStation('RTTY', 'CQ TEST');
 
