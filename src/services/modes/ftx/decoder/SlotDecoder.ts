@@ -124,7 +124,7 @@ export class SlotDecoder {
   }
 
   private *searchBandIfDue({ channelizer, search }: Stages, isLastSearch: boolean): Task<void> {
-    const { mode, frequencyRange = DEFAULT_FREQUENCY_RANGE } = this.options;
+    const { frequencyRange = DEFAULT_FREQUENCY_RANGE } = this.options;
     const audioMs = channelizer.processedLength / SAMPLES_PER_MS;
     if (!this.schedule.advanceTo(audioMs) && !isLastSearch) return;
     yield* search.searchRange(frequencyRange, isLastSearch);
