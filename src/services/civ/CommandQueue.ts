@@ -1,6 +1,7 @@
 import { hasPrefix } from '../common/bytes';
 import type { CancelTimer, Clock } from '../platform/Clock';
 import type { FrameRole } from '../transport/RadioTransport';
+import { COMMAND } from './commands';
 import { REPLY_OK, REPLY_REFUSED } from './frames';
 
 const REPLY_TIMEOUT_MS = 1_000;
@@ -39,16 +40,27 @@ interface Entry {
   cancelTimeout?: CancelTimer;
 }
 
+/** The radio answers in order, so the reply to this read follows every late reply. */
+const SYNC_COMMAND: Command = { body: COMMAND.identity, isRead: true };
+
+/** Commands with the same key may be outstanding together. Returns undefined for all others. */
+function getPipelineKey({ isRead, replacementKey, selection }: Command): string | undefined {
+  if (selection) return undefined;
+  return isRead ? 'read' : replacementKey;
+}
+
 /**
- * Keeps one command outstanding, because the OK and refused replies do not name their command.
- * Only the successive values of one dragged control are pipelined, as their replies mean the same.
+ * Keeps one command outstanding, because the OK and refused replies do not name their command. It
+ * pipelines only reads, whose data names them, and the successive values of one dragged control.
  */
 export class CommandQueue {
   private queued: Entry[] = [];
   /** In the order sent. */
   private outstanding: Entry[] = [];
-  /** Set for PIPELINE_INTERVAL_MS after each command with a replacementKey. */
+  /** Set for PIPELINE_INTERVAL_MS after each command. */
   private cancelPipelineDelay?: CancelTimer;
+  /** False while the reply to an abandoned command may still arrive and be taken for another's. */
+  private isSynchronized = true;
 
   constructor(
     private readonly clock: Clock,
@@ -59,7 +71,7 @@ export class CommandQueue {
     return new Promise((resolve) => {
       const entry = { command, resolve };
       if (command.role === 'release') {
-        this.cancelQueued((queuedCommand) => queuedCommand.role === 'key');
+        this.dropQueued('cancelled', (queuedCommand) => queuedCommand.role === 'key');
         this.send(entry);
       } else {
         this.insert(entry);
@@ -81,7 +93,7 @@ export class CommandQueue {
   }
 
   cancelAll(): void {
-    this.cancelQueued(() => true);
+    this.dropQueued('cancelled', () => true);
     for (const entry of this.outstanding) this.settle(entry, { status: 'cancelled' });
   }
 
@@ -92,7 +104,8 @@ export class CommandQueue {
       const barrierIndex = this.queued.findLastIndex(
         ({ command }) => !command.isRead && command.replacementKey === undefined,
       );
-      this.cancelQueued(
+      this.dropQueued(
+        'cancelled',
         (command, index) => index > barrierIndex && command.replacementKey === replacementKey,
       );
     }
@@ -104,27 +117,44 @@ export class CommandQueue {
     );
   }
 
-  private cancelQueued(shouldCancel: (command: Command, index: number) => boolean): void {
-    const cancelled = this.queued.filter(({ command }, index) => shouldCancel(command, index));
-    this.queued = this.queued.filter((entry) => !cancelled.includes(entry));
-    for (const entry of cancelled) entry.resolve({ status: 'cancelled' });
+  private dropQueued(
+    status: 'cancelled' | 'timeout',
+    shouldDrop: (command: Command, index: number) => boolean,
+  ): void {
+    const dropped = this.queued.filter(({ command }, index) => shouldDrop(command, index));
+    this.queued = this.queued.filter((entry) => !dropped.includes(entry));
+    for (const entry of dropped) entry.resolve({ status });
   }
 
   private sendNext(): void {
-    if (this.outstanding.length > 0 && !this.canPipeline(this.queued[0]?.command)) return;
-    const entry = this.queued.shift();
-    if (entry?.command.selection) this.sendWithSelection(entry, entry.command.selection);
-    else if (entry) this.send(entry);
+    if (this.queued.length === 0) return;
+    const [entry] = this.queued;
+    if (this.outstanding.length > 0 && !this.canPipeline(entry.command)) return;
+    if (!this.isSynchronized) return this.sendSyncCommand();
+    this.queued.shift();
+    if (entry.command.selection) this.sendWithSelection(entry, entry.command.selection);
+    else this.send(entry);
   }
 
-  private canPipeline(next: Command | undefined): boolean {
-    if (!next?.replacementKey || next.selection || this.cancelPipelineDelay) return false;
+  private canPipeline(next: Command): boolean {
+    const pipelineKey = getPipelineKey(next);
+    if (!pipelineKey || !this.isSynchronized || this.cancelPipelineDelay) return false;
     return (
       this.outstanding.length < MAX_PIPELINE_LENGTH &&
-      this.outstanding.every(
-        ({ command }) => command.replacementKey === next.replacementKey && !command.selection,
-      )
+      this.outstanding.every(({ command }) => getPipelineKey(command) === pipelineKey)
     );
+  }
+
+  /** If it gets no reply either, the commands that have waited for it time out unsent. */
+  private sendSyncCommand(): void {
+    const waitingCommands = this.queued.map(({ command }) => command);
+    this.send({
+      command: SYNC_COMMAND,
+      resolve: ({ status }) => {
+        if (status === 'ok') this.isSynchronized = true;
+        else this.dropQueued('timeout', (command) => waitingCommands.includes(command));
+      },
+    });
   }
 
   private restartPipelineDelay(): void {
@@ -160,19 +190,20 @@ export class CommandQueue {
       () => this.settle(entry, { status: 'timeout' }),
       REPLY_TIMEOUT_MS,
     );
-    if (entry.command.replacementKey) this.restartPipelineDelay();
+    this.restartPipelineDelay();
     this.sendCommand(entry.command);
   }
 
   private settle(entry: Entry, result: CommandResult): void {
     entry.cancelTimeout?.();
     this.outstanding = this.outstanding.filter((candidate) => candidate !== entry);
+    if (result.status === 'timeout' || result.status === 'cancelled') this.isSynchronized = false;
     entry.resolve(result);
     this.sendNext();
   }
 }
 
 function isReplyTo(command: Command, replyBody: Uint8Array): boolean {
-  if (replyBody[0] === REPLY_REFUSED) return true;
+  if (replyBody[0] === REPLY_REFUSED) return command !== SYNC_COMMAND;
   return command.isRead ? hasPrefix(replyBody, command.body) : replyBody[0] === REPLY_OK;
 }

@@ -15,12 +15,14 @@ import type { RadioParameters } from './RadioParameters';
 import { INITIAL_RADIO_STATE, type ParameterName } from './RadioState';
 
 const IDLE_DELAY_MS = 40;
+const MAX_BATCH_LENGTH = 12;
 /** One refusal may be the late reply to another command. */
 const MAX_REFUSAL_COUNT = 2;
 
 /**
  * Keeps RadioParameters current. The radio announces only frequency and mode changes, so the rest
- * is polled, one read at a time: a slow link lowers the rate and never builds a backlog.
+ * is polled, one read at a time: a slow link lowers the rate and never builds a backlog. Only the
+ * parameters that a connection or another change has invalidated are read in batches.
  */
 export class RadioPoller {
   private readonly lastPolledAtMs = new Map<ParameterName, number>();
@@ -83,12 +85,8 @@ export class RadioPoller {
   }
 
   private async pollDueParameters(loopId: number): Promise<void> {
-    for (let name = this.findMostOverdue(); name; name = this.findNextAfter(name)) {
-      this.lastPolledAtMs.set(name, this.clock.getMonotonicMs());
-      // The SWR protects the transmitter, so it does not wait for a slider that is being dragged.
-      const isPoll = !this.parameters.store.getState().isTransmitting;
-      if ((await this.parameters.read(name, { isPoll })) === undefined) this.failedNames.add(name);
-      else this.failedNames.delete(name);
+    for (let names = this.findNextBatch([]); names.length > 0; names = this.findNextBatch(names)) {
+      await Promise.all(names.map((name) => this.pollParameter(name)));
       if (loopId !== this.loopId) return;
     }
     this.cancelDelay = this.clock.setTimeout(
@@ -97,21 +95,39 @@ export class RadioPoller {
     );
   }
 
-  private findNextAfter(previousName: ParameterName): ParameterName | undefined {
-    const { name, maxAgeMs } = getPriorityMeter(this.parameters.store.getState());
-    const ageMs = this.getAgeMs(name, this.clock.getMonotonicMs());
-    const isMeterDue = name !== previousName && ageMs > maxAgeMs && this.isPollable(name);
-    return isMeterDue ? name : this.findMostOverdue();
+  private async pollParameter(name: ParameterName): Promise<void> {
+    const { frequencyHz, isTransmitting } = this.parameters.store.getState();
+    this.lastPolledAtMs.set(name, this.clock.getMonotonicMs());
+    // The SWR must not wait for a dragged slider, nor the first frequency for the scope's set-up.
+    const isUrgent = isTransmitting || frequencyHz === 0;
+    const value = await this.parameters.read(name, { isPoll: !isUrgent });
+    if (value === undefined) this.failedNames.add(name);
+    else this.failedNames.delete(name);
+  }
+
+  private findNextBatch(previousNames: readonly ParameterName[]): ParameterName[] {
+    const meter = getPriorityMeter(this.parameters.store.getState());
+    const invalidatedNames = PARAMETER_NAMES.filter(
+      (name) => name !== meter.name && !this.lastPolledAtMs.has(name) && this.getIntervalMs(name),
+    );
+    const meterAgeMs = this.getAgeMs(meter.name, this.clock.getMonotonicMs());
+    const dueMeters =
+      meterAgeMs > meter.maxAgeMs && this.isPollable(meter.name) ? [meter.name] : [];
+    if (invalidatedNames.length > 0) {
+      return [...dueMeters, ...invalidatedNames].slice(0, MAX_BATCH_LENGTH);
+    }
+    if (dueMeters.length > 0 && !previousNames.includes(meter.name)) return dueMeters;
+    const mostOverdue = this.findMostOverdue();
+    return mostOverdue ? [mostOverdue] : [];
   }
 
   /** Compares age relative to the interval, so that every parameter keeps its share of the link. */
   private findMostOverdue(): ParameterName | undefined {
     const nowMs = this.clock.getMonotonicMs();
-    const state = this.parameters.store.getState();
     let mostOverdue: ParameterName | undefined;
     let maxRelativeAge = 1;
     for (const name of PARAMETER_NAMES) {
-      const intervalMs = this.parameters.hasParameter(name) && getPollIntervalMs(name, state);
+      const intervalMs = this.getIntervalMs(name);
       if (!intervalMs) continue;
       const relativeAge = this.getAgeMs(name, nowMs) / intervalMs;
       if (relativeAge <= maxRelativeAge || !this.isPollable(name)) continue;
@@ -119,6 +135,14 @@ export class RadioPoller {
       maxRelativeAge = relativeAge;
     }
     return mostOverdue;
+  }
+
+  /** Returns undefined for a parameter that is not polled now. */
+  private getIntervalMs(name: ParameterName): number | undefined {
+    const { parameters } = this;
+    return parameters.hasParameter(name)
+      ? getPollIntervalMs(name, parameters.store.getState())
+      : undefined;
   }
 
   private getAgeMs(name: ParameterName, nowMs: number): number {

@@ -104,14 +104,19 @@ export const MAX_RIT_OFFSET_HZ = 9_999;
 
 const INITIAL_MODE: ModeSetting = { name: 'USB', isData: false, filterNumber: 1 };
 
-/** The parameters are first read in this order, which starts with the transmit frequency. */
+/** The parameters are first read in this order: what Operate shows, then what its sheets show. */
 export const INITIAL_RADIO_STATE: RadioState = {
   isSatelliteMode: false,
   frequencyHz: 0,
   mode: INITIAL_MODE,
-  isTransmitting: false,
   frequencyBHz: 0,
   modeB: INITIAL_MODE,
+  filterWidthIndex: 28,
+  agcSpeed: 'mid',
+  rfPowerPercent: 0,
+  squelchPercent: 0,
+  tunerState: 'off',
+  isTransmitting: false,
   isSplit: false,
   duplex: 'simplex',
   duplexOffsetHz: 0,
@@ -120,12 +125,7 @@ export const INITIAL_RADIO_STATE: RadioState = {
   isDualWatch: false,
   frequencySubHz: 0,
   modeSub: INITIAL_MODE,
-  filterWidthIndex: 28,
-  rfPowerPercent: 0,
-  agcSpeed: 'mid',
-  squelchPercent: 0,
   scopeHalfSpanHz: 25_000,
-  tunerState: 'off',
   isRitOn: false,
   isSubSelected: false,
   keySpeedWpm: 20,

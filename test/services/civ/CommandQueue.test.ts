@@ -2,6 +2,7 @@ import { VirtualClock } from '../../../dev/simulation/VirtualClock';
 import { CommandQueue } from '../../../src/services/civ/CommandQueue';
 
 const OK = Uint8Array.of(0xfb);
+const REFUSED = Uint8Array.of(0xfa);
 
 /** Returns a queue in which command 1 is outstanding. */
 function createBusyQueue() {
@@ -111,4 +112,45 @@ it('reports a timeout for an unanswered command', async () => {
   const { clock, firstResult } = createBusyQueue();
 
   expect(await clock.waitForPromise(firstResult)).toEqual({ status: 'timeout' });
+});
+
+describe('after a timeout', () => {
+  const IDENTITY_REPLY = Uint8Array.of(0x19, 0x00, 0xa4);
+
+  async function createTimedOutQueue() {
+    const busyQueue = createBusyQueue();
+    const nextResult = busyQueue.write(2);
+    await busyQueue.clock.waitForPromise(busyQueue.firstResult);
+    return { ...busyQueue, nextResult };
+  }
+
+  it.each([
+    ['OK', OK, REFUSED, 'refused'],
+    ['refusal', REFUSED, OK, 'ok'],
+  ])(
+    'does not attribute a late %s to the next command',
+    async (_name, lateReply, reply, expected) => {
+      const { queue, nextResult } = await createTimedOutQueue();
+
+      [lateReply, IDENTITY_REPLY, reply].forEach((body) => queue.handleReply(body));
+
+      expect((await nextResult).status).toBe(expected);
+    },
+  );
+
+  it('sends only an identity read while the radio stays silent', async () => {
+    const { clock, nextResult, sent } = await createTimedOutQueue();
+
+    await clock.waitForPromise(nextResult);
+
+    expect(sent).toEqual([1, 0x19]);
+  });
+
+  it('still sends a release at once', async () => {
+    const { sent, write } = await createTimedOutQueue();
+
+    write(3, { role: 'release' });
+
+    expect(sent).toEqual([1, 0x19, 3]);
+  });
 });

@@ -1,9 +1,32 @@
 import { createToneSignal } from '../../../dev/radio/band/BandSignal';
 import { NETWORK_PROFILES } from '../../../dev/simulation/MemoryNetwork';
-import { createConnectedStation, createTransmittingStation } from '../../../dev/simulation/station';
+import {
+  createConnectedStation,
+  createStation,
+  createTransmittingStation,
+} from '../../../dev/simulation/station';
 import { recordCommands, recordEvents } from '../../support/events';
 
 const countCommands = (commands, command) => commands.filter((item) => item === command).length;
+
+it('reads the value of every tile within a second of connecting over LTE', async () => {
+  const { clock, connection, parameters, platform, profile } = await createStation();
+  platform.network.profile = NETWORK_PROFILES.lte;
+  await clock.waitForPromise(connection.connect(profile));
+
+  await clock.advanceTimeMs(1_000);
+
+  expect(parameters.capabilities.getState().knownNames).toEqual(
+    expect.arrayContaining([
+      'mode',
+      'filterWidthIndex',
+      'agcSpeed',
+      'rfPowerPercent',
+      'squelchPercent',
+      'tunerState',
+    ]),
+  );
+});
 
 it('reads the SWR at least twice a second while transmitting over LTE', async () => {
   const { clock, fakeRadio, platform } = await createTransmittingStation();

@@ -1,0 +1,32 @@
+import { createTransmittingStation, RADIO_HOST } from '../../../dev/simulation/station';
+import { formatHex } from '../../support/events';
+
+/** Holds what the radio sends, from its reply to the next PTT poll on. Resolves to the datagrams. */
+async function stallAtPttPoll({ clock, fakeRadio, platform }) {
+  const heldDatagrams = [];
+  const unsubscribe = fakeRadio.onCommand((body) => {
+    if (formatHex(body) !== '1C 00') return;
+    unsubscribe();
+    platform.network.shouldDrop = (datagram) =>
+      datagram.source.host === RADIO_HOST && heldDatagrams.push(datagram) > 0;
+  });
+  await clock.waitUntil(() => heldDatagrams.length > 0);
+  return heldDatagrams;
+}
+
+it('does not confirm a release by the late reply to a poll that preceded PTT', async () => {
+  const station = await createTransmittingStation();
+  const { clock, fakeRadio, platform, transmit, voice } = station;
+  transmit.stop('stopped');
+  await clock.advanceTimeMs(1_000);
+  const heldDatagrams = await stallAtPttPoll(station);
+  voice.startTalking();
+  await clock.advanceTimeMs(1_200);
+  platform.network.shouldDrop = ({ destination }) => destination.host === RADIO_HOST;
+  transmit.stop('stopped');
+
+  heldDatagrams.forEach((datagram) => platform.network.sendDatagram(datagram));
+  await clock.advanceTimeMs(100);
+
+  expect([fakeRadio.isTransmitting, transmit.store.getState().phase]).not.toEqual([true, 'idle']);
+});
