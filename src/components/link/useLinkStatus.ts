@@ -1,5 +1,5 @@
 import Signal from 'lucide-react-native/icons/signal';
-import SignalLow from 'lucide-react-native/icons/signal-low';
+import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ColorName, IconGlyph } from '../../../components';
@@ -16,9 +16,9 @@ export function useLinkStatus(): LinkStatus {
   const isLost = useConnection((state) => state.link === 'lost');
   const isUnstable = useConnection((state) => state.isUnstable);
   const hasSpeakerFailed = useHasSpeakerFailed();
-  if (isRestarting) return { label: 'Reconnecting', color: 'accent', icon: SignalLow };
+  if (isRestarting) return { label: 'Reconnecting', color: 'accent', icon: SignalMedium };
   if (isLost) return { label: 'Lost', color: 'danger', icon: WifiOff };
-  if (isUnstable) return { label: 'Unstable', color: 'accent', icon: SignalLow };
+  if (isUnstable) return { label: 'Unstable', color: 'accent', icon: SignalMedium };
   if (hasSpeakerFailed) return { label: 'No sound', color: 'accent', icon: VolumeOff };
   return { label: 'Good', color: 'success', icon: Signal };
 }

@@ -108,7 +108,7 @@ describe('a session', () => {
     const { dataSession } = fakeRadio.network.sessions;
 
     dataSession.isCivOpen = false;
-    await clock.advanceTimeMs(2_000);
+    await clock.advanceTimeMs(3_000);
 
     expect(dataSession.isCivOpen).toBe(true);
   });

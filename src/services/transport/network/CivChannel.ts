@@ -8,6 +8,8 @@ import { wrapSequence } from './packets';
 import { PacketStream, type StreamContext } from './PacketStream';
 
 const STREAM_OPTIONS = { isOrdered: true, shouldSendIdles: true, maxResendAgeMs: 2_000 };
+/** A shorter wait for an answer may be only a retransmission or a pause of the JS thread. */
+const STALL_TIMEOUT_MS = 2_000;
 const STALL_CHECK_INTERVAL_MS = 250;
 /** The delay before each repeat of a release. The last one recurs while the radio is silent. */
 const RELEASE_REPEAT_DELAYS_MS = [25, 25, 50, 50, 250];
@@ -50,7 +52,8 @@ export class CivChannel {
   /** Unanswered commands count too: idles and sweeps go on when only the uplink has failed. */
   get silenceMs(): number {
     const nowMs = this.context.clock.getMonotonicMs();
-    return Math.max(this.stream.silenceMs, nowMs - (this.unansweredCommand?.sentAtMs ?? nowMs));
+    const unansweredMs = nowMs - (this.unansweredCommand?.sentAtMs ?? nowMs);
+    return Math.max(this.stream.silenceMs, unansweredMs < STALL_TIMEOUT_MS ? 0 : unansweredMs);
   }
 
   send(frame: Uint8Array, role?: FrameRole): void {
