@@ -6,6 +6,7 @@ export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   background: 'Can’t transmit while Fardial is in the background.',
   unstableLink: 'Can’t transmit: the connection is unstable. Try again in a moment.',
   outOfRange: 'Can’t transmit here: this frequency is outside the radio’s transmit range.',
+  receiveOnlyMemory: 'Can’t transmit here: the memory that you recalled is receive only.',
   busy: 'The radio is still transmitting. Try again in a moment.',
   lockedOut: 'Transmit is blocked until you confirm the safety notice.',
   notCwMode: 'Choose CW mode to send a macro.',

@@ -50,6 +50,7 @@ export class TransmitController {
   readonly ranges: TransmitRanges;
   private readonly setup: TransmitSetup;
   private readonly releaseSender: ReleaseSender;
+  private readonly refusalChecks: (() => RefusalReason | undefined)[] = [];
   private request?: TransmitRequest;
   /** The timers of the current transmission or release. */
   private cancelTimers: CancelTimer[] = [];
@@ -105,6 +106,11 @@ export class TransmitController {
     return reason;
   }
 
+  /** Registers a further condition under which start refuses. */
+  addRefusalCheck(findRefusal: () => RefusalReason | undefined): void {
+    this.refusalChecks.push(findRefusal);
+  }
+
   /** Returns why start would refuse now. */
   findRefusal(): RefusalReason | undefined {
     const { connection, lifecycle, parameters } = this.dependencies;
@@ -117,7 +123,8 @@ export class TransmitController {
     if (lockout) return 'lockedOut';
     if (isUnstable) return 'unstableLink';
     if (!this.ranges.containsFrequency(frequencyHz)) return 'outOfRange';
-    return phase === 'idle' ? undefined : 'busy';
+    if (phase !== 'idle') return 'busy';
+    return this.refusalChecks.map((findRefusal) => findRefusal()).find(Boolean);
   }
 
   /** Ends the transmission of owner normally. One with audio finishes when its source ends. */

@@ -12,6 +12,8 @@ const MODULATION_INPUTS = ['voiceInput', 'dataInput'] as const;
 export class TransmitSetup {
   /** The settings known to have the app's value on the current link. */
   private readonly appliedSettings = new Set<MenuSetting>();
+  /** The latest prepareRadio, whose writes continue after a release. */
+  private preparation?: Promise<boolean[]>;
 
   constructor(
     private readonly civ: CivClient,
@@ -24,7 +26,7 @@ export class TransmitSetup {
   async prepareRadio(profile: RadioProfile, hasAppAudio: boolean): Promise<boolean> {
     const appInputCode = MODELS[profile.model].transmitter?.appInputCode;
     if (appInputCode === undefined) return false;
-    const results = await Promise.all([
+    this.preparation = Promise.all([
       this.overrideSetting(profile, 'timeoutTimer', TIMEOUT_TIMER_CODE),
       ...MODULATION_INPUTS.map((setting) =>
         hasAppAudio
@@ -32,11 +34,12 @@ export class TransmitSetup {
           : this.restoreSetting(profile, setting),
       ),
     ]);
-    return results.every(Boolean);
+    return (await this.preparation).every(Boolean);
   }
 
   /** Does nothing while a release is pending: the radio would transmit its own microphone. */
   async restoreRadio(profile: RadioProfile): Promise<void> {
+    await Promise.allSettled([this.preparation]);
     if (this.recovery.getRecord(profile.id).isReleasePending) return;
     await Promise.allSettled(MENU_SETTINGS.map((setting) => this.restoreSetting(profile, setting)));
   }

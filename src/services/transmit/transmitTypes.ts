@@ -10,6 +10,7 @@ export type RefusalReason =
   | 'background'
   | 'unstableLink'
   | 'outOfRange'
+  | 'receiveOnlyMemory'
   | 'busy'
   | 'lockedOut'
   | 'notCwMode'

@@ -8,6 +8,9 @@ import type { TransmitController } from './TransmitController';
 export const MAX_SAFE_SWR = 3;
 /** The meter overshoots at the start of a transmission, so one high reading is not enough. */
 const HIGH_SWR_DURATION_MS = 1_000;
+const SWR_SAMPLE_INTERVAL_MS = 100;
+/** The meter falls to 1 in each pause of SSB or CW, so the high time is summed over 4 seconds. */
+const SWR_WINDOW_LENGTH = 40;
 
 /** Stops the transmitter on every unsafe event that does not come from the link itself. */
 export function watchTransmitSafety(
@@ -26,18 +29,17 @@ export function watchTransmitSafety(
     return phase === 'transmitting' && owner !== 'tuner';
   };
 
-  let cancelSwrTimer: CancelTimer | undefined;
-  watchStore(
-    parameters.store,
-    (state) => state.swr > MAX_SAFE_SWR,
-    (isSwrHigh) => {
-      cancelSwrTimer?.();
-      if (!isSwrHigh) return;
-      cancelSwrTimer = clock.setTimeout(() => {
-        if (isSupervised()) transmit.stop('highSwr');
-      }, HIGH_SWR_DURATION_MS);
-    },
-  );
+  let cancelSwrSampling: CancelTimer | undefined;
+  watchStore(transmit.store, isSupervised, (shouldSample) => {
+    cancelSwrSampling?.();
+    if (!shouldSample) return;
+    let samples: number[] = [];
+    cancelSwrSampling = clock.setInterval(() => {
+      samples = [...samples, parameters.store.getState().swr].slice(-SWR_WINDOW_LENGTH);
+      const highCount = samples.filter((swr) => swr > MAX_SAFE_SWR).length;
+      if (highCount * SWR_SAMPLE_INTERVAL_MS > HIGH_SWR_DURATION_MS) transmit.stop('highSwr');
+    }, SWR_SAMPLE_INTERVAL_MS);
+  });
 
   watchStore(parameters.store, getTransmitFrequencyHz, (frequencyHz) => {
     const hasOwner = transmit.store.getState().owner !== undefined;

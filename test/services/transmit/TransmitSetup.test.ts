@@ -61,6 +61,15 @@ describe.each(SAFETY_TEST_MODELS)('on an %s', (model) => {
     expect(getMenuValues(fakeRadio)).toEqual(FACTORY_VALUES);
   });
 
+  it('restores the settings on a disconnect that interrupts their change', async () => {
+    const { fakeRadio, connection, voice, clock } = await createConnectedStation({ model });
+    voice.startTalking();
+
+    await clock.waitForPromise(connection.disconnect());
+
+    expect(getMenuValues(fakeRadio)).toEqual(FACTORY_VALUES);
+  });
+
   it('releases PTT on the first connection after a crash', async () => {
     const { fakeRadio } = await connectStation(await createCrashedStation(model));
 
