@@ -50,10 +50,11 @@ export function useKeyerSpeedWpm(): number {
   return resolveSpeedWpm(useTextPreferences().speedWpm, radioSpeedWpm);
 }
 
-/** Returns the nearest frequency on which family is customary. */
+/** Returns the nearest frequency on which family is customary, once the radio's is known. */
 export function useActivityFrequencyHz(family: ModeFamily): number | undefined {
   const model = useRadioModel();
   const region = useRegion();
   const frequencyHz = useRadioState((state) => state.frequencyHz);
-  return model && findActivityFrequencyHz(family, { model, region, frequencyHz });
+  if (!model || frequencyHz === 0) return undefined;
+  return findActivityFrequencyHz(family, { model, region, frequencyHz });
 }

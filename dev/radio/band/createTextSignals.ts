@@ -29,11 +29,11 @@ const STATIONS: Partial<Record<DialMode, readonly TextStation[]>> = {
     {
       mode: 'CW',
       offsetHz: 0,
-      snrDb: 14,
+      snrDb: 4,
       speedWpm: 22,
       messages: ['CQ CQ DE SM5XHH SM5XHH K', 'G4XCC DE SM5XHH GA UR RST 579 579 OP LARS <BK>'],
     },
-    { mode: 'CW', offsetHz: 190, snrDb: -2, speedWpm: 16, messages: ['CQ DE OH2XDD OH2XDD K'] },
+    { mode: 'CW', offsetHz: 190, snrDb: -4, speedWpm: 16, messages: ['CQ DE OH2XDD OH2XDD K'] },
     { mode: 'CW', offsetHz: 2_000, snrDb: 22, speedWpm: 32, messages: ['CQ TEST EA8XRM EA8XRM'] },
     {
       mode: 'CW',

@@ -13,7 +13,7 @@ import {
   useDisclosure,
 } from '../../../components';
 import { useServices } from '../../hooks/useServices';
-import { useActivityFrequencyHz, useDecoderStatus } from '../../hooks/useTextModes';
+import { useActivityFrequencyHz, useDecoderStatus, useTextSender } from '../../hooks/useTextModes';
 import type { DecoderStatus, ModeFamily } from '../../services/modes/text/modem';
 import { formatSigned } from '../format';
 import { formatActivityFrequency } from './formatActivityFrequency';
@@ -38,7 +38,10 @@ export function DecoderStatusRow({
 }: DecoderStatusRowProps): ReactNode {
   const { conversations } = useServices();
   const status = useDecoderStatus(family);
+  const { isSending } = useTextSender();
   const confirmation = useDisclosure();
+  // During a contact, a stray tap must not tune away. The empty transcript has its own button.
+  const hasActivityChip = !isEmpty && !isSending && !status.isLocked;
   return (
     <Row gap="none" style={styles.row}>
       <Row isFlexible>
@@ -47,7 +50,7 @@ export function DecoderStatusRow({
           {describeSignal(status)}
         </Text>
       </Row>
-      {tuningAction ?? (!isEmpty && <ActivityChip family={family} />)}
+      {tuningAction ?? (hasActivityChip && <ActivityChip family={family} />)}
       <IconButton
         label="Clear text"
         icon={Eraser}
