@@ -52,6 +52,8 @@ export function NodeSheet({ onClose }: SheetProps): ReactNode {
   const selectedNode = WELL_KNOWN_NODES.find(
     (node) => node.host === host && String(node.port) === port,
   );
+  const isSavedNode = host === savedNode.host && port === String(savedNode.port);
+  const needsPassword = isSavedNode && failure?.code === 'passwordRequired';
 
   const selectNode = (node: ClusterNode): void => {
     setValue('host', node.host);
@@ -60,7 +62,8 @@ export function NodeSheet({ onClose }: SheetProps): ReactNode {
   };
   const connectToNode = handleSubmit(async (form) => {
     try {
-      await cluster.selectNode(form);
+      // A password that was typed before choosing another node must not reach that node.
+      await cluster.selectNode(needsPassword ? form : { ...form, password: '' });
       cluster.connect();
       onClose();
     } catch {
@@ -101,7 +104,7 @@ export function NodeSheet({ onClose }: SheetProps): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={() => void connectToNode()}
       />
-      {failure?.code === 'passwordRequired' && (
+      {needsPassword && (
         <FormField
           control={control}
           name="password"

@@ -1,6 +1,6 @@
 import { Canvas, Picture, type SkPicture, useFont } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { FONT_ASSETS, THEME_COLORS, ThemeContext, TOUCH_TARGET_SIZE } from '../../../components';
@@ -71,6 +71,7 @@ export function GlobeCanvas({ scene, onSelectCall }: GlobeCanvasProps): ReactNod
       Gesture.Pan()
         .runOnJS(true)
         .averageTouches(true)
+        .onBegin(() => Keyboard.dismiss())
         .onChange(({ changeX, changeY }) => globe.panBy({ x: changeX, y: changeY })),
       Gesture.Pinch()
         .runOnJS(true)

@@ -25,7 +25,7 @@ export function MapScreen({
   route,
 }: BottomTabScreenProps<MainTabParams, 'Map'>): ReactNode {
   const styles = useStyles();
-  const { top, left } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [{ width, height }, handleLayout] = useLayoutSize();
   const [{ height: cardHeight }, handleCardLayout] = useLayoutSize();
   const call = route.params?.call?.toUpperCase() ?? '';
@@ -34,10 +34,10 @@ export function MapScreen({
   const hasSidePanel = width > height && width >= MIN_SIDE_PANEL_SCREEN_WIDTH;
   const viewport = useMemo(() => {
     const insets = hasSidePanel
-      ? { top, bottom: 0, left: left + SIDE_PANEL_WIDTH }
-      : { top: top + SEARCH_HEIGHT, bottom: cardHeight + SPACING.sm, left: 0 };
+      ? { top, bottom: 0, left: left + SIDE_PANEL_WIDTH, right }
+      : { top: top + SEARCH_HEIGHT, bottom: cardHeight + SPACING.sm, left, right };
     return { width, height, insets };
-  }, [cardHeight, hasSidePanel, height, left, top, width]);
+  }, [cardHeight, hasSidePanel, height, left, right, top, width]);
 
   const selectCall = (selectedCall: string): void => {
     if (selectedCall === call) refetch();

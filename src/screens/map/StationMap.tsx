@@ -1,9 +1,4 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, IconButton, Row, SPACING } from '../../../components';
 import { useEpochMs } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { useStation } from '../../hooks/useSettings';
@@ -15,6 +10,7 @@ import { createGreatCirclePath, getSubsolarPoint } from '../../services/map/mapG
 import { toUnitVector } from '../../services/map/projection';
 import { createSpotMarkers } from '../../services/map/spotMarkers';
 import { GlobeCanvas } from './GlobeCanvas';
+import { addControlsInset, MapControls } from './MapControls';
 
 const SUN_UPDATE_INTERVAL_MS = 60_000;
 
@@ -26,10 +22,8 @@ interface StationMapProps {
 
 /** The globe with the own station, the station of result and the recent spots. */
 export function StationMap({ viewport, result, onSelectCall }: StationMapProps): ReactNode {
-  const styles = useStyles();
   const { globe } = useServices();
   const { locator } = useStation();
-  const safeArea = useSafeAreaInsets();
   const spots = useSpots();
   const nowMs = useEpochMs(SUN_UPDATE_INTERVAL_MS);
   const ownPosition = useMemo(() => getLocatorCenter(locator), [locator]);
@@ -46,42 +40,18 @@ export function StationMap({ viewport, result, onSelectCall }: StationMapProps):
     [call, locator, nowMs, ownPosition, position, spots],
   );
   useEffect(() => {
-    globe.setViewport(viewport);
+    globe.setViewport(addControlsInset(viewport));
     globe.showStations(ownPosition, position);
   }, [globe, viewport, ownPosition, position]);
 
-  const controlsPosition = {
-    right: safeArea.right + SPACING.sm,
-    bottom: viewport.insets.bottom + SPACING.sm,
-  };
   return (
     <>
       <GlobeCanvas scene={scene} onSelectCall={onSelectCall} />
-      <Row gap="xs" style={[styles.controls, controlsPosition]}>
-        <IconButton
-          style={styles.button}
-          label="Zoom out"
-          icon={Minus}
-          onPress={() => globe.zoomBy(0.5)}
-        />
-        <IconButton
-          style={styles.button}
-          label="Zoom in"
-          icon={Plus}
-          onPress={() => globe.zoomBy(2)}
-        />
-        <IconButton
-          style={styles.button}
-          label="Recentre the map"
-          icon={LocateFixed}
-          onPress={() => globe.showStations(ownPosition, position)}
-        />
-      </Row>
+      <MapControls
+        viewport={viewport}
+        onZoom={(factor) => globe.zoomBy(factor)}
+        onRecenter={() => globe.showStations(ownPosition, position)}
+      />
     </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  controls: { position: 'absolute' },
-  button: { borderWidth: 1, borderColor: colors.border },
-}));

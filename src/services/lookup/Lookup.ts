@@ -3,6 +3,7 @@ import type { CoreServices } from '../createCoreServices';
 import { type Coordinates, getLocatorCenter } from '../geo/locator';
 import type { LogbookServices } from '../logbook/createLogbookServices';
 import type { Qso } from '../logbook/Qso';
+import { CALLBOOK_NAMES } from './callbooks';
 import { type Country, findCountry } from './countries';
 import { LookupAccount } from './LookupAccount';
 import { LookupCache, type LookupRecord } from './LookupCache';
@@ -52,7 +53,8 @@ export class Lookup {
   /** Asks the callbook if the operator has an account, and falls back to the cache. Never rejects. */
   async lookUpCall(call: string): Promise<LookupResult> {
     const problem = await this.refreshRecord(getBaseCall(call));
-    if (!this.findRecord(call)) await this.learnFromLog(call);
+    const source = this.findRecord(call)?.source;
+    if (!CALLBOOK_NAMES.some((name) => name === source)) await this.learnFromLog(call);
     return { ...this.getCachedResult(call), problem };
   }
 
@@ -68,10 +70,13 @@ export class Lookup {
     if (name || grid || state) this.cache.addDetails(call, { name, grid, state, country }, 'log');
   }
 
-  /** An imported log can exceed the cache, so its QSOs are learned on demand. */
+  /** Imported and edited QSOs are learned on demand. A decoded grid is newer than theirs. */
   private async learnFromLog(call: string): Promise<void> {
     const history = await this.dependencies.logbook.getCallHistory(call).catch(() => undefined);
-    history?.recentQsos.reverse().forEach((qso) => this.learnQso(qso));
+    const isGridDecoded = this.cache.getRecord(call)?.isGridDecoded;
+    for (const qso of history?.recentQsos.reverse() ?? []) {
+      this.learnQso(isGridDecoded ? { ...qso, grid: undefined } : qso);
+    }
   }
 
   private findRecord(call: string): LookupRecord | undefined {

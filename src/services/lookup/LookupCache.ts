@@ -14,6 +14,8 @@ const lookupRecordSchema = stationDetailsSchema.extend({
   call: z.string(),
   source: z.enum(['QRZ', 'HamQTH', 'log', 'decode']),
   fetchedAt: z.string(),
+  /** Whether grid came from a decode rather than from source. */
+  isGridDecoded: z.boolean().optional(),
 });
 
 export type LookupRecord = z.infer<typeof lookupRecordSchema>;
@@ -39,6 +41,7 @@ function mergeRecords(known: LookupRecord | undefined, update: LookupRecord): Lo
     state: update.state || known.state,
     country: update.country || known.country,
     grid: position.grid,
+    isGridDecoded: position.isGridDecoded,
     lat: position.lat,
     lon: position.lon,
   };
@@ -70,7 +73,7 @@ export class LookupCache {
   /** Decodes are frequent, so their writes are deferred. */
   addDetails(call: string, details: StationDetails, source: LookupRecord['source']): void {
     const fetchedAt = new Date(this.dependencies.platform.clock.getEpochMs()).toISOString();
-    const update = { ...details, call, source, fetchedAt };
+    const update = { ...details, call, source, fetchedAt, isGridDecoded: source === 'decode' };
     this.unsavedRecords.set(call, mergeRecords(this.unsavedRecords.get(call), update));
     if (source === 'decode') this.writeThrottle.requestRun();
     else this.saveRecord(call);

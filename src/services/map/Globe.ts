@@ -19,11 +19,12 @@ import {
 
 const DEFAULT_CENTER: Coordinates = { latitude: 30, longitude: 0 };
 /** At zoom 1 the whole globe fits the uncovered part of the viewport. */
-const MIN_ZOOM = 0.92;
+const HEMISPHERE_ZOOM = 0.92;
+const MIN_ZOOM = 0.6;
 const MAX_ZOOM = 24;
 const MAX_FRAMING_ZOOM = 10;
-/** Leaves room for the labels, and below them for the zoom buttons. */
-const FRAMING_MARGIN = { x: 52, y: 84 };
+/** The space around each end of a path for its label. */
+const FRAMING_MARGIN = { x: 48, y: 40 };
 const MIN_BASE_RADIUS = 50;
 const FRAME_INTERVAL_MS = 15;
 const REFINE_DELAY_MS = 150;
@@ -31,7 +32,7 @@ const MIN_VERTEX_SPACING = { coarse: 2.5, fine: 1.2 };
 
 export interface Viewport extends ViewportSize {
   /** The margins that controls cover. The globe is centred between them. */
-  insets: { top: number; bottom: number; left: number };
+  insets: Record<'top' | 'bottom' | 'left' | 'right', number>;
 }
 
 export interface GlobeFrame {
@@ -40,14 +41,18 @@ export interface GlobeFrame {
   graticuleLines: Point[][];
 }
 
+export function getUncoveredSize({ width, height, insets }: Viewport): ViewportSize {
+  return { width: width - insets.left - insets.right, height: height - insets.top - insets.bottom };
+}
+
 /** The map's camera. Each move gives a coarse frame, and a fine one follows when it comes to rest. */
 export class Globe {
   private readonly frameEmitter = new Emitter<GlobeFrame>();
   readonly onFrame = this.frameEmitter.subscribe;
   private readonly frameThrottle: Throttle;
-  private viewport: Viewport = { width: 0, height: 0, insets: { top: 0, bottom: 0, left: 0 } };
+  private viewport: Viewport = { width: 0, height: 0, insets: { top: 0, bottom: 0, left: 0, right: 0 } };
   private center = DEFAULT_CENTER;
-  private zoom = MIN_ZOOM;
+  private zoom = HEMISPHERE_ZOOM;
   private graticule?: Vector[][];
   private coarseOutlines: readonly Outline[] = [];
   private fineOutlines?: readonly Outline[];
@@ -80,7 +85,7 @@ export class Globe {
   }
 
   showHemisphere(center: Coordinates): void {
-    this.moveCamera(center, MIN_ZOOM);
+    this.moveCamera(center, HEMISPHERE_ZOOM);
   }
 
   /** Centres the short path, and zooms until it fills the uncovered area. */
@@ -90,10 +95,10 @@ export class Globe {
       createProjection(midpoint, { x: 0, y: 0 }, 1),
       toUnitVector(target),
     );
-    const { width, height } = this.getUncoveredSize();
+    const { width, height } = getUncoveredSize(this.viewport);
     const radius = Math.min(
       Math.max(1, width / 2 - FRAMING_MARGIN.x) / Math.abs(x),
-      Math.max(1, height / 4, height / 2 - FRAMING_MARGIN.y) / Math.abs(y),
+      Math.max(1, height / 2 - FRAMING_MARGIN.y) / Math.abs(y),
     );
     this.moveCamera(midpoint, Math.min(MAX_FRAMING_ZOOM, radius / this.getBaseRadius()));
   }
@@ -121,13 +126,8 @@ export class Globe {
     this.frameThrottle.requestRun();
   }
 
-  private getUncoveredSize(): ViewportSize {
-    const { width, height, insets } = this.viewport;
-    return { width: width - insets.left, height: height - insets.top - insets.bottom };
-  }
-
   private getBaseRadius(): number {
-    const { width, height } = this.getUncoveredSize();
+    const { width, height } = getUncoveredSize(this.viewport);
     return Math.max(MIN_BASE_RADIUS, Math.min(width, height) / 2);
   }
 
@@ -143,7 +143,7 @@ export class Globe {
 
   private publishCoarseFrame(): void {
     const { viewport } = this;
-    const { width, height } = this.getUncoveredSize();
+    const { width, height } = getUncoveredSize(viewport);
     const origin = { x: viewport.insets.left + width / 2, y: viewport.insets.top + height / 2 };
     const projection = createProjection(this.center, origin, this.zoom * this.getBaseRadius());
     const frame = {

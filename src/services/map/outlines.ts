@@ -9,7 +9,7 @@ type Topology = Parameters<typeof feature>[0];
 
 export type OutlineDetail = 'coarse' | 'fine';
 
-/** The outer ring of a country or an island. */
+/** One closed border or coastline. */
 export interface Outline {
   /** Earth-fixed unit vectors, as consecutive x, y and z values. */
   vertices: Float32Array;
@@ -62,10 +62,10 @@ export function* loadOutlines(detail: OutlineDetail): Task<Outline[]> {
   const outlines: Outline[] = [];
   for (const country of 'geometries' in countries ? countries.geometries : []) {
     if (country.type !== 'Polygon' && country.type !== 'MultiPolygon') continue;
-    // The only holes are other countries, which have their own outlines.
-    for (const [outerRing] of country.type === 'Polygon' ? [country.arcs] : country.arcs) {
+    // Inner rings count too: the first ring of Antarctica is the pole, and the second is its coast.
+    for (const ring of country.type === 'Polygon' ? country.arcs : country.arcs.flat()) {
       yield;
-      const { geometry } = feature(topology, { type: 'LineString', arcs: outerRing });
+      const { geometry } = feature(topology, { type: 'LineString', arcs: ring });
       yield;
       outlines.push(createOutline(geometry.coordinates));
     }

@@ -22,6 +22,8 @@ const alertSchema = z.object({
 
 export type Alert = z.infer<typeof alertSchema>;
 
+type AlertChanges = Partial<Pick<Alert, 'callPattern' | 'enabled'>>;
+
 export const alertFormSchema = z.object({
   callPattern: z
     .string()
@@ -31,6 +33,12 @@ export const alertFormSchema = z.object({
     .regex(/^[A-Z0-9/*]*$/, 'Use only letters, digits, / and *.')
     .max(16, 'Use up to 16 characters.'),
 });
+
+/** A last hit belongs to the pattern that it matched. */
+function applyChanges(alert: Alert, changes: AlertChanges): Alert {
+  const { id, callPattern, enabled } = { ...alert, ...changes };
+  return callPattern === alert.callPattern ? { ...alert, enabled } : { id, callPattern, enabled };
+}
 
 /** The operator's callsign alerts. Every edit throws StorageError when it cannot be saved. */
 export class Alerts {
@@ -57,9 +65,9 @@ export class Alerts {
     this.saveAlerts([alert, ...this.store.getState()]);
   }
 
-  updateAlert(id: string, changes: Partial<Pick<Alert, 'callPattern' | 'enabled'>>): void {
+  updateAlert(id: string, changes: AlertChanges): void {
     const alerts = this.store.getState();
-    this.saveAlerts(alerts.map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)));
+    this.saveAlerts(alerts.map((alert) => (alert.id === id ? applyChanges(alert, changes) : alert)));
   }
 
   deleteAlert(id: string): void {

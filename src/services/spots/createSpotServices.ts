@@ -8,6 +8,7 @@ import { createAlertNotifications } from './alertNotifications';
 import { Alerts } from './Alerts';
 import { ClusterClient } from './cluster/ClusterClient';
 import { SpotOutbox } from './cluster/SpotOutbox';
+import type { Spot } from './Spot';
 import { openSpotFilter, type SpotFilter } from './spotFilter';
 import { SpotStore } from './SpotStore';
 
@@ -34,18 +35,22 @@ export function createSpotServices(
   const cluster = new ClusterClient({ platform, storage, spots });
   const lookup = new Lookup(dependencies);
 
-  alerts.onHits((hits) => {
+  const waitUntilReceiving = (): Promise<void> =>
+    waitForState(transmit.store, ({ owner }) => owner === undefined);
+
+  const showNotifications = async (hits: readonly Spot[]): Promise<void> => {
+    // The microphone would put the notification's sound on the air.
+    await waitUntilReceiving();
     for (const notification of createAlertNotifications(hits)) {
       platform.notifications.showNotification(notification);
     }
-  });
+  };
+  alerts.onHits((hits) => void showNotifications(hits));
 
   return {
     alerts,
     cluster,
-    globe: new Globe(platform.clock, taskRunner, () =>
-      waitForState(transmit.store, ({ phase }) => phase === 'idle'),
-    ),
+    globe: new Globe(platform.clock, taskRunner, waitUntilReceiving),
     lookup,
     spotFilter: openSpotFilter(storage),
     spotOutbox: new SpotOutbox(cluster, platform.clock),

@@ -174,6 +174,25 @@ it('finds a call that is in the log but not in the cache', async () => {
   expect((await lookUpCall('K1ABC')).record).toMatchObject({ grid: 'FN42', source: 'log' });
 });
 
+it('adds the name from an imported log to a newer decoded grid', async () => {
+  const { logbook, lookup, lookUpCall } = await createLookupStation();
+  await logbook.logQso({ call: 'K1ABC', mode: 'CW', band: '20m' });
+  await logbook.changeQsos({}, { name: 'Alex', grid: 'FN42' });
+
+  lookup.learnGrid('K1ABC', 'EL96');
+
+  expect((await lookUpCall('K1ABC')).record).toMatchObject({ name: 'Alex', grid: 'EL96' });
+});
+
+it('follows a grid that was corrected in the log', async () => {
+  const { logbook, lookUpCall } = await createLookupStation();
+  await logbook.logQso({ call: 'K1ABC', mode: 'CW', band: '20m', grid: 'NF42' });
+
+  await logbook.changeQsos({}, { grid: 'FN42' });
+
+  expect((await lookUpCall('K1ABC')).record.grid).toBe('FN42');
+});
+
 it('evicts old decoded grids before a callbook record', async () => {
   const { clock, lookup, lookUpCall } = await createLookupStation('QRZ');
   await lookUpCall('K1ABC');

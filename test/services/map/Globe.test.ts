@@ -28,7 +28,7 @@ function isInsidePolygon(polygon, x, y) {
 }
 
 beforeAll(async () => {
-  globe.setViewport({ width: 400, height: 700, insets: { top: 100, bottom: 200, left: 0 } });
+  globe.setViewport({ width: 400, height: 700, insets: { top: 100, bottom: 200, left: 0, right: 0 } });
   await clock.advanceTimeMs(1_000);
 });
 
@@ -64,14 +64,14 @@ it.each([
   },
 );
 
-it.each(['FN42', 'JO63', 'KG44', 'RE78'])(
-  'fits the path from JO62 to %s between the insets',
+it.each(['FN42', 'JO63', 'KG44', 'RE78', 'AC60'])(
+  'leaves space for the labels at the ends of the path from JO62 to %s',
   async (grid) => {
     globe.showPath(JO62, getLocatorCenter(grid));
     await clock.advanceTimeMs(COARSE_FRAME_DELAY_MS);
 
     for (const { x, y } of [JO62, getLocatorCenter(grid)].map(projectCoordinates)) {
-      expect(Math.max(Math.abs(x - 200), Math.abs(y - 300))).toBeLessThan(190);
+      expect(Math.max(Math.abs(x - 200), Math.abs(y - 300))).toBeLessThan(165);
     }
   },
 );
@@ -95,9 +95,11 @@ it('moves the surface with the finger', async () => {
   });
 });
 
-it('adds the small islands once the globe is at rest', async () => {
-  const tenerife = { latitude: 28.27, longitude: -16.6 };
-  globe.showPath(tenerife, tenerife);
+it.each([
+  ['Tenerife', { latitude: 28.27, longitude: -16.6 }],
+  ['Antarctica', { latitude: -80, longitude: 40 }],
+])('draws %s once the globe is at rest', async (_name, position) => {
+  globe.showPath(position, position);
 
   await clock.advanceTimeMs(1_000);
 

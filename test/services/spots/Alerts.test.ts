@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createStation } from '../../../dev/simulation/station';
+import { createStation, createTransmittingStation } from '../../../dev/simulation/station';
 import { CallPatternIndex } from '../../../src/services/spots/CallPatternIndex';
 import { recordEvents } from '../../support/events';
 import { addSpot, SETTLE_MS } from './clusterStation';
@@ -60,6 +60,20 @@ it.each([
   expect(station.hitBatches.flat()).toHaveLength(expectedCount);
 });
 
+it('defers a notification until the transmission has ended', async () => {
+  const station = await createTransmittingStation();
+  const { tray } = station.platform.notifications;
+  station.alerts.addAlert('K1*');
+  addSpot(station);
+  await station.clock.advanceTimeMs(100);
+  expect(tray.getState()).toEqual([]);
+
+  station.transmit.stop('stopped');
+  await station.clock.advanceTimeMs(100);
+
+  expect(tray.getState()).toMatchObject([{ title: 'K1ABC spotted' }]);
+});
+
 it('does not fire again when a node repeats the same spot in its history', async () => {
   const station = await createAlertStation();
   const at = station.clock.getEpochMs();
@@ -91,6 +105,20 @@ it('records the last hit on every matching alert', async () => {
 
   const lastHit = { lastHitAt: '2027-01-08T14:32:00.000Z', lastHitCall: 'K1ABC' };
   expect(station.alerts.store.getState()).toMatchObject([lastHit, lastHit]);
+});
+
+it.each([
+  [{ callPattern: 'VP8*' }, undefined],
+  [{ callPattern: 'K1*' }, 'K1ABC'],
+  [{ enabled: false }, 'K1ABC'],
+])('after the change %j, the last hit of an alert is %s', async (changes, expectedCall) => {
+  const station = await createAlertStation();
+  addSpot(station);
+  await station.clock.advanceTimeMs(SETTLE_MS);
+
+  station.alerts.updateAlert(station.alerts.store.getState()[0].id, changes);
+
+  expect(station.alerts.store.getState()[0].lastHitCall).toBe(expectedCall);
 });
 
 it('highlights a listed spot when an alert for it is added', async () => {

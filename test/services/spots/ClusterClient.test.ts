@@ -92,7 +92,7 @@ it('reports a refusal when the node prompts again', async () => {
   expect(cluster.store.getState().failure.code).toBe('loginRefused');
 });
 
-it('gives up on a server that shows no login prompt', async () => {
+it('times out on a server that shows no login prompt', async () => {
   const { clock, cluster } = await connectToScriptedNode('220 mail service\r\n', '');
 
   await clock.advanceTimeMs(30_000);
@@ -121,6 +121,23 @@ it.each([
   await connectCluster(station);
 
   expect(station.cluster.store.getState()).toEqual(expectedState);
+});
+
+it('asks for the password again when the node closes without a reason after it', async () => {
+  const station = await createClusterStation();
+  const receivedLines = [];
+  await station.platform.internet.createTcpHost('script.example.net').listen(7300, (socket) => {
+    socket.onData((bytes) => {
+      if (receivedLines.push(Buffer.from(bytes).toString()) === 2) socket.close();
+      else socket.write(Buffer.from('password: '));
+    });
+    socket.write(Buffer.from('login: '));
+  });
+  await station.cluster.selectNode({ ...NODE_FORM, host: 'script.example.net', password: 'wrong' });
+
+  await connectCluster(station);
+
+  expect(station.cluster.store.getState().failure).toEqual({ code: 'passwordRequired' });
 });
 
 it('does not send the password of one node to another', async () => {

@@ -86,7 +86,9 @@ it('reports a spot that the node rejects', async () => {
 
 it.each([
   ['14025,5', 14_025_500],
+  ['10489750', 10_489_750_000],
   ['14.025', undefined],
+  ['144.300', undefined],
   ['', undefined],
 ])('reads the typed frequency "%s" as %s Hz', (kilohertz, expectedHz) => {
   const { data } = outgoingSpotFormSchema.safeParse({ call: 'k1abc', kilohertz, comment: '' });

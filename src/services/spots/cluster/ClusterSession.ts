@@ -18,7 +18,7 @@ const REPLACEMENT_PATTERN = /^(Another authenticated session for|Reconnected as)
 /** Why a connection ended in a way that reconnecting would not fix. */
 export interface ClusterFailure {
   code: 'unreachable' | 'loginTimeout' | 'loginRefused' | 'passwordRequired' | 'replaced';
-  /** The node's own words. */
+  /** The node's refusal. Never a line after the password, which a node may echo. */
   reply?: string;
 }
 
@@ -114,16 +114,14 @@ export class ClusterSession {
       this.phase = 'loginSent';
       this.sendLine(login);
     } else if (PASSWORD_PROMPT_PATTERN.test(line)) {
-      if (!password || this.phase === 'passwordSent')
-        return this.abort({ code: 'passwordRequired' });
+      // From here on, any end before the command prompt counts as a refused password.
+      this.failure = { code: 'passwordRequired' };
+      if (!password || this.phase === 'passwordSent') return this.abort(this.failure);
       this.phase = 'passwordSent';
       this.sendLine(password);
-    } else if (REFUSAL_PATTERN.test(line)) {
+    } else if (this.phase === 'loginSent' && REFUSAL_PATTERN.test(line)) {
       // A banner can hold the same words, so it counts only if the login does not complete.
-      const isPasswordRefused = this.phase === 'passwordSent';
-      this.failure = isPasswordRefused
-        ? { code: 'passwordRequired' }
-        : { code: 'loginRefused', reply: line };
+      this.failure = { code: 'loginRefused', reply: line };
     } else if (this.failure && LOGIN_PROMPT_PATTERN.test(line)) this.abort(this.failure);
   }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { findBand } from '../../bandPlan/bands';
 import { Emitter } from '../../common/Emitter';
 import { isCallsign } from '../../common/formFields';
 import type { Clock } from '../../platform/Clock';
@@ -10,7 +11,8 @@ import type { ClusterClient } from './ClusterClient';
 export const MAX_QUEUE_MINUTES = 5;
 const MAX_QUEUE_AGE_MS = MAX_QUEUE_MINUTES * 60_000;
 const MAX_COMMENT_LENGTH = 30;
-const MIN_FREQUENCY_HZ = 135_700;
+/** The bands from here upwards are reached with a transverter, and are not in the band table. */
+const MIN_TRANSVERTER_FREQUENCY_HZ = 3_300_000_000;
 const REPLY_TIMEOUT_MS = 15_000;
 const REJECTION_PATTERN =
   /^(Sorry\b|Need a callsign|Frequency .* not in band|The callsign or freq)/i;
@@ -18,6 +20,10 @@ const REJECTION_PATTERN =
 /** Also removes the backslash and the semicolon, which a node may read as command separators. */
 function sanitizeArgument(text: string): string {
   return text.replace(/([^!-~]|[\\;])+/g, ' ').trim();
+}
+
+function isAmateurFrequency(frequencyHz: number): boolean {
+  return findBand(frequencyHz) !== undefined || frequencyHz >= MIN_TRANSVERTER_FREQUENCY_HZ;
 }
 
 export function formatKilohertz(frequencyHz: number): string {
@@ -30,7 +36,7 @@ export const outgoingSpotFormSchema = z
     kilohertz: z
       .string()
       .transform((text) => parseFrequencyHz(text, 1_000) ?? 0)
-      .refine((frequencyHz) => frequencyHz >= MIN_FREQUENCY_HZ, 'Enter kHz, like 14025.5.'),
+      .refine(isAmateurFrequency, 'Enter kHz in an amateur band, like 14025.5.'),
     comment: z
       .string()
       .overwrite(sanitizeArgument)
