@@ -21,6 +21,15 @@ test('digital', async ({ app, page, capture }) => {
     await capture(`digital-${name}`);
     await app.closeSheet();
   }
+  await app
+    .getButton(/^Details of/)
+    .last()
+    .hover();
+  await page.mouse.wheel(0, 200);
+  await expect(app.getButton('Newest')).toBeVisible();
+  await capture('digital-scrolled');
+  await app.pressButton('Newest');
+  await expect(app.getButton('Newest')).toBeHidden();
 
   await page.evaluate(() => window.preview.services.digitalPreferences.update({ autoLog: false }));
   await app.selectOption('FT4');

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState, SectionTitle, SPACING, Spinner } from '../../../components';
@@ -17,9 +16,7 @@ import {
 import type { FtxChannel } from '../../services/modes/digital/DigitalTuning';
 import { DecodeRow, SentRow } from './DecodeRow';
 import { DecodeSheet } from './DecodeSheet';
-
-/** Scrolled further than this, the list keeps its position while new slots arrive above. */
-const FOLLOW_THRESHOLD = 40;
+import { NewestFirstList } from './NewestFirstList';
 
 /** An item without a direction is the heading of a slot. */
 type ListItem = ActivityEntry | { direction?: undefined; slotIndex: number; message: string };
@@ -41,7 +38,6 @@ export function DecodeList({ channel: { mode, dialHz } }: { channel: FtxChannel 
   const entries = useFtxReceiver((state) => state.entries);
   const filter = useDigitalPreferences((state) => state.decodeFilter);
   const [selected, setSelected] = useState<ReceivedMessage>();
-  const [isFollowing, setIsFollowing] = useState(true);
   useWorkedRevision();
 
   const band = findBand(dialHz)?.name;
@@ -84,16 +80,12 @@ export function DecodeList({ channel: { mode, dialHz } }: { channel: FtxChannel 
         </EmptyState>
       )}
       {items.length > 0 && (
-        <FlashList
+        <NewestFirstList
           data={items}
           renderItem={renderItem}
           getItemType={({ direction = 'heading' }) => direction}
           keyExtractor={({ slotIndex, direction, message }) =>
             direction ? `${slotIndex} ${direction} ${message}` : `${slotIndex}`
-          }
-          maintainVisibleContentPosition={{ disabled: isFollowing }}
-          onScroll={({ nativeEvent }) =>
-            setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_THRESHOLD)
           }
         />
       )}
