@@ -120,15 +120,17 @@ export class RadioConnection {
   /** Resolves when the attempt has ended; the outcome is in the store. */
   async connect(profile: RadioProfile, purpose?: 'wake'): Promise<void> {
     if (this.store.getState().link !== 'idle') await this.disconnect();
+    // A later connect or disconnect has taken over the session that was ending.
+    if (this.store.getState().link !== 'idle') return;
     this.store.setState({ ...IDLE_STATE, link: 'connecting', profile, purpose }, true);
     await this.runAttempt(profile);
   }
 
   /** Replaces the session with one for profile, without leaving Operate or restoring the radio. */
   async restart(profile: RadioProfile): Promise<void> {
-    if (this.store.getState().link === 'connected') {
-      this.store.setState({ link: 'lost', purpose: 'restart' });
-    }
+    const { link, isDisconnecting } = this.store.getState();
+    if (isDisconnecting) return;
+    if (link === 'connected') this.store.setState({ link: 'lost', purpose: 'restart' });
     this.store.setState({ profile });
     await this.runAttempt(profile);
   }
@@ -179,7 +181,8 @@ export class RadioConnection {
     this.cancelMonitor?.();
     if (this.store.getState().link === 'connected') {
       this.store.setState({ isDisconnecting: true });
-      for (const task of tasks) await task();
+      // A task that fails, as on a full disk, must not keep the session open.
+      for (const task of tasks) await task().catch(() => undefined);
     }
     if (!isCurrent()) return;
     this.closeAttempt();
@@ -294,7 +297,8 @@ export class RadioConnection {
 
   private closeAttempt(): void {
     this.cancelMonitor?.();
-    if (this.attempt) this.pendingClose = this.attempt.close();
+    // A failure to close must not block the next attempt.
+    if (this.attempt) this.pendingClose = this.attempt.close().catch(() => undefined);
     this.attempt = undefined;
   }
 }

@@ -83,3 +83,33 @@ it('keeps the screen on while connected', async () => {
 
   expect(platform.keepAwake.isEnabled).toBe(true);
 });
+
+it('disconnects although a disconnect task fails', async () => {
+  const { clock, connection } = await createConnectedStation();
+  connection.addDisconnectTask(() => Promise.reject(new Error('The disk is full')));
+
+  await clock.waitForPromise(connection.disconnect());
+
+  expect(connection.store.getState().link).toBe('idle');
+});
+
+it('completes a disconnect during which the audio quality changes', async () => {
+  const { clock, connection, setAudioQuality } = await createConnectedStation();
+  void connection.disconnect();
+
+  void setAudioQuality('wide');
+  await clock.advanceTimeMs(1_000);
+
+  expect(connection.store.getState().link).toBe('idle');
+});
+
+it('ends the old session before the new one when connect is called twice', async () => {
+  const { clock, connection, profile } = await createConnectedStation();
+  const links = [];
+  connection.onLinkChange((link) => links.push(link));
+
+  void connection.connect(profile);
+  await clock.waitForPromise(connection.connect(profile));
+
+  expect(links).toEqual(['idle', 'connecting', 'connected']);
+});
