@@ -58,6 +58,7 @@ export class DataSession implements RadioClient {
   /** While false, the CI-V stream sends idles and ignores commands. */
   isCivOpen = false;
   shouldIgnoreOpen = false;
+  audioPayloadSize?: number;
 
   private readonly resamplers: Resampler[];
   private readonly detach: () => void;
@@ -65,6 +66,7 @@ export class DataSession implements RadioClient {
   private audioStream?: ServerStream;
   private civSequence = 0;
   private audioSequence = 0;
+  private unsentAudio: Uint8Array = new Uint8Array(0);
 
   constructor(
     private readonly clock: Clock,
@@ -137,11 +139,14 @@ export class DataSession implements RadioClient {
     const resampled = this.resamplers.map((resampler, index) =>
       resampler.process(channels[index] ?? new Float32Array(channels[0].length)),
     );
-    const payload = encodeAudio(resampled, receiveFormat.encoding);
-    for (let offset = 0; offset < payload.length; offset += MAX_AUDIO_PAYLOAD_SIZE) {
-      const part = payload.subarray(offset, offset + MAX_AUDIO_PAYLOAD_SIZE);
-      this.audioStream.sendTracked(encodeAudioPacket(part, this.audioSequence++));
+    const frame = encodeAudio(resampled, receiveFormat.encoding);
+    let bytes = this.unsentAudio.length > 0 ? Uint8Array.of(...this.unsentAudio, ...frame) : frame;
+    while (bytes.length >= (this.audioPayloadSize ?? 1)) {
+      const payload = bytes.subarray(0, this.audioPayloadSize ?? MAX_AUDIO_PAYLOAD_SIZE);
+      this.audioStream.sendTracked(encodeAudioPacket(payload, this.audioSequence++));
+      bytes = bytes.subarray(payload.length);
     }
+    this.unsentAudio = bytes;
   }
 
   /** The streams fall silent, but answer pings until the client disconnects them. */

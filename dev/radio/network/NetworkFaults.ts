@@ -1,6 +1,6 @@
 export type StreamName = 'control' | 'civ' | 'audio';
 
-/** Misbehaviour that real radios have been seen to show. */
+/** Misbehaviour that real radios have been seen to show, and ways in which a model may differ. */
 export interface NetworkFaults {
   /**
    * What a new client gets while an earlier session of its own host holds the streams. An IC-7610
@@ -24,6 +24,9 @@ export interface NetworkFaults {
   holdOffMs: number;
   /** The sequence number at which the data streams start. */
   firstDataSequence: number;
+  streamsWithIdles: readonly StreamName[];
+  /** When set, audio is cut into payloads of this size, with no regard to frames. */
+  audioPayloadSize?: number;
 }
 
 export const NO_FAULTS: Readonly<NetworkFaults> = {
@@ -38,4 +41,5 @@ export const NO_FAULTS: Readonly<NetworkFaults> = {
   areDataPortsBlocked: false,
   holdOffMs: 0,
   firstDataSequence: 0,
+  streamsWithIdles: ['control', 'civ'],
 };

@@ -115,13 +115,12 @@ export class NetworkServer {
     const send: UdpSocket['send'] = (bytes, destination) => {
       if (!this.isLinkDown) socket.send(bytes, destination);
     };
-    const shouldSendIdles = name !== 'audio';
     const stream = new ServerStream({
       platform,
       socket: { send },
       source,
       clientId,
-      shouldSendIdles,
+      shouldSendIdles: faults.streamsWithIdles.includes(name),
     });
     streamsByClientId.set(clientId, stream);
     stream.onClose(() => streamsByClientId.delete(clientId));

@@ -155,6 +155,7 @@ export class SessionManager {
     const settings = decodeStreamSettings(request);
     const session = new DataSession(platform.clock, radio, model.civAddress, settings);
     session.shouldIgnoreOpen = faults.shouldIgnoreFirstOpen;
+    session.audioPayloadSize = faults.audioPayloadSize;
     this.grant = { login, session };
     login.hasHeldStreams = true;
     this.sendReply(stream, createStatus(request, RESULT.success, controlPort + 1, controlPort + 2));

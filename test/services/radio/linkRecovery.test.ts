@@ -1,7 +1,12 @@
 import { PHONE_HOST } from '../../../dev/simulation/createSimulatedPlatform';
-import { createConnectedStation, createTransmittingStation } from '../../../dev/simulation/station';
+import {
+  connectStation,
+  createConnectedStation,
+  createStation,
+  createTransmittingStation,
+} from '../../../dev/simulation/station';
 import { switchPhoneNetwork } from '../../../dev/simulation/switchPhoneNetwork';
-import { recordCommands } from '../../support/events';
+import { recordCommands, recordEvents } from '../../support/events';
 import { cutLink, waitForLink, waitForReconnection } from '../../support/link';
 
 describe('an outage', () => {
@@ -101,6 +106,17 @@ describe('a session', () => {
     applyFault(station.fakeRadio.network);
 
     expect(await waitForReconnection(station)).toBeLessThan(maxElapsedMs);
+  });
+
+  it('stays stable with a radio that sends no idles', async () => {
+    const station = await createStation();
+    station.fakeRadio.network.faults.streamsWithIdles = [];
+    await connectStation(station);
+    const states = recordEvents(station.connection.store.subscribe);
+
+    await station.clock.advanceTimeMs(8_000);
+
+    expect(states.filter(({ link, isUnstable }) => link !== 'connected' || isUnstable)).toEqual([]);
   });
 
   it('reopens a CI-V stream that has stopped answering, without a new login', async () => {

@@ -1,6 +1,15 @@
 import { type AudioFrame, TRANSMIT_SAMPLE_RATE_HZ } from '../RadioTransport';
-import { type AudioFormat, decodeAudio, encodeAudio, getFrameSize } from './audioCodec';
-import { decodeAudioPacket, encodeAudioPacket, MAX_AUDIO_PAYLOAD_SIZE } from './dataPackets';
+import {
+  type AudioFormat,
+  decodeAudio,
+  encodeAudio,
+  getFrameSize,
+  getSampleSize,
+} from './audioCodec';
+import { AudioReframer } from './AudioReframer';
+import { decodeAudioPacket, encodeAudioPacket } from './dataPackets';
+import { FragmentJoiner } from './FragmentJoiner';
+import { HEADER_SIZE } from './packets';
 import { PacketStream, type StreamContext } from './PacketStream';
 
 /** The radio's own jitter buffer. Above 500 ms a radio transmits no audio. */
@@ -15,16 +24,17 @@ const STREAM_OPTIONS = {
   shouldSendIdles: false,
   maxResendAgeMs: 2 * TRANSMIT_BUFFER_MS,
 };
-const FRAGMENT_CAPACITY = 256;
+const IDLE_PAYLOAD = new Uint8Array(0);
 
-/** The audio stream. It joins the packets of each frame, in whatever order they arrive. */
+/**
+ * The audio stream. With the usual packet layout, a frame never waits for an earlier one. Any other
+ * layout hides where a packet belongs, so from then on the packets are put in order and reframed.
+ */
 export class AudioChannel {
   readonly stream: PacketStream;
-  private readonly frameSize: number;
-  private readonly packetsPerFrame: number;
-  private readonly fragments: ({ packetIndex: number; payload: Uint8Array } | undefined)[] = [];
-  /** The index of some packet that starts a frame. */
-  private frameStartIndex?: number;
+  private readonly joiner: FragmentJoiner;
+  private reframer?: AudioReframer;
+  private nextFrameIndex = 0;
   private nextAudioSequence = 0;
 
   constructor(
@@ -32,13 +42,14 @@ export class AudioChannel {
     private readonly receiveFormat: AudioFormat,
     private readonly onFrame: (frame: AudioFrame) => void,
   ) {
-    this.frameSize = getFrameSize(receiveFormat);
-    this.packetsPerFrame = Math.ceil(this.frameSize / MAX_AUDIO_PAYLOAD_SIZE);
+    this.joiner = new FragmentJoiner(getFrameSize(receiveFormat), this.emitFrame);
     this.stream = new PacketStream(context, STREAM_OPTIONS);
-    this.stream.onData(({ datagram, index }) => {
-      const payload = decodeAudioPacket(datagram);
-      if (payload?.length === this.frameSize) this.emitFrame(index, payload);
-      else if (payload && this.packetsPerFrame > 1) this.addFragment(index, payload);
+    this.stream.onPacket(({ datagram, index }) => {
+      const payload = datagram.length === HEADER_SIZE ? IDLE_PAYLOAD : decodeAudioPacket(datagram);
+      // A partial sample would shift all later ones, which sounds as noise at full scale.
+      if (payload && payload.length % getSampleSize(receiveFormat) === 0) {
+        this.addPacket(index, payload);
+      }
     });
   }
 
@@ -47,36 +58,17 @@ export class AudioChannel {
     this.stream.sendTracked(encodeAudioPacket(payload, this.nextAudioSequence++));
   }
 
-  private addFragment(packetIndex: number, payload: Uint8Array): void {
-    const { packetsPerFrame } = this;
-    this.fragments[packetIndex % FRAGMENT_CAPACITY] = { packetIndex, payload };
-    // Only the last packet of a frame is shorter than the maximum.
-    if (payload.length < MAX_AUDIO_PAYLOAD_SIZE) {
-      this.frameStartIndex = (packetIndex + 1) % packetsPerFrame;
+  private addPacket(packetIndex: number, payload: Uint8Array): void {
+    if (!this.reframer && !this.joiner.matchesLayout(packetIndex, payload.length)) {
+      this.stream.enableOrdering();
+      this.reframer = new AudioReframer(this.receiveFormat, this.nextFrameIndex, this.emitFrame);
     }
-    if (this.frameStartIndex === undefined) return;
-
-    const frameIndex = Math.floor((packetIndex - this.frameStartIndex) / packetsPerFrame);
-    const framePayload = this.joinFragments(this.frameStartIndex + frameIndex * packetsPerFrame);
-    if (framePayload) this.emitFrame(frameIndex, framePayload);
+    (this.reframer ?? this.joiner).addPacket(packetIndex, payload);
   }
 
-  /** Returns undefined while a packet of the frame is missing. */
-  private joinFragments(firstPacketIndex: number): Uint8Array | undefined {
-    const payload = new Uint8Array(this.frameSize);
-    for (let offset = 0, packetIndex = firstPacketIndex; offset < payload.length; packetIndex++) {
-      const fragment = this.fragments[packetIndex % FRAGMENT_CAPACITY];
-      const size = Math.min(MAX_AUDIO_PAYLOAD_SIZE, payload.length - offset);
-      if (fragment?.packetIndex !== packetIndex || fragment.payload.length !== size)
-        return undefined;
-      payload.set(fragment.payload, offset);
-      offset += size;
-    }
-    return payload;
-  }
-
-  private emitFrame(index: number, payload: Uint8Array): void {
+  private readonly emitFrame = (index: number, payload: Uint8Array): void => {
     const { sampleRateHz } = this.receiveFormat;
+    this.nextFrameIndex = Math.max(this.nextFrameIndex, index + 1);
     this.onFrame({ index, sampleRateHz, channels: decodeAudio(payload, this.receiveFormat) });
-  }
+  };
 }

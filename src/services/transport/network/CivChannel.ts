@@ -39,7 +39,7 @@ export class CivChannel {
       this.recordFrame(frame);
       onFrame(frame);
     });
-    this.stream.onData(({ datagram }) => {
+    this.stream.onPacket(({ datagram }) => {
       const bytes = decodeCivData(datagram);
       if (bytes) splitter.addBytes(bytes);
     });

@@ -1,7 +1,7 @@
 import { createDataView } from '../../common/bytes';
 import { Emitter } from '../../common/Emitter';
 import type { CancelTimer } from '../../platform/Clock';
-import { ConnectionError, type RadioHolder } from '../RadioTransport';
+import { ConnectionError, type RadioHolder, UNSTABLE_SILENCE_MS } from '../RadioTransport';
 import {
   type Capabilities,
   type ControlMessage,
@@ -36,6 +36,7 @@ export const TOKEN_LIFETIME_MS = 90_000;
 export const RENEWAL_INTERVAL_MS = 20_000;
 const RENEWAL_RETRY_INTERVAL_MS = 3_000;
 const RENEWAL_CHECK_INTERVAL_MS = 250;
+const PROBE_SILENCE_MS = 3_000;
 const LOGOUT_TIMEOUT_MS = 600;
 
 export interface StreamPorts {
@@ -70,6 +71,8 @@ export class ControlSession {
   private grantedIdentity?: Uint8Array;
   private renewedAtMs = 0;
   private nextRenewalAtMs = 0;
+  /** When the oldest unanswered renewal was sent. */
+  private renewalSentAtMs?: number;
   private cancelRenewals?: CancelTimer;
 
   constructor(private readonly context: StreamContext) {
@@ -77,7 +80,7 @@ export class ControlSession {
     this.header = { innerSequence: 0, tokenRequestId, token: 0 };
     this.exchanges = new ExchangeRunner(context.clock);
     this.stream = new PacketStream(context, STREAM_OPTIONS);
-    this.stream.onData(({ datagram }) => {
+    this.stream.onPacket(({ datagram }) => {
       const message = decodeControlMessage(datagram);
       if (message) this.handleMessage(message);
     });
@@ -85,6 +88,13 @@ export class ControlSession {
 
   get isExpired(): boolean {
     return this.context.clock.getMonotonicMs() - this.renewedAtMs >= TOKEN_LIFETIME_MS;
+  }
+
+  /** A radio need not send idles here, as long as it answers pings and renewals. */
+  get silenceMs(): number {
+    const nowMs = this.context.clock.getMonotonicMs();
+    const isRenewalOverdue = nowMs - (this.renewalSentAtMs ?? nowMs) >= UNSTABLE_SILENCE_MS;
+    return this.stream.isReachable && !isRenewalOverdue ? 0 : this.stream.silenceMs;
   }
 
   async logIn(credentials: Credentials): Promise<Capabilities> {
@@ -197,6 +207,7 @@ export class ControlSession {
   private recordRenewal(radioIdentity: Uint8Array): void {
     this.renewedAtMs = this.context.clock.getMonotonicMs();
     this.nextRenewalAtMs = this.renewedAtMs + RENEWAL_INTERVAL_MS;
+    this.renewalSentAtMs = undefined;
     this.recordEmitter.emit({
       stream: this.stream.identity,
       header: { ...this.header },
@@ -206,10 +217,14 @@ export class ControlSession {
 
   private renewIfDue(): void {
     const nowMs = this.context.clock.getMonotonicMs();
-    if (this.stream.isSilent) {
+    const { isReachable, isSilent, silenceMs } = this.stream;
+    // Only a request tells a stalled stream from one that has no idles.
+    const shouldProbe = silenceMs >= PROBE_SILENCE_MS && this.renewalSentAtMs === undefined;
+    if (isSilent && !isReachable) {
       // Renewing as soon as the radio is heard again tells whether the session has survived.
       this.nextRenewalAtMs = nowMs;
-    } else if (nowMs >= this.nextRenewalAtMs) {
+    } else if (shouldProbe || nowMs >= this.nextRenewalAtMs) {
+      this.renewalSentAtMs ??= nowMs;
       this.nextRenewalAtMs = nowMs + RENEWAL_RETRY_INTERVAL_MS;
       this.sendTokenPacket(REQUEST_TYPE.tokenRenewal);
     }

@@ -55,7 +55,7 @@ export class NetworkSession {
 
   get silenceMs(): number {
     if (this.hasEnded) return Infinity;
-    return Math.max(this.control.stream.silenceMs, this.civ.silenceMs, this.audio.stream.silenceMs);
+    return Math.max(this.control.silenceMs, this.civ.silenceMs, this.audio.stream.silenceMs);
   }
 
   /** Rejects with ConnectionError. */

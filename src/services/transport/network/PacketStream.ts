@@ -56,11 +56,11 @@ export interface StreamIdentity {
 
 /** One of the three UDP streams: its socket, handshake, keep-alive and retransmission. */
 export class PacketStream {
-  private readonly dataEmitter = new Emitter<{ datagram: Uint8Array; index: number }>();
+  private readonly packetEmitter = new Emitter<{ datagram: Uint8Array; index: number }>();
   private readonly disconnectEmitter = new Emitter();
   private readonly handshakeEmitter = new Emitter<PacketHeader>();
-  /** Delivers each data packet once. */
-  readonly onData = this.dataEmitter.subscribe;
+  /** Delivers each tracked packet once, idles included. */
+  readonly onPacket = this.packetEmitter.subscribe;
   readonly onDisconnect = this.disconnectEmitter.subscribe;
 
   private readonly history: SendHistory;
@@ -97,9 +97,7 @@ export class PacketStream {
       // The minimum, because a ping that a stall held up says nothing about the next request.
       getRoundTripMs: () => Math.min(this.roundTripMs ?? 0, ...this.roundTripsMs),
       requestRetransmit: (sequence) => this.sendPacket(PACKET_TYPE.retransmitRequest, sequence),
-      deliverPacket: (datagram, index) => {
-        if (datagram.length > HEADER_SIZE) this.dataEmitter.emit({ datagram, index });
-      },
+      deliverPacket: (datagram, index) => this.packetEmitter.emit({ datagram, index }),
     });
   }
 
@@ -163,6 +161,10 @@ export class PacketStream {
     this.remoteId = identity.remoteId;
     this.nextSequence = identity.nextSequence;
     this.startKeepAlive();
+  }
+
+  enableOrdering(): void {
+    this.receiveWindow.enableOrdering();
   }
 
   /** Numbers and sends datagram, and keeps it for retransmission. Does nothing unless ready. */

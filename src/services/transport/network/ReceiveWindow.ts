@@ -39,8 +39,11 @@ export class ReceiveWindow {
   private readonly missingPackets = new Map<number, MissingPacket>();
   private readonly heldPackets = new Map<number, Uint8Array>();
   private nextOrderedIndex = 0;
+  private isOrdered: boolean;
 
-  constructor(private readonly dependencies: ReceiveWindowDependencies) {}
+  constructor(private readonly dependencies: ReceiveWindowDependencies) {
+    this.isOrdered = dependencies.isOrdered;
+  }
 
   addPacket(sequence: number, datagram: Uint8Array): void {
     const { firstSequence = sequence, traffic } = this.dependencies;
@@ -65,6 +68,13 @@ export class ReceiveWindow {
     this.endIndex = index + 1;
     this.endSequence = wrapSequence(sequence + 1);
     this.acceptPacket(datagram, index);
+  }
+
+  /** Gives up the packets that are missing now, and delivers all later ones in order. */
+  enableOrdering(): void {
+    this.clear();
+    this.isOrdered = true;
+    this.nextOrderedIndex = this.endIndex;
   }
 
   clear(): void {
@@ -110,7 +120,7 @@ export class ReceiveWindow {
   }
 
   private acceptPacket(datagram: Uint8Array, index: number): void {
-    if (!this.dependencies.isOrdered) return this.dependencies.deliverPacket(datagram, index);
+    if (!this.isOrdered) return this.dependencies.deliverPacket(datagram, index);
     this.heldPackets.set(index, datagram);
     this.deliverHeldPackets();
   }

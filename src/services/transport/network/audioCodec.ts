@@ -18,9 +18,14 @@ export const CODEC_IDS = {
 
 const BYTES_PER_SAMPLE = { mulaw: 1, pcm16: 2 } as const;
 
+/** Returns the number of bytes in one sample of every channel. */
+export function getSampleSize({ encoding, channelCount }: AudioFormat): number {
+  return BYTES_PER_SAMPLE[encoding] * channelCount;
+}
+
 /** Returns the number of bytes in one frame. */
-export function getFrameSize({ encoding, channelCount, sampleRateHz }: AudioFormat): number {
-  return (BYTES_PER_SAMPLE[encoding] * channelCount * sampleRateHz * AUDIO_FRAME_MS) / 1000;
+export function getFrameSize(format: AudioFormat): number {
+  return (getSampleSize(format) * format.sampleRateHz * AUDIO_FRAME_MS) / 1000;
 }
 
 /** Splits interleaved samples into one array per channel. payload holds whole samples. */

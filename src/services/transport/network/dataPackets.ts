@@ -47,9 +47,9 @@ export function decodeCivData(datagram: Uint8Array): Uint8Array | undefined {
   return createDataView(datagram).getUint16(0x11, true) === payload.length ? payload : undefined;
 }
 
-/** Returns the encoded samples, or undefined when the declared and actual lengths differ. */
+/** Returns the encoded samples, or undefined when there are fewer than the packet declares. */
 export function decodeAudioPacket(datagram: Uint8Array): Uint8Array | undefined {
   if (datagram.length <= AUDIO_PAYLOAD_OFFSET) return undefined;
   const payload = datagram.subarray(AUDIO_PAYLOAD_OFFSET);
-  return createDataView(datagram).getUint16(0x16) === payload.length ? payload : undefined;
+  return createDataView(datagram).getUint16(0x16) <= payload.length ? payload : undefined;
 }
