@@ -3,8 +3,11 @@ import { DeadlineClock } from '../../src/services/scheduling/DeadlineClock';
 const DEFAULT_START_EPOCH_MS = Date.UTC(2027, 0, 8, 14, 32);
 const DEFAULT_WAIT_TIMEOUT_MS = 600_000;
 
+// Both run after every pending promise callback. nextTick skips the event loop, but Hermes lacks it.
+const scheduleAfterPromises = globalThis.process?.nextTick ?? setImmediate;
+
 function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
+  return new Promise((resolve) => scheduleAfterPromises(resolve));
 }
 
 /** A Clock whose time moves only on request. Pending promises settle between timers. */
