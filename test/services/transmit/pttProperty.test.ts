@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { NETWORK_PROFILES } from '../../../dev/simulation/MemoryNetwork';
 import { createConnectedStation } from '../../../dev/simulation/station';
 import { COMMAND } from '../../../src/services/civ/commands';
-import { recordEvents } from '../../support/events';
 
 const SEQUENCE_COUNT = Number(process.env.PTT_SEQUENCE_COUNT ?? 200);
 /** A stale session blocks a new one for up to 90 s, and the backoff adds 16 s. */
@@ -69,6 +68,21 @@ const stepArbitrary = fc.record({
   ),
 });
 
+function isAwaitingRelease({ transmit, recovery, profile }) {
+  return !transmit.store.getState().owner && recovery.getRecord(profile.id).isReleasePending;
+}
+
+/** Records each time at which the radio is keyed with no owner and no release awaited. */
+function recordStuckTimes(station) {
+  const { clock, fakeRadio, transmit } = station;
+  const timesMs = [];
+  clock.setInterval(() => {
+    const isAccountedFor = transmit.store.getState().owner || isAwaitingRelease(station);
+    if (fakeRadio.isTransmitting && !isAccountedFor) timesMs.push(clock.getMonotonicMs());
+  }, 20);
+  return timesMs;
+}
+
 async function restoreLink({ platform, connection, profile, clock }) {
   Object.assign(platform.network, { profile: NETWORK_PROFILES.lan, shouldDrop: undefined });
   await clock.waitUntil(() => {
@@ -85,26 +99,20 @@ it(
     const sequenceArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 20, size: 'max' });
     const property = fc.asyncProperty(fc.nat(), sequenceArbitrary, async (seed, steps) => {
       const station = await createConnectedStation({ seed });
-      const { civ, clock, fakeRadio, transmit } = station;
+      const { civ, clock } = station;
       // Sweeps have no part in keying, and they slow the test down.
       void civ.write(COMMAND.scopeOutputOff);
+      const stuckTimesMs = recordStuckTimes(station);
+
       for (const { action, delayMs } of steps) {
         ACTIONS[action.name](station, action.argument);
         await clock.advanceTimeMs(delayMs);
       }
-
       await restoreLink(station);
-      await clock.waitUntil(
-        () => ['idle', 'transmitting'].includes(transmit.store.getState().phase),
-        RELEASE_TIMEOUT_MS,
-      );
-      const isStuckSamples = recordEvents(
-        (listener) => clock.setInterval(listener, 20),
-        () => fakeRadio.isTransmitting && transmit.store.getState().owner === undefined,
-      );
+      await clock.waitUntil(() => !isAwaitingRelease(station), RELEASE_TIMEOUT_MS);
       await clock.advanceTimeMs(OBSERVATION_MS);
 
-      expect(isStuckSamples).not.toContain(true);
+      expect(stuckTimesMs).toEqual([]);
     });
     await fc.assert(property, { seed: 1, numRuns: SEQUENCE_COUNT, endOnFailure: true });
   },
