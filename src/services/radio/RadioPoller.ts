@@ -42,6 +42,7 @@ export class RadioPoller {
       this.loopId++;
       this.cancelDelay?.();
       this.lastPolledAtMs.clear();
+      this.failedNames.clear();
       if (link === 'connected') void this.pollDueParameters(this.loopId);
       else this.resetMeters([...TRANSMIT_METERS, 'signalDb', 'supplyVolts']);
     });
@@ -97,12 +98,14 @@ export class RadioPoller {
 
   private async pollParameter(name: ParameterName): Promise<void> {
     const { frequencyHz, isTransmitting } = this.parameters.store.getState();
+    const isFirstAttempt = !this.lastPolledAtMs.has(name) && !this.failedNames.has(name);
     this.lastPolledAtMs.set(name, this.clock.getMonotonicMs());
     // The SWR must not wait for a dragged slider, nor the first frequency for the scope's set-up.
     const isUrgent = isTransmitting || frequencyHz === 0;
     const value = await this.parameters.read(name, { isPoll: !isUrgent });
     if (value === undefined) this.failedNames.add(name);
     else this.failedNames.delete(name);
+    if (value === undefined && isFirstAttempt) this.invalidate([name]);
   }
 
   private findNextBatch(previousNames: readonly ParameterName[]): ParameterName[] {

@@ -1,6 +1,7 @@
 import { createToneSignal } from '../../../dev/radio/band/BandSignal';
 import { NETWORK_PROFILES } from '../../../dev/simulation/MemoryNetwork';
 import {
+  connectStation,
   createConnectedStation,
   createStation,
   createTransmittingStation,
@@ -26,6 +27,15 @@ it('reads the value of every tile within a second of connecting over LTE', async
       'tunerState',
     ]),
   );
+});
+
+it('repeats a refused first read without waiting for its interval', async () => {
+  const station = await createStation({ model: 'IC-7610' });
+  station.fakeRadio.rig.hasReceiverPrefix = false;
+
+  await connectStation(station);
+
+  expect(station.parameters.capabilities.getState().knownNames).toContain('squelchPercent');
 });
 
 it('reads the SWR at least twice a second while transmitting over LTE', async () => {
