@@ -3,7 +3,7 @@ import { Grid, Tile } from '../../../components';
 import { formatPercent } from '../../components/formatControls';
 import { DUPLEX_OPTIONS } from '../../components/repeaterFields';
 import { useHasTransmitter } from '../../hooks/useConnection';
-import { useHasParameter, useRadioState } from '../../hooks/useRadioState';
+import { useHasParameter, useParameterText, useRadioState } from '../../hooks/useRadioState';
 import type { RadioState } from '../../services/radio/RadioState';
 import { AudioTile } from './AudioTile';
 import { type MorePage, MoreSheet } from './MoreSheet';
@@ -30,9 +30,10 @@ export function ControlTiles(): ReactNode {
   const [morePage, setMorePage] = useState<MorePage>();
   const hasTransmitter = useHasTransmitter();
   const hasTuner = useHasParameter('tunerState');
-  const rfGainPercent = useRadioState((state) => state.rfGainPercent);
-  const duplex = useRadioState((state) =>
-    DUPLEX_OPTIONS.find(({ value }) => value === state.duplex),
+  const rfGainText = useParameterText('rfGainPercent', formatPercent);
+  const duplexText = useParameterText(
+    'duplex',
+    (duplex) => DUPLEX_OPTIONS.find(({ value }) => value === duplex)?.label ?? '',
   );
   const summary = useRadioState(summarizeActiveControls);
   return (
@@ -44,21 +45,13 @@ export function ControlTiles(): ReactNode {
         {hasTransmitter ? (
           <PowerTile />
         ) : (
-          <Tile
-            label="RF gain"
-            value={formatPercent(rfGainPercent)}
-            onPress={() => setMorePage('RF')}
-          />
+          <Tile label="RF gain" value={rfGainText} onPress={() => setMorePage('RF')} />
         )}
         <AudioTile />
         <SquelchTile />
         {hasTuner && <TunerTile />}
         {hasTransmitter && !hasTuner && (
-          <Tile
-            label="Repeater"
-            value={duplex?.label ?? ''}
-            onPress={() => setMorePage('Repeater')}
-          />
+          <Tile label="Repeater" value={duplexText} onPress={() => setMorePage('Repeater')} />
         )}
         {!hasTransmitter && <AntennaTile />}
         <Tile label="More" value={summary} onPress={() => setMorePage('Noise')} />

@@ -33,7 +33,7 @@ export function ModeTile(): ReactNode {
   const hasDataMode = useHasTransmitter() && !isSatelliteMode;
   const options = (useRadioModel()?.modes ?? []).map((name) => ({ value: name, label: name }));
   return (
-    <SheetTile label="Mode" value={formatMode(mode)}>
+    <SheetTile label="Mode" value={useParameterText('mode', formatMode)}>
       <OptionGrid
         label="Mode"
         columnCount={4}
@@ -59,8 +59,12 @@ export function FilterTile(): ReactNode {
   const { name, filterNumber } = useRadioState((state) => state.mode);
   const widthsHz = getFilterWidthsHz(name);
   const widthHz = useFilterWidthHz();
+  // The radio does not report a fixed width.
+  const widthText = useParameterText(widthsHz.length > 0 ? 'filterWidthIndex' : 'mode', () =>
+    formatHertz(widthHz),
+  );
   return (
-    <SheetTile label={`Filter ${filterNumber}`} sheetTitle="Filter" value={formatHertz(widthHz)}>
+    <SheetTile label={`Filter ${filterNumber}`} sheetTitle="Filter" value={widthText}>
       <SegmentedControl
         label="Filter"
         options={FILTER_OPTIONS}
@@ -73,7 +77,7 @@ export function FilterTile(): ReactNode {
             label={`Width of FIL${filterNumber}`}
             maximum={widthsHz.length - 1}
             value={widthsHz.indexOf(widthHz)}
-            valueText={formatHertz(widthHz)}
+            valueText={widthText}
             onChange={(widthIndex) => void parameters.write('filterWidthIndex', widthIndex)}
           />
           <PassbandTuning />
@@ -169,8 +173,9 @@ export function AntennaTile(): ReactNode {
     value,
     label: name,
   }));
+  const antennaText = useParameterText('antennaIndex', (index) => options[index]?.label ?? '');
   return (
-    <SheetTile label="Antenna" value={options[antennaIndex]?.label ?? ''}>
+    <SheetTile label="Antenna" value={antennaText}>
       <SegmentedControl
         label="Antenna"
         options={options}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING, Tag, Touchable, useToast } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Row, SPACING, Tag, Touchable, useToast } from '../../../components';
 import { formatHertz } from '../../components/format';
 import { formatShift, formatTone } from '../../components/formatControls';
 import { useRadioState } from '../../hooks/useRadioState';
@@ -59,12 +59,8 @@ export function Indicators(): ReactNode {
     },
   ];
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}
-      >
+    <>
+      <Row gap="xs" isWrapping style={styles.row}>
         {indicators.map(
           ({ text, hint, onPress }, index) =>
             text && (
@@ -80,13 +76,13 @@ export function Indicators(): ReactNode {
               </Touchable>
             ),
         )}
-      </ScrollView>
+      </Row>
       {page && <MoreSheet initialPage={page} onClose={() => setPage(undefined)} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  row: { rowGap: 0, paddingHorizontal: SPACING.lg },
   indicator: { paddingBottom: SPACING.sm },
 });

@@ -28,6 +28,7 @@ import {
 import { DualWatchControls } from '../controls/DualWatchControls';
 import { ParameterSwitch } from '../controls/parameterControls';
 import { SecondaryVfoTuner } from '../controls/SecondaryVfoTuner';
+import { useHasLargeText } from '../controls/useHasLargeText';
 
 /** VFO B with the swap, copy and dual watch chips, and a separate Sub receiver while it is on. */
 export function VfoBRow(): ReactNode {
@@ -130,6 +131,8 @@ function SecondaryVfoRow({
 function DualWatchChip(): ReactNode {
   const showToast = useToast();
   const [isDualWatch, setIsDualWatch] = useParameter('isDualWatch');
+  // With large text, a 23 cm frequency fits only beside the bare icon.
+  const text = useHasLargeText() ? '' : 'Dual';
   const reason = `The ${useRadioModel()?.name} has one receiver, so it can’t play two frequencies at once.`;
   if (!useHasParameter('isDualWatch')) {
     // It looks disabled but takes a tap, in order to say why.
@@ -137,7 +140,7 @@ function DualWatchChip(): ReactNode {
       <Chip
         label="Dual watch, unavailable"
         accessibilityHint={reason}
-        text="Dual"
+        text={text}
         icon={Headphones}
         onPress={() => showToast(reason, 'info')}
         style={styles.unavailable}
@@ -149,7 +152,7 @@ function DualWatchChip(): ReactNode {
       role="switch"
       label="Dual watch"
       aria-checked={isDualWatch}
-      text="Dual"
+      text={text}
       icon={Headphones}
       isSelected={isDualWatch}
       color={isDualWatch ? 'info' : 'text'}
