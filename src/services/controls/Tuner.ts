@@ -3,10 +3,16 @@ import { Emitter } from '../common/Emitter';
 import { watchStore } from '../common/stores';
 import type { CoreServices } from '../createCoreServices';
 import type { CancelTimer } from '../platform/Clock';
-import type { RefusalReason } from '../transmit/transmitTypes';
+import type { RefusalReason, ReleaseReason } from '../transmit/transmitTypes';
 
 export const TUNER_TIMEOUT_MS = 30_000;
 const ABORT_INTERVAL_MS = 250;
+/** The cycle has ended or was never requested, so an abort would only switch the tuner off. */
+const REASONS_WITHOUT_ABORT: readonly ReleaseReason[] = [
+  'completed',
+  'setupFailed',
+  'storageFailed',
+];
 
 type TunerDependencies = Pick<
   CoreServices,
@@ -47,7 +53,7 @@ export class Tuner {
       keyCommand: COMMAND.tunerStart,
       timeoutMs: TUNER_TIMEOUT_MS,
       onKeyed: () => parameters.applyReportedValue('tunerState', 'tuning'),
-      onRelease: (reason) => reason !== 'completed' && this.startAbort(),
+      onRelease: (reason) => !REASONS_WITHOUT_ABORT.includes(reason) && this.startAbort(),
     });
   }
 
