@@ -1,4 +1,5 @@
 import { expect, test } from './previewTest';
+import { connectCluster } from './spotSteps';
 
 const getRadioFrequencyHz = (page) =>
   page.evaluate(() => window.preview.fakeRadios['IC-705'].rig.selectedVfo.frequencyHz);
@@ -45,6 +46,17 @@ test('dragging the dial to the left tunes up', async ({ page }) => {
   await dragLeft(page, page.getByRole('slider', { name: 'Tuning dial' }), 80);
 
   await expect.poll(() => getRadioFrequencyHz(page)).toBeGreaterThan(14_225_500);
+});
+
+test('the tuning lock ignores a tap on a spot label', async ({ app, page }) => {
+  await connectCluster({ app, page });
+  await app.openTab('Radio');
+  await page.evaluate(() => window.preview.services.tuning.preferences.update({ isLocked: true }));
+
+  await app.pressButton('Tune to V K 6 X L C');
+
+  await expect(page.getByText('Tuning is locked')).toBeVisible();
+  await expect(app.getFrequency()).toContainText('14.225.000');
 });
 
 test('a mode change on the radio’s panel appears in the app', async ({ app, page }) => {

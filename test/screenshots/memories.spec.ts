@@ -21,7 +21,7 @@ test('memories', async ({ app, capture }) => {
   await importMemoryFile(
     app,
     'holiday.csv',
-    'Location,Name,Frequency,Mode\n0,Harbour approach control,156.6,FM\n1,Calling,145.5,FM\n2,Hotspot,438.8,DMR',
+    'Location,Name,Frequency,Mode,Duplex\n0,Harbour approach control,156.6,FM,off\n1,Calling,145.5,FM\n2,Hotspot,438.8,DMR',
   );
   await capture('memories-import-summary');
 });

@@ -61,6 +61,7 @@ function ImportSummary({
   renumberedCount,
 }: MemoryImport): ReactNode {
   const groups = [...new Set(records.map(({ group }) => group))];
+  const receiveOnlyCount = records.filter(({ isReceiveOnly }) => isReceiveOnly).length;
   return (
     <>
       <Grid columnCount={3}>
@@ -82,6 +83,11 @@ function ImportSummary({
                 : `Added to ${groups.length} groups.`
             }
           />
+          {receiveOnlyCount > 0 && (
+            <Notice
+              text={`${formatCount(receiveOnlyCount, 'channel')} marked receive only, as in the file.`}
+            />
+          )}
           {shortenedNameCount > 0 && (
             <Notice
               text={`${formatCount(shortenedNameCount, 'name')} shortened to ${MAX_NAME_LENGTH} characters.`}

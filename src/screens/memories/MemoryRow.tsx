@@ -28,7 +28,12 @@ function describeSettings(channel: MemoryChannel, isCompatible: boolean): string
   const mode = formatMode({ name: channel.mode, isData: channel.isData });
   if (!isCompatible) return `${mode} · Not on this radio`;
   const shiftHz = getDuplexShiftHz(channel.duplex, channel.offsetHz);
-  return [mode, shiftHz !== 0 && formatShift(shiftHz), formatTone(channel)]
+  return [
+    mode,
+    shiftHz !== 0 && formatShift(shiftHz),
+    formatTone(channel),
+    channel.isReceiveOnly && 'Receive only',
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -81,6 +81,7 @@ export function TuningSection({ form: { control } }: SectionProps): ReactNode {
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: isData } = useController({ control, name: 'isData' });
   const { field: filter } = useController({ control, name: 'filterNumber' });
+  const { field: isReceiveOnly } = useController({ control, name: 'isReceiveOnly' });
   return (
     <Section title="Tuning">
       <FormField
@@ -108,6 +109,12 @@ export function TuningSection({ form: { control } }: SectionProps): ReactNode {
         {isDataCapableMode(mode.value) && (
           <SwitchRow label="Data mode" isOn={isData.value} onChange={isData.onChange} />
         )}
+        <SwitchRow
+          label="Receive only"
+          description="Blocks transmit after you recall it"
+          isOn={isReceiveOnly.value}
+          onChange={isReceiveOnly.onChange}
+        />
       </ListCard>
     </Section>
   );

@@ -14,14 +14,15 @@ export class MemoryError extends CodedError<'slotTaken' | 'groupExists' | 'memor
 export class Memories {
   private openedStore?: PersistentStore<readonly MemoryChannel[]>;
 
-  constructor(private readonly dependencies: Pick<CoreServices, 'platform' | 'storage'>) {}
+  constructor(
+    private readonly dependencies: Pick<CoreServices, 'connection' | 'platform' | 'storage'>,
+  ) {
+    // Loading a long list holds the thread, so it happens before any audio plays.
+    dependencies.connection.onLinkChange((link) => link === 'connecting' && this.openStore());
+  }
 
   get store(): PersistentStore<readonly MemoryChannel[]> {
-    this.openedStore ??= this.dependencies.storage.openList({
-      key: 'memories',
-      recordSchema: memoryChannelSchema,
-    });
-    return this.openedStore;
+    return this.openStore();
   }
 
   findChannelAt({ group, number }: Slot): MemoryChannel | undefined {
@@ -91,5 +92,13 @@ export class Memories {
 
   deleteAllChannels(): void {
     this.store.save([]);
+  }
+
+  private openStore(): PersistentStore<readonly MemoryChannel[]> {
+    this.openedStore ??= this.dependencies.storage.openList({
+      key: 'memories',
+      recordSchema: memoryChannelSchema,
+    });
+    return this.openedStore;
   }
 }

@@ -23,6 +23,8 @@ export const memoryChannelSchema = z.object({
   filterNumber: z.int().min(1).max(3).optional(),
   duplex: z.enum(DUPLEX_DIRECTIONS),
   offsetHz: z.int().nonnegative(),
+  /** PTT is refused while VFO A stays on the recalled channel. */
+  isReceiveOnly: z.literal(true).optional(),
   toneMode: z.enum(TONE_MODES),
   toneHz: z.number().optional(),
   dtcs: z.object({ code: z.int(), polarity: z.enum(DTCS_POLARITIES) }).optional(),

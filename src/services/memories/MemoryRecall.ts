@@ -1,3 +1,4 @@
+import { watchStore } from '../common/stores';
 import { createDuplexSetting, getShiftHz, type Repeater } from '../controls/Repeater';
 import { getToneSetting, normalizeToneSetting } from '../controls/tones';
 import type { CoreServices } from '../createCoreServices';
@@ -18,13 +19,27 @@ export function findIncompatibility(
   return model.modes.includes(channel.mode) ? undefined : 'modeUnavailable';
 }
 
-interface RecallDependencies extends Pick<CoreServices, 'connection' | 'parameters' | 'tuning'> {
+interface RecallDependencies extends Pick<
+  CoreServices,
+  'connection' | 'parameters' | 'transmit' | 'tuning'
+> {
   repeater: Repeater;
 }
 
 /** Copies between a channel and VFO A. */
 export class MemoryRecall {
-  constructor(private readonly dependencies: RecallDependencies) {}
+  /** True from the recall of a receive-only channel until VFO A leaves its frequency. */
+  private isReceiveOnly = false;
+
+  constructor(private readonly dependencies: RecallDependencies) {
+    const { parameters, transmit } = dependencies;
+    transmit.addRefusalCheck(() => (this.isReceiveOnly ? 'receiveOnlyMemory' : undefined));
+    watchStore(
+      parameters.store,
+      (state) => state.frequencyHz,
+      () => (this.isReceiveOnly = false),
+    );
+  }
 
   createDraftFromVfo(slot: Slot): ChannelDraft {
     const state = this.dependencies.parameters.store.getState();
@@ -51,11 +66,15 @@ export class MemoryRecall {
     // A receiver needs neither the shift nor a tone that is only transmitted.
     const shiftHz = model.transmitter ? getDuplexShiftHz(channel.duplex, channel.offsetHz) : 0;
     const isToneUnused = !model.transmitter && channel.toneMode === 'tone';
-    const [isTuned, isShiftSet, isToneSet] = await Promise.all([
-      tuning.tuneTo(channel.freqHz, channel.mode, channel.isData, channel.filterNumber),
+    const writes = Promise.all([
+      tuning.tuneTo(channel.freqHz, channel.mode, channel.isData, {
+        filterNumber: channel.filterNumber,
+      }),
       repeater.setShift(shiftHz),
       repeater.setTone(isToneUnused ? { toneMode: 'off' } : channel),
     ]);
+    this.isReceiveOnly = channel.isReceiveOnly ?? false;
+    const [isTuned, isShiftSet, isToneSet] = await writes;
     if (!isTuned) return 'notTuned';
     if (!isShiftSet) return 'shiftNotSet';
     return isToneSet ? undefined : 'toneNotSet';

@@ -35,6 +35,7 @@ const fieldsSchema = memoryChannelSchema.pick({ mode: true, isData: true, duplex
     ),
   /** 0 keeps the radio's filter. */
   filterNumber: z.int(),
+  isReceiveOnly: z.boolean(),
   offset: z.string(),
   tone: z.custom<Required<ToneSetting>>(),
 });
@@ -48,6 +49,7 @@ function createDraft({ frequency, number, offset, tone, ...form }: ChannelForm):
     freqHz: parseFrequencyHz(frequency) ?? 0,
     isData: form.isData && isDataCapableMode(form.mode),
     filterNumber: form.filterNumber || undefined,
+    isReceiveOnly: form.isReceiveOnly || undefined,
     offsetHz: form.duplex === 'simplex' ? 0 : (parseFrequencyHz(offset) ?? NaN),
     ...normalizeToneSetting(tone),
   };
@@ -100,6 +102,7 @@ export function createChannelForm(channel: ChannelDraft): ChannelForm {
     mode,
     isData,
     filterNumber,
+    isReceiveOnly: channel.isReceiveOnly ?? false,
     duplex,
     offset: duplex === 'simplex' ? '' : formatMegahertz(channel.offsetHz),
     tone: { toneMode, toneHz, dtcs },

@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const DUPLEX_TEXTS = { simplex: 'OFF', minus: 'DUP-', plus: 'DUP+' };
 
-/** The headers are Icom's. */
+/** The headers are Icom's, except the last. */
 const COLUMNS: Record<string, (channel: MemoryChannel) => string | number | undefined> = {
   'CH No': ({ number }) => number,
   'Group Name': ({ group }) => group,
@@ -24,6 +24,7 @@ const COLUMNS: Record<string, (channel: MemoryChannel) => string | number | unde
   'Repeater Tone': ({ toneHz }) => toneHz && `${toneHz.toFixed(1)}Hz`,
   'DTCS Code': ({ dtcs }) => dtcs && formatDtcsCode(dtcs.code),
   'DTCS Polarity': ({ dtcs }) => dtcs?.polarity,
+  'Receive Only': ({ isReceiveOnly }) => (isReceiveOnly ? 'ON' : 'OFF'),
 };
 
 /** Removes the apostrophe that the export puts before text which a spreadsheet would evaluate. */

@@ -107,6 +107,7 @@ function getContentKey(channel: ChannelDraft): string {
     toneHz,
     dtcs?.code,
     dtcs?.polarity,
+    channel.isReceiveOnly,
     name,
   ].join();
 }

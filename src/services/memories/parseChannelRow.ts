@@ -18,7 +18,9 @@ export const COLUMN_HEADERS = {
   number: ['chno', 'location', 'number'],
   name: ['name'],
   frequency: ['frequency', 'frequency(mhz)'],
-  duplex: ['dup', 'duplex'],
+  duplex: ['dup'],
+  chirpDuplex: ['duplex'],
+  receiveOnly: ['receiveonly'],
   offset: ['offset', 'offset(mhz)'],
   split: ['split'],
   splitFrequency: ['frequency(2)'],
@@ -119,16 +121,24 @@ function parseSplit(text: string, freqHz: number): DuplexSetting | RowProblem {
 }
 
 function parseDuplex(getCell: GetCell, freqHz: number): DuplexSetting | RowProblem {
-  const text = getCell('duplex').toUpperCase();
+  const duplexCell = getCell('duplex') || getCell('chirpDuplex');
+  const text = duplexCell.toUpperCase();
   if (text === 'SPLIT') return parseSplit(getCell('offset'), freqHz);
   if (getCell('split').toUpperCase() === 'ON') return parseSplit(getCell('splitFrequency'), freqHz);
   const duplex = DUPLEXES.get(text);
-  if (!duplex) return { reason: 'unknownDuplex', value: getCell('duplex') };
+  if (!duplex) return { reason: 'unknownDuplex', value: duplexCell };
   if (duplex === 'simplex') return { duplex, offsetHz: 0 };
   const offsetHz = parseMegahertz(getCell('offset')) ?? Infinity;
   return containsFrequency(CHANNEL_RANGE, freqHz + getDuplexShiftHz(duplex, offsetHz))
     ? { duplex, offsetHz }
     : { reason: 'invalidOffset', value: getCell('offset') };
+}
+
+/** "Off" forbids transmitting in CHIRP's Duplex column, but means simplex in Icom's Dup column. */
+function isReceiveOnlyRow(getCell: GetCell): boolean {
+  return (
+    getCell('chirpDuplex').toUpperCase() === 'OFF' || getCell('receiveOnly').toUpperCase() === 'ON'
+  );
 }
 
 function parseTone(getCell: GetCell): ToneSetting | RowProblem {
@@ -165,5 +175,12 @@ export function parseChannelRow(getCell: GetCell): ChannelSettings | RowProblem 
   const duplex = parseDuplex(getCell, freqHz);
   if ('reason' in duplex) return duplex;
   const tone = parseTone(getCell);
-  return 'reason' in tone ? tone : { freqHz, ...mode, ...duplex, ...tone };
+  if ('reason' in tone) return tone;
+  return {
+    freqHz,
+    ...mode,
+    ...duplex,
+    ...tone,
+    isReceiveOnly: isReceiveOnlyRow(getCell) || undefined,
+  };
 }

@@ -144,7 +144,7 @@ export class Tuning {
     frequencyHz: number,
     mode: RadioMode,
     isData = false,
-    filterNumber?: number,
+    { filterNumber, shouldKeepDuplex }: { filterNumber?: number; shouldKeepDuplex?: boolean } = {},
   ): Promise<boolean> {
     const { connection, parameters, transmit } = this.dependencies;
     transmit.stop('retuned');
@@ -160,7 +160,7 @@ export class Tuning {
     ];
     // The split or duplex of the previous signal would put the reply on another frequency.
     if (state.isSplit && !state.isSatelliteMode) writes.push(parameters.write('isSplit', false));
-    if (state.duplex !== 'simplex' && !isRepeaterMode(mode)) {
+    if (state.duplex !== 'simplex' && !shouldKeepDuplex) {
       writes.push(parameters.write('duplex', 'simplex'));
     }
     return Promise.all(writes).then((results) => results.every(Boolean));
@@ -171,7 +171,11 @@ export class Tuning {
     const { model } = this.dependencies.connection;
     if (!model) return;
     const { frequencyHz, mode } = this.bandStack.getEntry(band, model, region);
-    void this.tuneTo(frequencyHz, mode.name, mode.isData, mode.filterNumber);
+    void this.tuneTo(frequencyHz, mode.name, mode.isData, {
+      filterNumber: mode.filterNumber,
+      // The radio keeps the duplex of each band.
+      shouldKeepDuplex: isRepeaterMode(mode.name),
+    });
   }
 
   /** Unless locked, selects the next band above or below, wrapping around. */

@@ -44,6 +44,17 @@ it.each([{ isSplit: true }, { frequencyHz: 145_650_000, duplex: 'minus' }])(
   },
 );
 
+it('transmits simplex on an FM signal that it tunes to from a repeater', async () => {
+  const { clock, fakeRadio, tuning } = await createStationWith({
+    frequencyHz: 145_650_000,
+    duplex: 'minus',
+  });
+
+  await clock.waitForPromise(tuning.tuneTo(145_500_000, 'FM'));
+
+  expect(fakeRadio.rig.transmitFrequencyHz).toBe(145_500_000);
+});
+
 it('starts a quick split above VFO A, in its mode', async () => {
   const { clock, fakeRadio, secondaryVfos } = await createConnectedStation();
 

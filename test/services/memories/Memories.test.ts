@@ -98,6 +98,30 @@ describe('recall', () => {
   });
 });
 
+describe('after the recall of a receive-only channel', () => {
+  let station;
+  beforeEach(async () => {
+    station = await createConnectedStation();
+    await recallChannel(station, { ...SIMPLEX, isReceiveOnly: true });
+  });
+
+  it('refuses PTT', () => {
+    expect(station.voice.startTalking()).toBe('receiveOnlyMemory');
+  });
+
+  it('allows PTT on another frequency', () => {
+    station.tuning.tuneBySteps(250);
+
+    expect(station.voice.startTalking()).toBeUndefined();
+  });
+
+  it('allows PTT on an ordinary channel of the same frequency', async () => {
+    await recallChannel(station, SIMPLEX);
+
+    expect(station.voice.startTalking()).toBeUndefined();
+  });
+});
+
 describe('the saved channels', () => {
   let station;
   const getGroups = () => station.memories.store.getState().map(({ group }) => group);

@@ -35,6 +35,7 @@ it.each([
   ['FM,,,Cross,100.0,123.0,023,NN,Tone->DTCS', { toneMode: 'tone', toneHz: 100 }],
   ['FM,,,Tone,Hz', { toneMode: 'off' }],
   ['FM,split,435.5', { duplex: 'plus', offsetHz: 290_000_000 }],
+  ['FM,off', { duplex: 'simplex', isReceiveOnly: true }],
   ['NFM', { mode: 'FM', filterNumber: 2 }],
   ['cwr', { mode: 'CW-R' }],
 ])('reads the CHIRP settings %s', (settings, expected) => {
@@ -115,7 +116,7 @@ it.each(['=1+1', '+49', '-600', '@SUM(A1)'])('exports the name %s as text', (nam
 
 it('keeps every setting through an export and an import', () => {
   const channels = [
-    { ...CHANNEL, isData: true, filterNumber: 3, freqHz: 2_400_000_001 },
+    { ...CHANNEL, isData: true, filterNumber: 3, freqHz: 2_400_000_001, isReceiveOnly: true },
     { ...CHANNEL, number: 2, duplex: 'minus', offsetHz: 7_600_000, toneMode: 'tsql', toneHz: 67 },
     { ...CHANNEL, group: '#2 München', toneMode: 'dtcs', dtcs: { code: 23, polarity: 'NR' } },
   ];

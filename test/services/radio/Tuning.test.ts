@@ -2,6 +2,7 @@ import { createToneSignal } from '../../../dev/radio/band/BandSignal';
 import { NETWORK_PROFILES } from '../../../dev/simulation/MemoryNetwork';
 import { createConnectedStation } from '../../../dev/simulation/station';
 import { findBand } from '../../../src/services/bandPlan/bands';
+import { MIDI_ACTIONS } from '../../../src/services/midi/midiActions';
 import { parseFrequencyHz } from '../../../src/services/radio/parseFrequency';
 import { measureTone, recordSpeaker } from '../../support/audio';
 
@@ -108,6 +109,7 @@ it.each([
   ['a waterfall drag', (tuning) => tuning.tuneNear(14_230_000)],
   ['a waterfall tap', (tuning) => tuning.centerPassbandOn(14_234_700, 128)],
   ['a band step', (tuning) => tuning.stepBand(1, 1)],
+  ['a MIDI swap', (tuning) => MIDI_ACTIONS.swapVfos.trigger({ tuning })],
 ])('ignores %s while tuning is locked', async (_input, applyInput) => {
   const { tuning, clock, fakeRadio } = await createConnectedStation();
   tuning.preferences.update({ isLocked: true });
