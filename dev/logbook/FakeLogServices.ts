@@ -7,7 +7,7 @@ import type { HttpHandler, MemoryInternet } from '../simulation/MemoryInternet';
 import { TEST_LOTW_LOGIN, TEST_QRZ_ACCOUNT } from './testAccounts';
 
 function readRecords(text: string): QsoRecord[] {
-  return [...parseAdif([text])].flatMap(({ records }) => records);
+  return [...parseAdif([text].values())].flatMap(({ records }) => records);
 }
 
 /** Stands in for LoTW and QRZ Logbook, with the replies that their documentation gives. */

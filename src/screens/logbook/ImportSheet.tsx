@@ -13,7 +13,9 @@ import {
 import { formatInteger } from '../../components/format';
 import { useImportState } from '../../hooks/useLogbook';
 import { useServices } from '../../hooks/useServices';
-import type { EssentialFieldName, RecordProblem } from '../../services/logbook/adif/readQsoRecord';
+import { MAX_VALUE_LENGTH } from '../../services/logbook/adif/AdifReader';
+import type { EssentialFieldName } from '../../services/logbook/adif/AdifRecord';
+import type { RecordProblem } from '../../services/logbook/adif/readQsoRecord';
 import type { ImportFailure, ImportSummary } from '../../services/logbook/LogImporter';
 import { CountTile } from './CountTile';
 
@@ -37,6 +39,8 @@ const FIELD_WORDS: Record<EssentialFieldName, string> = {
 
 function describeProblem(problem: RecordProblem): string {
   if (problem.reason === 'missingEnd') return 'The record is cut off: it has no <EOR>.';
+  if (problem.reason === 'valueTooLong')
+    return `The field ${problem.fieldName} is longer than ${formatInteger(MAX_VALUE_LENGTH)} characters.`;
   const word = FIELD_WORDS[problem.fieldName];
   if (problem.reason === 'invalidValue')
     return `The ${word} “${problem.value}” is not a real ${word}.`;

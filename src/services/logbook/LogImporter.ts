@@ -4,7 +4,7 @@ import { FileError, readFileBytes } from '../files/readTextFile';
 import type { PickedFile } from '../platform/Files';
 import { type Task, TaskCancelledError } from '../scheduling/TaskRunner';
 import { addCountry } from './addCountry';
-import { decodeInChunks } from './adif/decodeInChunks';
+import { decodeInChunks, isUtf16 } from './adif/decodeInChunks';
 import {
   type AdifBatch,
   AdifError,
@@ -17,7 +17,7 @@ import type { LogDatabase } from './LogDatabase';
 import { QSO_COLUMNS, SELECT_FROM_JSON } from './qsoRows';
 
 /** The length of JSON after which parsed records go to SQLite in one call. */
-const WRITE_THRESHOLD_LENGTH = 200_000;
+const WRITE_THRESHOLD_LENGTH = 100_000;
 const RECORDS_PER_STEP = 16;
 const MAX_EXPLAINED_RECORD_COUNT = 50;
 
@@ -145,7 +145,7 @@ export class LogImporter {
         CREATE TEMP TABLE staged AS SELECT ${QSO_COLUMNS.join()} FROM qsos LIMIT 0`),
     );
     try {
-      await this.stageRecords(job, file);
+      await this.stageRecords(job, bytes.length / (isUtf16(bytes) ? 2 : 1));
       const addedCount = await this.addStagedRecords();
       const { validCount, skippedCount, skippedRecords } = job;
       return { addedCount, duplicateCount: validCount - addedCount, skippedCount, skippedRecords };
@@ -155,7 +155,7 @@ export class LogImporter {
     }
   }
 
-  private async stageRecords(job: ImportJob, file: PickedFile): Promise<void> {
+  private async stageRecords(job: ImportJob, maxCharacterCount: number): Promise<void> {
     for (;;) {
       const members = await this.core.taskRunner.runTask(parseNextRecords(job), {
         signal: this.signal,
@@ -165,7 +165,7 @@ export class LogImporter {
         `[${members.join()}]`,
       ]);
       this.store.setState({
-        fraction: job.characterCount / file.sizeBytes,
+        fraction: job.characterCount / maxCharacterCount,
         recordCount: job.validCount + job.skippedCount,
       });
     }

@@ -1,37 +1,35 @@
 export const DAY_MS = 86_400_000;
 
 const FIRST_QSO_YEAR = 1900;
-const DATE_PATTERN = /^(\d{4})(?:(\d\d)(\d\d)|[-/.](\d\d?)[-/.](\d\d?))$/;
-const ZERO_CODE = '0'.charCodeAt(0);
+const SHORTEST_MONTH_DAY_COUNT = 28;
+const NON_DIGIT_PATTERN = /\D/;
+const SEPARATED_DATE_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const SEPARATED_TIME_PATTERN = /^\d\d?([:.]?\d\d){1,2}Z?$/;
+
+function getDateMs(year: number, month: number, day: number): number {
+  if (year < FIRST_QSO_YEAR || month < 1 || month > 12 || day < 1) return NaN;
+  const epochMs = Date.UTC(year, month - 1, day);
+  return day <= SHORTEST_MONTH_DAY_COUNT || epochMs < Date.UTC(year, month, 1) ? epochMs : NaN;
+}
 
 /** Parses 20240102 or 2024-01-02 to the epoch time of its UTC midnight. Otherwise returns NaN. */
 export function parseUtcDate(text: string): number {
-  const match = DATE_PATTERN.exec(text);
-  if (!match) return NaN;
-  const year = Number(match[1]);
-  const monthIndex = Number(match[2] ?? match[4]) - 1;
-  const epochMs = Date.UTC(year, monthIndex, Number(match[3] ?? match[5]));
-  return year >= FIRST_QSO_YEAR && new Date(epochMs).getUTCMonth() === monthIndex ? epochMs : NaN;
+  if (text.length === 8 && !NON_DIGIT_PATTERN.test(text)) {
+    const value = parseInt(text, 10);
+    return getDateMs((value / 10_000) | 0, ((value / 100) | 0) % 100, value % 100);
+  }
+  const match = SEPARATED_DATE_PATTERN.exec(text);
+  return match ? getDateMs(Number(match[1]), Number(match[2]), Number(match[3])) : NaN;
 }
 
 /** Parses 1432, 143205, 14:32 or 14:32:05 to milliseconds after midnight. Otherwise returns NaN. */
 export function parseUtcTime(text: string): number {
-  // A loop, because an import calls this twice a record and Hermes runs patterns slowly.
-  let value = 0;
-  let digitCount = 0;
-  for (let index = 0; index < text.length; index++) {
-    const digit = text.charCodeAt(index) - ZERO_CODE;
-    if (digit < 0 || digit > 9) continue;
-    value = 10 * value + digit;
-    digitCount++;
-  }
-  if (digitCount < 3 || digitCount > 6) return NaN;
-  if (digitCount < text.length && !SEPARATED_TIME_PATTERN.test(text)) return NaN;
-  if (digitCount <= 4) value *= 100;
-
-  const hours = Math.floor(value / 10_000);
-  const minutes = Math.floor(value / 100) % 100;
+  if (NON_DIGIT_PATTERN.test(text))
+    return SEPARATED_TIME_PATTERN.test(text) ? parseUtcTime(text.replace(/\D/g, '')) : NaN;
+  if (text.length < 3 || text.length > 6) return NaN;
+  const value = parseInt(text, 10) * (text.length <= 4 ? 100 : 1);
+  const hours = (value / 10_000) | 0;
+  const minutes = ((value / 100) | 0) % 100;
   const seconds = value % 100;
   return hours < 24 && minutes < 60 && seconds < 60
     ? ((hours * 60 + minutes) * 60 + seconds) * 1000

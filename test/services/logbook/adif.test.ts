@@ -91,6 +91,11 @@ it.each([
     createAdifRecord().replace('CALL:5', 'CALL:x'),
     { reason: 'wrongLength' },
   ],
+  [
+    'a value over 100,000 characters',
+    createAdifRecord({ NOTES: 'x'.repeat(100_001) }),
+    { reason: 'valueTooLong', fieldName: 'NOTES' },
+  ],
   ['no <EOR>', createAdifRecord().replace('<EOR>', ''), { reason: 'missingEnd', call: 'K1ABC' }],
 ])('skips only the record with %s', (_, malformedRecord, expected) => {
   const validRecords = createAdifRecords(9);
@@ -116,12 +121,25 @@ it.each(['', 'call,date\nK1ABC,20240102', '<?xml version="1.0"?><ADX><CALL>K1ABC
   },
 );
 
-it('reads multi-byte text across chunk boundaries', () => {
-  const name = '山田'.repeat(100);
+it.each([
+  ['UTF-8', (text) => Buffer.from(text)],
+  ['UTF-16LE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['UTF-16BE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+])('reads multi-byte characters across chunk boundaries in %s', (_, encodeText) => {
+  const name = '𠮷田'.repeat(100);
 
-  const { records } = parseContent(createAdifRecords(200, { NAME: name }).join(''));
+  const { records } = parseContent(encodeText(createAdifRecords(200, { NAME: name }).join('')));
 
   expect(records.map((record) => record.name)).toEqual(Array(200).fill(name));
+});
+
+it.each([
+  ['plain text', 'x'.repeat(100_000)],
+  ['markup', '<b>73</b>.'.repeat(10_000)],
+])('reads a comment of 100,000 characters of %s whole', (_, comment) => {
+  const { records } = parseContent(createAdifRecords(2, { COMMENT: comment }).join(''));
+
+  expect(records.map((record) => record.comment)).toEqual([comment, comment]);
 });
 
 it('reads back any text and any upload status that it writes', () => {

@@ -1,6 +1,6 @@
 /** What may follow a value: a tag, a comment as in LoTW's reports, or the end of the file. */
 const BOUNDARY_PATTERN = /^\s*(<([^<>:]+:\s*\d+[^<>]*|eo[rh]|app_lotw_eof)>|\/\/|$)/i;
-const BOUNDARY_MAX_LENGTH = 100;
+export const BOUNDARY_MAX_LENGTH = 100;
 const RECORD_END_PATTERN = /<eor>\s*\n/i;
 const AMBIGUOUS_WIDTH_PATTERN = /[\n\u0080-\uffff]/;
 

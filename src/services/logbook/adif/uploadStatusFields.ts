@@ -1,9 +1,7 @@
 import type { AdifFields, QsoRecord, UploadStatus } from '../Qso';
 
-// ADIF tells only whether a QSO was sent, so an application field holds the exact status where
+// ADIF tells only whether a QSO was sent, so an APP_FARDIAL field holds the exact status where
 // the standard fields would suggest another.
-export const LOTW_STATUS_FIELD = 'APP_FARDIAL_LOTW_STATUS';
-export const QRZ_STATUS_FIELD = 'APP_FARDIAL_QRZ_STATUS';
 
 function isYes(value: string | undefined): boolean {
   return value === 'Y' || value === 'y' || value === 'V' || value === 'v';
@@ -44,12 +42,12 @@ export function createStatusFields(qso: QsoRecord): Partial<AdifFields> {
   const fields: Partial<AdifFields> = {};
   if (readLotwStatus(extraFields) !== confirmUploadStatus) {
     fields.LOTW_QSL_SENT = isUploaded(confirmUploadStatus) ? 'Y' : 'N';
-    fields[LOTW_STATUS_FIELD] = confirmUploadStatus;
+    fields.APP_FARDIAL_LOTW_STATUS = confirmUploadStatus;
   }
   if (readQrzStatus(extraFields) !== dbLogUploadStatus) {
     // Not "N", which tells other loggers never to upload.
     fields.QRZCOM_QSO_UPLOAD_STATUS = isUploaded(dbLogUploadStatus) ? 'Y' : undefined;
-    fields[QRZ_STATUS_FIELD] = dbLogUploadStatus;
+    fields.APP_FARDIAL_QRZ_STATUS = dbLogUploadStatus;
   }
   return fields;
 }

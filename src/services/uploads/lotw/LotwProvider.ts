@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { concatenateBytes } from '../../common/concatenateBytes';
 import type { CoreServices } from '../../createCoreServices';
 import type { Qso } from '../../logbook/Qso';
 import { DAY_MS } from '../../logbook/utcTime';
@@ -23,18 +24,11 @@ function createFormBody(fileChunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
     'Content-Disposition: form-data; name="upfile"; filename="fardial.tq8"',
     'Content-Type: application/octet-stream',
   ].join('\r\n');
-  const chunks = [
+  return concatenateBytes([
     strToU8(`${partHeader}\r\n\r\n`),
     ...fileChunks,
     strToU8(`\r\n--${FORM_BOUNDARY}--\r\n`),
-  ];
-  const body = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    body.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return body;
+  ]);
 }
 
 /** Signs QSOs and uploads them as one file. LoTW answers for the file, and processes it later. */
