@@ -1,6 +1,7 @@
 import { Gzip, strToU8 } from 'fflate';
 import { isCallsign } from '../../common/formFields';
 import { formatFields } from '../../logbook/adif/formatAdif';
+import { APP_NAME, APP_VERSION } from '../../logbook/appIdentity';
 import type { AdifFields, QsoRecord } from '../../logbook/Qso';
 import { findBandName, QSO_BANDS } from '../../logbook/qsoBands';
 import { formatMegahertz } from '../../logbook/qsoValues';
@@ -11,8 +12,8 @@ import { findLotwMode } from './lotwModes';
 import type { SignText } from './signature';
 import type { StationLocation } from './stationLocation';
 
-/** Names the TQSL release whose file format this is. The User-Agent header names the app. */
-const FORMAT_IDENTIFIER = 'TQSL V2.8.2 Lib: V2.6 Config: V11.34 AllowDupes: false';
+/** The layout is tqsllib's, which starts with the calling program. Config is the release of LoTW's lists. */
+const SIGNER_IDENTIFIER = `${APP_NAME} V${APP_VERSION} Lib: V${APP_VERSION} Config: V11.34 AllowDupes: false`;
 const BANDS_UNKNOWN_TO_LOTW = ['560m', '8m', '5m'];
 
 export interface SigningStation {
@@ -56,7 +57,7 @@ function formatPreamble({ certificate, location }: SigningStation): string {
   const der = wrapBase64(certificate.derBase64);
   const station = { CALL: certificate.callsign, DXCC: String(certificate.dxccId), ...location };
   return [
-    formatFields({ TQSL_IDENT: FORMAT_IDENTIFIER }, '\n\n'),
+    formatFields({ TQSL_IDENT: SIGNER_IDENTIFIER }, '\n\n'),
     formatRecord('tCERT', { CERT_UID: '1' }, `<CERTIFICATE:${der.length}>${der}`),
     formatRecord('tSTATION', { STATION_UID: '1', CERT_UID: '1', ...station }),
   ].join('');
