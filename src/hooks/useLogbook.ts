@@ -25,6 +25,11 @@ export function useQsoCount(filter: QsoFilter = {}): UseQueryResult<number> {
   });
 }
 
+export function useLastQsoId(): number {
+  const { logbook } = useServices();
+  return useLogQuery({ queryKey: ['lastId'], queryFn: () => logbook.getLastId() }).data ?? 0;
+}
+
 /** Returns the QSO at index of a list, and the one before it. Only pages with a visible row stay in memory. */
 export function useListedQso(
   filter: QsoFilter,

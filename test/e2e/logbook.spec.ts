@@ -45,6 +45,25 @@ test('an import with one malformed record among 10 adds 9 and skips 1', async ({
   await expect(page.getByPlaceholder('Search 9 QSOs')).toBeVisible();
 });
 
+test('deleting all QSOs keeps one that was logged during the confirmation', async ({
+  app,
+  page,
+}) => {
+  await openAndImport(app, createAdifText([{}, {}, {}]));
+  await app.pressButton('Done');
+  await chooseFromMenu(app, 'Select QSOs');
+  await app.pressButton('Select all');
+  await app.pressButton('Delete');
+  await page.evaluate(() =>
+    window.preview.services.logbook.logQso({ call: 'W1AW', band: '20m', mode: 'FT8' }),
+  );
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(getRows(app)).toHaveCount(1);
+  await expect(getRows(app, /^W 1 A W/)).toBeVisible();
+});
+
 test('the quick log takes the frequency and mode from the radio', async ({ app, page }) => {
   await app.openConnected();
 

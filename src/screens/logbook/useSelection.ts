@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { QsoFilter } from '../../services/logbook/qsoQuery';
+import { useLastQsoId } from '../../hooks/useLogbook';
+import type { QsoFilter, QsoSelection } from '../../services/logbook/qsoQuery';
 
 export interface Selection {
   isActive: boolean;
@@ -12,29 +13,27 @@ export interface Selection {
   endSelection: () => void;
 }
 
-interface SelectionState {
-  listFilter: QsoFilter;
-  isInverted: boolean;
-  /** The selected QSOs or, while isInverted, the matches that are not selected. */
-  ids: number[];
-}
+const EMPTY_SELECTION: QsoSelection = { lastId: 0, toggledIds: [] };
 
-/** "Select all" is kept as a filter, so it costs the same for any log. Another listFilter selects none. */
+/** A QSO logged after "Select all" is not selected. Another listFilter selects none. */
 export function useSelection(listFilter: QsoFilter): Selection {
-  const [state, setState] = useState<SelectionState>();
-  const { isInverted = false, ids = [] }: Partial<SelectionState> =
-    state?.listFilter === listFilter ? state : {};
+  const lastQsoId = useLastQsoId();
+  const [state, setState] = useState<QsoSelection & { listFilter: QsoFilter }>();
+  const { lastId, toggledIds } = state?.listFilter === listFilter ? state : EMPTY_SELECTION;
   return {
     isActive: state !== undefined,
-    filter: isInverted ? { ...listFilter, excludedIds: ids } : { ids },
-    hasQso: (qsoId) => ids.includes(qsoId) !== isInverted,
+    filter: { ...listFilter, selection: { lastId, toggledIds } },
+    hasQso: (qsoId) => (toggledIds.includes(qsoId) ? qsoId > lastId : qsoId <= lastId),
     toggleQso: (qsoId) =>
       setState({
         listFilter,
-        isInverted,
-        ids: ids.includes(qsoId) ? ids.filter((id) => id !== qsoId) : [...ids, qsoId],
+        lastId,
+        toggledIds: toggledIds.includes(qsoId)
+          ? toggledIds.filter((id) => id !== qsoId)
+          : [...toggledIds, qsoId],
       }),
-    selectAll: (isSelected) => setState({ listFilter, isInverted: isSelected, ids: [] }),
+    selectAll: (isSelected) =>
+      setState({ listFilter, lastId: isSelected ? lastQsoId : 0, toggledIds: [] }),
     endSelection: () => setState(undefined),
   };
 }

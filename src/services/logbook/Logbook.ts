@@ -3,27 +3,15 @@ import type { Clock } from '../platform/Clock';
 import type { Station } from '../settings/settings';
 import { addCountry } from './addCountry';
 import type { LogDatabase } from './LogDatabase';
+import { createPageQuery, type PageRequest } from './pageQuery';
 import type { Qso, QsoDraft, QsoRecord } from './Qso';
 import { findBandName } from './qsoBands';
 import { getModeName, resolveMode } from './qsoModes';
-import {
-  createCondition,
-  createOrdering,
-  NEWEST_FIRST,
-  type QsoFilter,
-  type QsoSort,
-} from './qsoQuery';
+import { createCondition, createOrdering, NEWEST_FIRST, type QsoFilter } from './qsoQuery';
 import { QSO_COLUMNS, readQsos, SELECT_FROM_JSON } from './qsoRows';
 
 const DUPLICATE_WINDOW_MS = 120_000;
 export const PAGE_SIZE = 50;
-
-export interface PageRequest {
-  filter?: QsoFilter;
-  sort?: QsoSort;
-  offset?: number;
-  limit?: number;
-}
 
 export interface CallHistory {
   qsoCount: number;
@@ -118,16 +106,21 @@ export class Logbook {
     sort = NEWEST_FIRST,
     offset = 0,
     limit = PAGE_SIZE,
-  }: PageRequest = {}): Promise<Qso[]> {
-    const { sql, parameters } = createCondition(filter);
-    const ordering = createOrdering(sort);
+  }: Partial<PageRequest> = {}): Promise<Qso[]> {
+    const { sql, parameters } = createPageQuery({ filter, sort, offset, limit });
     return readQsos(
       this.database,
-      `WHERE id IN (
-         SELECT id FROM qsos INDEXED BY qsosForList WHERE ${sql} ORDER BY ${ordering} LIMIT ? OFFSET ?
-       ) ORDER BY ${ordering}`,
-      [...parameters, limit, offset],
+      `WHERE id IN (${sql}) ORDER BY ${createOrdering(sort)}`,
+      parameters,
     );
+  }
+
+  /** Ids only rise, so every QSO that enters the log later has a greater one. */
+  async getLastId(): Promise<number> {
+    const [{ lastId }] = await this.database.readRows<{ lastId: number }>(
+      'SELECT coalesce(max(id), 0) AS lastId FROM qsos',
+    );
+    return lastId;
   }
 
   async findQso(id: number): Promise<Qso | undefined> {

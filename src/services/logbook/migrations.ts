@@ -30,11 +30,11 @@ export const MIGRATIONS: readonly string[] = [
      rstSentValue INTEGER AS (CAST(rstSent AS INTEGER)),
      confirmUploadRank INTEGER AS (instr('notSent rejected sent accepted', confirmUploadStatus)),
      dbLogUploadRank INTEGER AS (instr('notSent rejected sent accepted', dbLogUploadStatus)),
-     searchText TEXT AS (upper(concat_ws(' ', call, name, grid, state, country, comment)))
+     searchBytes BLOB AS (CAST(upper(concat_ws(' ', call, name, grid, state, country, comment)) AS BLOB))
    );
    -- Holds every column that the list filters or sorts by, so any combination scans only this index.
    CREATE INDEX qsosForList ON qsos (
-     startAt DESC, id DESC, searchText, band, modeName, confirmUploadRank, dbLogUploadRank,
+     startAt DESC, id DESC, searchBytes, band, modeName, confirmUploadRank, dbLogUploadRank,
      call, wavelengthMm, rstSentValue, state
    );
    CREATE INDEX qsosByCall ON qsos (call, startAt);

@@ -1,6 +1,6 @@
 import type { LogDatabase } from '../logbook/LogDatabase';
 import type { Qso } from '../logbook/Qso';
-import { createCondition, type QsoFilter, type SqlCondition } from '../logbook/qsoQuery';
+import { createCondition, type QsoFilter, type SqlFragment } from '../logbook/qsoQuery';
 import { readQsos } from '../logbook/qsoRows';
 import {
   type QueuedQso,
@@ -57,10 +57,10 @@ export class UploadTable {
       Exclusion & Pick<UploadPlan, 'lastId' | 'unknownStationCount'>
     >(
       `SELECT ${exclusion.sql} AS reason, count(*) AS qsoCount, max(id) AS lastId,
-         sum(stationCallsign IS NULL OR (stationLocator IS NULL AND ? != '')) AS unknownStationCount,
+         sum(stationCallsign IS NULL OR stationLocator IS NULL) AS unknownStationCount,
          group_concat(DISTINCT stationCallsign) AS callsigns, group_concat(DISTINCT stationLocator) AS locators
        FROM qsos WHERE ${condition.sql} GROUP BY reason`,
-      [...exclusion.parameters, target.locator, ...condition.parameters],
+      [...exclusion.parameters, ...condition.parameters],
     );
     const {
       qsoCount = 0,
@@ -142,7 +142,7 @@ export class UploadTable {
     locator,
     fromMs,
     untilMs,
-  }: UploadTarget): SqlCondition {
+  }: UploadTarget): SqlFragment {
     return {
       sql: `CASE
         WHEN ${this.statusColumn} = 'rejected' THEN 'rejectedBefore'

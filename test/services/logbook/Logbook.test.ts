@@ -103,6 +103,8 @@ describe('the list', () => {
   it.each([
     [{ searchText: '1ab' }, ['K1ABC']],
     [{ searchText: 'JÖRG' }, ['DL2AB']],
+    [{ searchText: 'Ö' }, ['DL2AB']],
+    [{ searchText: 'ö*' }, []],
     [{ searchText: 'united fn42' }, ['K1ABC']],
     [{ searchText: "% o'c" }, ['DL2AB']],
     [{ searchText: '*' }, []],
@@ -125,10 +127,13 @@ describe('the list', () => {
 });
 
 describe('a mass change', () => {
-  it('changes the matches except the excluded ones', async () => {
+  it('changes the matches except the deselected ones', async () => {
     const station = await createStationWithLog([{}, {}, { mode: 'CW' }]);
 
-    await station.logbook.changeQsos({ modeNames: ['FT8'], excludedIds: [1] }, { state: 'MA' });
+    await station.logbook.changeQsos(
+      { modeNames: ['FT8'], selection: { lastId: 3, toggledIds: [1] } },
+      { state: 'MA' },
+    );
 
     expect(await listField(station, 'state')).toEqual([undefined, 'MA', undefined]);
   });
@@ -162,6 +167,16 @@ it('deletes only the selected QSOs', async () => {
   await station.logbook.deleteQsos({ ids: [1, 3] });
 
   expect(await listField(station, 'id')).toEqual([2]);
+});
+
+it('keeps a QSO that was logged after all were selected for deletion', async () => {
+  const station = await createStationWithLog([{}, {}]);
+  const selection = { lastId: await station.logbook.getLastId(), toggledIds: [] };
+  await station.logbook.logQso({ ...DRAFT, call: 'W1AW' });
+
+  await station.logbook.deleteQsos({ selection });
+
+  expect(await listField(station, 'call')).toEqual(['W1AW']);
 });
 
 describe('migrations', () => {
