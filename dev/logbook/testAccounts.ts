@@ -6,7 +6,11 @@ import testCertificate from './testCertificate.json';
 
 export const TEST_CERTIFICATE_PASSWORD = 'fardial';
 export const TEST_LOTW_LOGIN = { username: 'dl1xyz', password: 'fardial' };
-export const TEST_QRZ_ACCOUNT = { callsign: 'DL1XYZ', apiKey: '0000-1111-2222-3333' };
+export const TEST_QRZ_ACCOUNT = {
+  callsign: 'DL1XYZ',
+  locator: 'JO62qm',
+  apiKey: '0000-1111-2222-3333',
+};
 
 const certificateBytes = Uint8Array.from(atob(testCertificate.pkcs12Base64), (character) =>
   character.charCodeAt(0),

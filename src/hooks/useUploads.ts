@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { QsoFilter } from '../services/logbook/qsoQuery';
+import type { Station } from '../services/settings/settings';
 import type { LotwState } from '../services/uploads/lotw/LotwAccount';
 import type { UploadService } from '../services/uploads/UploadProvider';
 import type { UploadJob } from '../services/uploads/UploadQueue';
@@ -12,8 +13,8 @@ export function useLotwAccount(): LotwState {
   return useStore(useServices().lotwAccount.store);
 }
 
-export function useQrzCallsign(): string | undefined {
-  return useStore(useServices().qrzLogbook.store).callsign;
+export function useQrzStation(): Station | undefined {
+  return useStore(useServices().qrzLogbook.store).station;
 }
 
 export function useUploadJob(service: UploadService): UploadJob | undefined {
@@ -26,7 +27,7 @@ export function useUploadPlan(
 ): UseQueryResult<UploadPlan> {
   const queue = useServices().uploadQueues[service];
   return useLogQuery({
-    queryKey: ['uploadPlan', service, filter, useLotwAccount(), useQrzCallsign()],
+    queryKey: ['uploadPlan', service, filter, useLotwAccount(), useQrzStation()],
     queryFn: () => queue.planUpload(filter),
     gcTime: 0,
   });

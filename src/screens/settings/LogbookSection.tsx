@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListCard, ListRow, Section, SwitchRow, useDisclosure } from '../../../components';
 import { useForwardingPreferences } from '../../hooks/useLogbook';
 import { useServices } from '../../hooks/useServices';
-import { useLotwAccount, useQrzCallsign } from '../../hooks/useUploads';
+import { useLotwAccount, useQrzStation } from '../../hooks/useUploads';
 import { QrzSheet } from '../uploads/QrzSheet';
 import { ForwardingSheet } from './ForwardingSheet';
 
@@ -11,7 +11,7 @@ export function LogbookSection(): ReactNode {
   const { logForwarder } = useServices();
   const navigation = useNavigation();
   const { certificate, location } = useLotwAccount();
-  const qrzCallsign = useQrzCallsign();
+  const qrzCallsign = useQrzStation()?.callsign;
   const { isEnabled, udpHost, udpPort } = useForwardingPreferences();
   const qrzSheet = useDisclosure();
   const forwardingSheet = useDisclosure();

@@ -5,30 +5,31 @@ import {
   Button,
   ConfirmSheet,
   FormField,
+  Grid,
   Row,
   Sheet,
   type SheetProps,
   useDisclosure,
 } from '../../../components';
-import { CALLSIGN_FIELD_PROPS } from '../../components/fieldProps';
+import { CALLSIGN_FIELD_PROPS, LOCATOR_FIELD_PROPS } from '../../components/fieldProps';
 import { useServices } from '../../hooks/useServices';
 import { useStation } from '../../hooks/useSettings';
-import { useQrzCallsign } from '../../hooks/useUploads';
-import { qrzFormSchema } from '../../services/uploads/QrzLogbook';
+import { useQrzStation } from '../../hooks/useUploads';
+import { createQrzFormSchema } from '../../services/uploads/QrzLogbook';
 import { useWrite } from '../logbook/useWrite';
 
 export function QrzSheet({ onClose }: SheetProps): ReactNode {
   const { qrzLogbook } = useServices();
-  const savedCallsign = useQrzCallsign();
+  const savedStation = useQrzStation();
   const station = useStation();
   const removal = useDisclosure();
   const { failureNotice, runWrite } = useWrite(onClose);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(qrzFormSchema),
-    defaultValues: { callsign: savedCallsign ?? station.callsign, apiKey: '' },
+    resolver: zodResolver(createQrzFormSchema(savedStation?.callsign)),
+    defaultValues: { ...(savedStation ?? station), apiKey: '' },
   });
   const saveAccount = handleSubmit((account) =>
-    runWrite(() => qrzLogbook.saveAccount(account), 'QRZ key saved'),
+    runWrite(() => qrzLogbook.saveAccount(account), 'QRZ Logbook saved'),
   );
   return (
     <Sheet
@@ -36,17 +37,15 @@ export function QrzSheet({ onClose }: SheetProps): ReactNode {
       subtitle="The API key is in your logbook’s settings on QRZ.com. It needs a subscription."
       onClose={onClose}
     >
-      <FormField
-        {...CALLSIGN_FIELD_PROPS}
-        label="Logbook callsign"
-        control={control}
-        name="callsign"
-      />
+      <Grid columnCount={2}>
+        <FormField {...CALLSIGN_FIELD_PROPS} control={control} name="callsign" />
+        <FormField {...LOCATOR_FIELD_PROPS} control={control} name="locator" />
+      </Grid>
       <FormField
         control={control}
         name="apiKey"
         label="API key"
-        placeholder={savedCallsign && 'Saved. Enter a key to replace it.'}
+        placeholder={savedStation && 'Saved. Enter a key to replace it.'}
         autoCapitalize="none"
         secureTextEntry
         enterKeyHint="done"
@@ -54,7 +53,7 @@ export function QrzSheet({ onClose }: SheetProps): ReactNode {
       />
       {failureNotice}
       <Row>
-        {savedCallsign && (
+        {savedStation && (
           <Button label="Remove" variant="destructive" isFlexible onPress={removal.open} />
         )}
         <Button label="Save" isFlexible onPress={() => void saveAccount()} />

@@ -89,7 +89,7 @@ export function UploadConfirmation({
       <Grid columnCount={3}>
         <Tile label="QSOs" value={formatInteger(plan.qsoCount)} />
         <Tile label="Callsign" value={plan.target.callsign} />
-        <Tile label="Location" value={plan.target.locator || 'As logged'} />
+        <Tile label="Location" value={plan.target.locator} />
       </Grid>
       {plan.exclusions.length > 0 && (
         <Column>

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { optionalCallsignField } from '../common/formFields';
+import { optionalCallsignField, optionalLocatorField } from '../common/formFields';
 import type { CoreServices } from '../createCoreServices';
 import { formatAdifRecord } from '../logbook/adif/formatAdif';
+import type { Station } from '../settings/settings';
 import type { PreferenceStore } from '../storage/Storage';
 import {
   type QueuedQso,
@@ -19,28 +20,46 @@ const API_KEY_SECRET = 'qrzLogbook.apiKey';
 const REJECTION_PATTERN =
   /wrong station_callsign|outside (of )?date range|could not be determined|cannot determine|required field/i;
 
-export const qrzFormSchema = z.object({
-  callsign: optionalCallsignField.min(1, 'Enter the logbook’s callsign.'),
-  apiKey: z.string().trim().min(1, 'Enter the API key.'),
+const stateSchema = z.object({
+  station: z.object({ callsign: z.string(), locator: z.string() }).optional(),
 });
+
+export interface QrzAccount extends Station {
+  /** Empty keeps the stored key. */
+  apiKey: string;
+}
+
+/** The key may be omitted only for savedCallsign, since another callsign is another logbook. */
+export function createQrzFormSchema(savedCallsign?: string): z.ZodType<QrzAccount, QrzAccount> {
+  return z
+    .object({
+      callsign: optionalCallsignField.min(1, 'Enter the logbook’s callsign.'),
+      locator: optionalLocatorField.min(1, 'Enter your locator.'),
+      apiKey: z.string().trim(),
+    })
+    .refine(({ callsign, apiKey }) => apiKey !== '' || callsign === savedCallsign, {
+      path: ['apiKey'],
+      message: 'Enter the API key.',
+    });
+}
 
 /** The operator's logbook at QRZ.com. One API key serves one exact callsign. */
 export class QrzLogbook implements UploadProvider {
   /** The API takes one record a request. */
   readonly batchSize = 1;
-  readonly store: PreferenceStore<{ callsign?: string }>;
+  readonly store: PreferenceStore<z.infer<typeof stateSchema>>;
 
   constructor(private readonly core: Pick<CoreServices, 'platform' | 'storage'>) {
     this.store = core.storage.openPreferences({
       key: 'qrzLogbook',
-      schema: z.object({ callsign: z.string().optional() }),
+      schema: stateSchema,
       defaults: {},
     });
   }
 
-  async saveAccount({ callsign, apiKey }: z.infer<typeof qrzFormSchema>): Promise<void> {
-    await this.core.platform.secureStore.setSecret(API_KEY_SECRET, apiKey);
-    this.store.save({ callsign });
+  async saveAccount({ apiKey, ...station }: QrzAccount): Promise<void> {
+    if (apiKey) await this.core.platform.secureStore.setSecret(API_KEY_SECRET, apiKey);
+    this.store.save({ station });
   }
 
   async removeAccount(): Promise<void> {
@@ -49,8 +68,7 @@ export class QrzLogbook implements UploadProvider {
   }
 
   getTarget(): UploadTarget | undefined {
-    const { callsign } = this.store.getState();
-    return callsign ? { callsign, locator: '' } : undefined;
+    return this.store.getState().station;
   }
 
   async send(qsos: QueuedQso[]): Promise<UploadResult[]> {
@@ -60,7 +78,7 @@ export class QrzLogbook implements UploadProvider {
   }
 
   private async insertQso(qso: QueuedQso, apiKey: string): Promise<UploadResult> {
-    const stationCallsign = qso.stationCallsign ?? this.store.getState().callsign;
+    const stationCallsign = qso.stationCallsign ?? this.getTarget()?.callsign;
     const form = new URLSearchParams({
       KEY: apiKey,
       ACTION: 'INSERT',

@@ -28,7 +28,7 @@ export type UploadFailure = (typeof UPLOAD_FAILURES)[number];
 
 export class UploadError extends CodedError<UploadFailure> {}
 
-/** The station that an account uploads for. An empty locator stands for any. */
+/** The station that an account uploads for. */
 export interface UploadTarget extends Station {
   /** The range of QSO times that the account covers, where that is known. */
   fromMs?: number;

@@ -125,6 +125,23 @@ describe('QRZ Logbook', () => {
     expect([...station.logServices.qrzRecords.values()]).toMatchObject([{ name: 'Bob' }]);
   });
 
+  it('leaves out a QSO that was logged from another locator', async () => {
+    const { uploadQueues } = await createStationWithAccounts([{}, { stationLocator: 'JN58' }]);
+
+    expect(await uploadQueues.qrz.planUpload({})).toMatchObject({
+      qsoCount: 1,
+      exclusions: [{ reason: 'otherLocator', locators: 'JN58' }],
+    });
+  });
+
+  it('keeps the key when only the locator is changed', async () => {
+    const station = await createStationWithAccounts([{ stationLocator: 'JN58' }]);
+
+    await station.qrzLogbook.saveAccount({ callsign: 'DL1XYZ', locator: 'JN58', apiKey: '' });
+
+    expect(await uploadQsos(station, 'qrz')).toMatchObject({ uploadedCount: 1 });
+  });
+
   it('stops at a refused key, and does not keep the reply that quotes it', async () => {
     const station = await createStationWithAccounts();
     await station.qrzLogbook.saveAccount({ ...TEST_QRZ_ACCOUNT, apiKey: 'wrong' });
