@@ -115,6 +115,7 @@ test('quick log', async ({ app, capture, page }) => {
     window.preview.services.logbook.listQsos({ offset: 9 }),
   );
   await page.evaluate(() => window.preview.services.quickLog.open());
-  await app.fillFields({ Callsign: call });
+  // A browser scrolls to a field that gets the focus while its sheet is still sliding in.
+  await page.locator('input:focus').fill(call);
   await capture('log-quick');
 });

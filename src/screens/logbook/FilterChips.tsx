@@ -125,7 +125,6 @@ const styles = StyleSheet.create({
   chips: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
 });

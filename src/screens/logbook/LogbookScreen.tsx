@@ -21,12 +21,11 @@ import { NEWEST_FIRST, type QsoFilter } from '../../services/logbook/qsoQuery';
 import { UPLOAD_SERVICES } from '../../services/uploads/UploadProvider';
 import { UploadBanner } from '../uploads/UploadBanner';
 import { UploadSheet } from '../uploads/UploadSheet';
-import { FilterChips } from './FilterChips';
 import { ImportSheet } from './ImportSheet';
 import { LogMenuSheet } from './LogMenuSheet';
 import { QsoList } from './QsoList';
 import { READ_FAILURE_TEXT } from './qsoText';
-import { SearchField } from './SearchField';
+import { QueryBar } from './QueryBar';
 import { SelectionBar } from './SelectionBar';
 import { TransferProgress } from './TransferProgress';
 import { useSelection } from './useSelection';
@@ -97,17 +96,14 @@ export function LogbookScreen(): ReactNode {
       }
     >
       {totalCount > 0 && (
-        <>
-          <SearchField
-            key={resetCount}
-            totalCount={totalCount}
-            sort={sort}
-            filter={filter}
-            onChange={changeFilter}
-            onSort={setSort}
-          />
-          <FilterChips filter={filter} onChange={changeFilter} />
-        </>
+        <QueryBar
+          key={resetCount}
+          totalCount={totalCount}
+          sort={sort}
+          filter={filter}
+          onChange={changeFilter}
+          onSort={setSort}
+        />
       )}
       <TransferProgress />
       {UPLOAD_SERVICES.map((service) => (

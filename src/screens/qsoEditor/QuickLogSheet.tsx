@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, Column, Grid, Row, Sheet, TRANSITION_MS, useToast } from '../../../components';
 import { useOpenQuickLogEntry } from '../../hooks/useQuickLog';
 import { useServices } from '../../hooks/useServices';
@@ -13,6 +13,7 @@ import {
   qsoFormSchema,
 } from '../../services/logbook/qsoForm';
 import type { QuickLogEntry } from '../../services/logbook/QuickLog';
+import { useHasLargeText } from '../controls/useHasLargeText';
 import { useWrite } from '../logbook/useWrite';
 import { CallSummary } from './CallSummary';
 import { QsoField, QsoModeField } from './qsoFields';
@@ -20,7 +21,7 @@ import { QsoField, QsoModeField } from './qsoFields';
 function QuickLogForm({ entry }: { entry: QuickLogEntry }): ReactNode {
   const { platform, quickLog } = useServices();
   const { isWriting, failureNotice, runWrite } = useWrite();
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const hasLargeText = useHasLargeText();
   const [defaultValues] = useState(() =>
     createQsoForm({ ...entry, startAt: platform.clock.getEpochMs() }),
   );
