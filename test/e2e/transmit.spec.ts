@@ -48,8 +48,14 @@ test('cutting the network while transmitting shows "lost" within 5 s and release
   await expect.poll(() => isRadioKeyed(page)).toBe(false);
 });
 
-test('the IC-R8600 has no transmit control anywhere', async ({ app }) => {
-  await app.openConnected('Attic receiver');
+test('a screen that crashes releases a latched PTT', async ({ app, page }) => {
+  await app.openConnected();
+  await app.latchPtt();
+  // React logs the error that this test provokes.
+  page.removeAllListeners('console');
 
-  await expect(app.getButton(/talk|transmit|RF power/i)).toHaveCount(0);
+  await page.evaluate(() => window.preview.services.tuning.preferences.setState(null, true));
+
+  await expect(page.getByText('This screen stopped working')).toBeVisible();
+  await expect.poll(() => isRadioKeyed(page)).toBe(false);
 });
