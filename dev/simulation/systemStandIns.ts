@@ -24,13 +24,19 @@ export class ManualLifecycle implements Lifecycle {
 export class SimulatedBackgroundSession implements BackgroundSession {
   /** Set while the session runs. */
   notification?: { title: string; status: string };
+  isCaptureAllowed = false;
 
   start(title: string, status: string): void {
     this.notification = { title, status };
   }
 
+  allowCapture(): void {
+    this.isCaptureAllowed = true;
+  }
+
   stop(): void {
     this.notification = undefined;
+    this.isCaptureAllowed = false;
   }
 }
 

@@ -1,4 +1,4 @@
-import { PlaybackNotificationManager } from 'react-native-audio-api';
+import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
 import type { BackgroundSession } from '../platform/system';
 import type { SystemClock } from '../scheduling/SystemClock';
 import { radioLinkModule } from './radioLinkModule';
@@ -14,9 +14,20 @@ export function createDeviceBackgroundSession(clock: SystemClock): BackgroundSes
       // Showing this notification starts the foreground service.
       void PlaybackNotificationManager.show({ title, artist: status, state: 'playing' });
     },
+    allowCapture() {
+      if (!radioLinkModule) return;
+      // This notification adds the microphone type to the service. It always has a pause action,
+      // which only hides it while the library's own recorder is idle.
+      void RecordingNotificationManager.show({
+        title: 'Listening over USB',
+        contentText: 'Android counts the radio’s audio as a microphone.',
+        pauseActionTitle: 'Hide',
+      });
+    },
     stop() {
       if (!radioLinkModule) return;
       radioLinkModule.setSessionActive(false);
+      void RecordingNotificationManager.hide();
       void PlaybackNotificationManager.hide();
     },
   };

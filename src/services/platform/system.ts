@@ -23,6 +23,8 @@ export interface KeepAwake {
 export interface BackgroundSession {
   /** The system may show title and status. Call it again to change them. */
   start(title: string, status: string): void;
+  /** Lets audio capture continue too, until stop. It needs the microphone permission. */
+  allowCapture(): void;
   stop(): void;
 }
 

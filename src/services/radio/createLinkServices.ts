@@ -45,8 +45,10 @@ function connectToSystem(
 ): void {
   connection.onLinkChange((link) => {
     const { profile } = connection.store.getState();
-    if (link === 'idle' || !profile) backgroundSession.stop();
-    else backgroundSession.start(profile.name, NOTIFICATION_STATUSES[link]);
+    if (link === 'idle' || !profile) return backgroundSession.stop();
+    backgroundSession.start(profile.name, NOTIFICATION_STATUSES[link]);
+    // Not earlier, because the microphone permission is requested while connecting.
+    if (link === 'connected' && profile.connection === 'usb') backgroundSession.allowCapture();
   });
   watchStore(
     networkStatus,
