@@ -40,6 +40,17 @@ test('a wrong password is named on the radio’s card', async ({ app, page }) =>
   await expect(page.getByText('Wrong user name or password')).toBeVisible();
 });
 
+test('the editor asks for a password that is missing from the phone', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => window.preview.platform.secureStore.secrets.clear());
+  await app.pressButton(/^Portable,/);
+  await app.pressButton('Edit radio');
+
+  await app.pressButton('Save radio');
+
+  await expect(page.getByText('Enter the password.')).toBeVisible();
+});
+
 test('a radio is deleted after confirmation', async ({ app, page }) => {
   await app.open();
   await app.pressButton('Edit Portable');

@@ -22,7 +22,8 @@ export function ConnectionSection({ form, model }: ConnectionSectionProps): Reac
           { value: 'usb', label: 'USB', isDisabled: isNetwork },
         ]}
         value={model.connection}
-        onChange={() => setFocus('name')}
+        // The model decides: the only option that is enabled is already selected.
+        onChange={() => undefined}
       />
       <Notice
         text={

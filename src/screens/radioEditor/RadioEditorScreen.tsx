@@ -43,9 +43,12 @@ export function RadioEditorScreen({
   const isInUse = useConnection(
     (state) => profile !== undefined && state.profile?.id === profile.id,
   );
+  const isPasswordMissing = useConnection(
+    ({ failure }) => failure?.code === 'passwordMissing' && failure.profileId === profile?.id,
+  );
   const form = useForm<ProfileForm>({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: createProfileForm(profile, useSettings()),
+    defaultValues: createProfileForm(profile, useSettings(), isPasswordMissing),
   });
   const { control, setValue, setFocus, formState } = form;
   const model = MODELS[useWatch({ control, name: 'model' })];
@@ -77,6 +80,7 @@ export function RadioEditorScreen({
       await profiles.deleteProfile(profileId);
     }, 'Radio deleted');
   const selectModel = (name: ModelName): void => {
+    if (name === model.name) return;
     setValue('model', name, { shouldDirty: true });
     setValue('civAddress', formatCivAddress(MODELS[name].civAddress));
     form.clearErrors();

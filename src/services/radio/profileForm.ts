@@ -67,6 +67,7 @@ export function formatCivAddress(address: number): string {
 export function createProfileForm(
   profile: RadioProfile | undefined,
   defaultStation: Station,
+  isPasswordMissing = false,
 ): ProfileForm {
   const model = profile?.model ?? MODEL_NAMES[0];
   return {
@@ -78,7 +79,7 @@ export function createProfileForm(
     audioPort: String(profile?.audioPort ?? ''),
     username: profile?.username ?? '',
     password: '',
-    hasSavedPassword: profile?.connection === 'network',
+    hasSavedPassword: profile?.connection === 'network' && !isPasswordMissing,
     civAddress: formatCivAddress(profile?.civAddress ?? MODELS[model].civAddress),
     callsign: (profile ?? defaultStation).callsign,
     locator: (profile ?? defaultStation).locator,
