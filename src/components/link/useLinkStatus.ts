@@ -3,7 +3,7 @@ import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ColorName, IconGlyph } from '../../../components';
-import { useConnection, useHasSpeakerFailed } from '../../hooks/useConnection';
+import { useConnection, useDisplayedLink, useHasSpeakerFailed } from '../../hooks/useConnection';
 
 export interface LinkStatus {
   label: 'Good' | 'No sound' | 'Unstable' | 'Reconnecting' | 'Lost';
@@ -12,12 +12,11 @@ export interface LinkStatus {
 }
 
 export function useLinkStatus(): LinkStatus {
-  const isRestarting = useConnection((state) => state.purpose === 'restart');
-  const isLost = useConnection((state) => state.link === 'lost');
+  const link = useDisplayedLink();
   const isUnstable = useConnection((state) => state.isUnstable);
   const hasSpeakerFailed = useHasSpeakerFailed();
-  if (isRestarting) return { label: 'Reconnecting', color: 'accent', icon: SignalMedium };
-  if (isLost) return { label: 'Lost', color: 'danger', icon: WifiOff };
+  if (link === 'restarting') return { label: 'Reconnecting', color: 'accent', icon: SignalMedium };
+  if (link === 'lost') return { label: 'Lost', color: 'danger', icon: WifiOff };
   if (isUnstable) return { label: 'Unstable', color: 'accent', icon: SignalMedium };
   if (hasSpeakerFailed) return { label: 'No sound', color: 'accent', icon: VolumeOff };
   return { label: 'Good', color: 'success', icon: Signal };

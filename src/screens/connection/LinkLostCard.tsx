@@ -16,7 +16,7 @@ import { describeFailure } from '../../components/link/describeFailure';
 import { DisconnectButton } from '../../components/link/DisconnectButton';
 import { UNCONFIRMED_MESSAGE } from '../../components/transmit/transmitMessages';
 import { useRemainingSeconds } from '../../hooks/useClock';
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection, useDisplayedLink } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useServices';
 import { useTransmit } from '../../hooks/useTransmit';
 import type { ConnectionState } from '../../services/radio/RadioConnection';
@@ -33,7 +33,7 @@ export function LinkLostCard(): ReactNode {
   const { phase } = useTransmit();
   const remainingSeconds = useRemainingSeconds(useConnection((state) => state.retryAtMs));
   const cause = useConnection(describeCause);
-  const isRestarting = useConnection((state) => state.purpose === 'restart');
+  const isRestarting = useDisplayedLink() === 'restarting';
   const standbyProfile = useConnection((state) =>
     state.failure?.code === 'standby' ? state.profile : undefined,
   );

@@ -22,20 +22,20 @@ import {
 import { AttemptNotice } from '../../components/link/AttemptNotice';
 import { DisconnectButton } from '../../components/link/DisconnectButton';
 import { useEpochMs } from '../../hooks/useClock';
-import { useConnection } from '../../hooks/useConnection';
+import { type DisplayedLink, useConnection, useDisplayedLink } from '../../hooks/useConnection';
 import { useOpenOperate } from '../../hooks/useOpenOperate';
 import { useServices } from '../../hooks/useServices';
 import { useRecoveryRecord } from '../../hooks/useTransmit';
-import type { LinkState } from '../../services/radio/RadioConnection';
 import type { RadioProfile } from '../../services/radio/RadioProfile';
 import { ConnectionStages } from './ConnectionStages';
 import { FailureDetails } from './FailureDetails';
 import { RadioDrawing } from './RadioDrawing';
 
 const MINUTE_MS = 60_000;
-const LINK_STATUSES: Partial<Record<LinkState, { text: string; color: ColorName }>> = {
+const LINK_STATUSES: Partial<Record<DisplayedLink, { text: string; color: ColorName }>> = {
   connecting: { text: 'Connecting…', color: 'accent' },
   connected: { text: 'Connected', color: 'success' },
+  restarting: { text: 'Reconnecting…', color: 'accent' },
   lost: { text: 'Connection lost', color: 'danger' },
 };
 
@@ -51,7 +51,8 @@ export function RadioCard({ profile }: { profile: RadioProfile }): ReactNode {
   const navigation = useNavigation();
   const openOperate = useOpenOperate();
   const { connection } = useServices();
-  const link = useConnection((state) => (state.profile?.id === profile.id ? state.link : 'idle'));
+  const isInUse = useConnection((state) => state.profile?.id === profile.id);
+  const displayedLink = useDisplayedLink();
   const stage = useConnection((state) => state.stage);
   const failure = useConnection((state) =>
     state.failure?.profileId === profile.id ? state.failure : undefined,
@@ -59,7 +60,8 @@ export function RadioCard({ profile }: { profile: RadioProfile }): ReactNode {
   const isReleasePending = useRecoveryRecord(profile.id)?.isReleasePending;
   const lastConnection = describeLastConnection(profile, useEpochMs(MINUTE_MS));
 
-  const hasSession = link === 'connected' || link === 'lost';
+  const link = isInUse ? displayedLink : 'idle';
+  const hasSession = link !== 'idle' && link !== 'connecting';
   const status = LINK_STATUSES[link] ?? { text: lastConnection, color: 'textSecondary' };
   const summary = `${profile.model} · ${profile.connection === 'usb' ? 'USB' : 'Network'}`;
   const editProfile = (): void => navigation.navigate('RadioEditor', { profileId: profile.id });
