@@ -17,9 +17,6 @@ import { DataSession, decodeStreamSettings } from './DataSession';
 import type { NetworkFaults } from './NetworkFaults';
 import type { ServerStream } from './ServerStream';
 
-/** Counted from the last token request or renewal. Pings and idles do not extend it. */
-const TOKEN_LIFETIME_MS = 90_000;
-
 interface Login extends RadioHolder {
   token: number;
   stream: ServerStream;
@@ -40,6 +37,8 @@ interface SessionManagerOptions {
 
 /** The fake radio's side of the control stream: logins, tokens and the one grant of the streams. */
 export class SessionManager {
+  /** Counted from the last token request or renewal. Pings and idles do not extend it. */
+  tokenLifetimeMs = 90_000;
   /** The data ports are the two that follow it. */
   controlPort = 0;
   private readonly logins = new Set<Login>();
@@ -176,7 +175,7 @@ export class SessionManager {
   private renewToken(login: Login): void {
     const { clock } = this.options.platform;
     login.cancelExpiry?.();
-    login.cancelExpiry = clock.setTimeout(() => this.removeLogin(login), TOKEN_LIFETIME_MS);
+    login.cancelExpiry = clock.setTimeout(() => this.removeLogin(login), this.tokenLifetimeMs);
   }
 
   private removeLogin(login: Login): void {

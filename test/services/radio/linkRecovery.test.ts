@@ -83,9 +83,11 @@ describe('an outage', () => {
 
 describe('a session', () => {
   it('outlives its first token', async () => {
-    const { clock, fakeRadio } = await createConnectedStation();
+    const station = await createStation();
+    station.fakeRadio.network.sessions.tokenLifetimeMs = 21_000;
+    const { clock, fakeRadio } = await connectStation(station);
 
-    await clock.advanceTimeMs(95_000);
+    await clock.advanceTimeMs(22_000);
 
     expect(fakeRadio.network).toMatchObject({ hasSession: true, loginCount: 1 });
   });
@@ -146,6 +148,15 @@ describe('a session', () => {
       title: 'IC-705',
       status: 'Connected',
     });
+  });
+
+  it.each([
+    ['IC-7300', true],
+    ['IC-705', false],
+  ])('with an %s sets isCaptureAllowed in the background to %s', async (model, expected) => {
+    const { platform } = await createConnectedStation({ model });
+
+    expect(platform.backgroundSession.isCaptureAllowed).toBe(expected);
   });
 
   it('lets the phone sleep after a disconnect', async () => {

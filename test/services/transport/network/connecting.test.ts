@@ -14,8 +14,9 @@ async function countFramesInOneSecond({ clock, connection }) {
 }
 
 /** Returns a station whose radio still holds the session of an app that was killed. */
-async function createStationAfterKill() {
+async function createStationAfterKill(tokenLifetimeMs = 90_000) {
   const station = await createStation();
+  station.fakeRadio.network.sessions.tokenLifetimeMs = tokenLifetimeMs;
   const sockets = [];
   const openSocket = async (onDatagram) => {
     const socket = await station.platform.udp.openSocket(onDatagram);
@@ -36,7 +37,8 @@ function forwardPorts({ platform }, [controlPort, civPort, audioPort]) {
   const internalPorts = { [controlPort]: 50_001, [civPort]: 50_002, [audioPort]: 50_003 };
   platform.network.onSend((datagram) => {
     const { source, destination } = datagram;
-    if (source.host === RADIO_HOST) datagram.source = { ...source, port: externalPorts[source.port] };
+    if (source.host === RADIO_HOST)
+      datagram.source = { ...source, port: externalPorts[source.port] };
     else datagram.destination = { ...destination, port: internalPorts[destination.port] };
   });
 }
@@ -183,8 +185,8 @@ describe('after the app was killed', () => {
   });
 
   describe('and its saved session is unreadable', () => {
-    async function createStaleStation(staleSessionResponse) {
-      const station = await createStationAfterKill();
+    async function createStaleStation(staleSessionResponse, tokenLifetimeMs = 90_000) {
+      const station = await createStationAfterKill(tokenLifetimeMs);
       station.platform.secureStore.secrets.set(`radio-session.${station.profile.id}`, '{');
       station.fakeRadio.network.faults.staleSessionResponse = staleSessionResponse;
       return station;
@@ -200,7 +202,7 @@ describe('after the app was killed', () => {
     );
 
     it('logs in again at once when the old token cuts the new streams', async () => {
-      const station = await connectStation(await createStaleStation('grantThenCut'));
+      const station = await connectStation(await createStaleStation('grantThenCut', 5_000));
       await waitForLink(station, 'lost');
 
       expect(await waitForReconnection(station)).toBeLessThan(200);
