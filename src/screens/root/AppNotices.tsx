@@ -4,7 +4,7 @@ import { Button, Sheet, Text, useToast } from '../../../components';
 import { SpeakerNotice } from '../../components/link/SpeakerNotice';
 import { SpotNotices } from '../../components/spots/SpotNotices';
 import { TransmitNotices } from '../../components/transmit/TransmitNotices';
-import { useConnection } from '../../hooks/useConnection';
+import { useDisplayedLink } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useServices';
 import { useStorageProblem } from '../../hooks/useStorageProblem';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -26,7 +26,7 @@ const STORAGE_PROBLEMS = {
 export function AppNotices(): ReactNode {
   const { parameters, storage } = useServices();
   const showToast = useToast();
-  const link = useConnection((state) => state.link);
+  const link = useDisplayedLink();
   const problem = useStorageProblem();
 
   useSubscription(parameters.onRefusal, () =>
