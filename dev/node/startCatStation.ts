@@ -34,12 +34,11 @@ export async function startCatStation(clock: Clock, model: ModelName): Promise<C
   const location = { model, host: RADIO_HOST };
   const fakeRadio = await installFakeRadio(platform, location);
   const services = createServices(platform);
-  const { cat, connection, parameters, profiles } = services;
+  const { cat, connection, profiles } = services;
 
   await connection.connect(await profiles.saveProfile(createFakeRadioForm(location)));
-  const names = ['frequencyHz', 'mode', 'frequencyBHz', 'modeB'] as const;
-  await Promise.all(names.map((name) => parameters.read(name)));
-  cat.preferences.update({ catEnabled: true, approvedHosts: [CAT_HOST] });
+  cat.preferences.update({ catEnabled: true });
+  cat.approveHost(CAT_HOST);
   await waitForState(cat.store, ({ status }) => status === 'listening');
   return { ...services, platform, fakeRadio, catPort };
 }

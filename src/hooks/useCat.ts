@@ -11,9 +11,13 @@ export function useCatPreferences(): CatPreferences {
   return useStore(useServices().cat.preferences);
 }
 
+export function useLocalAddress(): string | undefined {
+  return useStore(useServices().platform.networkStatus, (state) => state.localAddress);
+}
+
 /** Returns the address that a client on the phone's network connects to, if there is one. */
 export function useCatAddress(): string | undefined {
   const { catPort } = useCatPreferences();
-  const host = useStore(useServices().platform.networkStatus, (state) => state.localAddress);
+  const host = useLocalAddress();
   return host && `${host}:${catPort}`;
 }

@@ -122,7 +122,7 @@ it.each([
 
 it('rigctl at a new address carries on once the operator approves it', async () => {
   const { cat, runRigctl } = await startServer();
-  cat.revokeHost(CAT_HOST);
+  cat.preferences.update({ approvals: [] });
   const output = runRigctl('f VFOA');
   await waitUntil(() => cat.store.getState().pendingHost === CAT_HOST);
 

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Button, Row, Sheet, Text } from '../../../components';
 import { useCatState } from '../../hooks/useCat';
 import { useServices } from '../../hooks/useServices';
+import { useIsOnAir } from '../../hooks/useTransmit';
 
 const ENABLE_DELAY_MS = 1_000;
 
@@ -9,7 +10,9 @@ const ENABLE_DELAY_MS = 1_000;
 export function CatApprovalSheet(): ReactNode {
   const { cat } = useServices();
   const { pendingHost } = useCatState();
-  if (pendingHost === undefined) return null;
+  // The sheet would cover the button that ends the transmission.
+  const isOnAir = useIsOnAir();
+  if (pendingHost === undefined || isOnAir) return null;
   const denyHost = (): void => cat.denyHost(pendingHost);
   return (
     <Sheet
@@ -22,8 +25,8 @@ export function CatApprovalSheet(): ReactNode {
         {pendingHost}
       </Text>
       <Text color="textSecondary">
-        Every program at this address gets full control of your radios, until you remove it in
-        Settings. Allow it only if it is your own computer.
+        On this network, every program at this address gets full control of your radios, until you
+        remove it in Settings. Allow it only if it is your own computer.
       </Text>
       <Row>
         <Button label="Don’t allow" variant="secondary" isFlexible onPress={denyHost} />

@@ -54,7 +54,7 @@ export function CatDiagram(): ReactNode {
         ]}
       />
       <DiagramNode icon={Laptop} label="Computer" text={clientHost} />
-      <DiagramNode icon={Smartphone} label="This phone" {...CAT_STATUSES[status]} />
+      <DiagramNode icon={Smartphone} label="Phone" {...CAT_STATUSES[status]} />
       <DiagramNode icon={RadioReceiver} label="Radio" text={modelName} />
     </Row>
   );

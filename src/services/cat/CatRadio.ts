@@ -2,10 +2,10 @@ import { findBand } from '../bandPlan/bands';
 import type { FrequencyRange } from '../common/numbers';
 import { waitForState } from '../common/stores';
 import type { CoreServices } from '../createCoreServices';
-import type { RadioModel } from '../radio/models';
+import { getRatedPowerWatts, type RadioModel } from '../radio/models';
 import { getFilterWidthHz, getFilterWidthsHz, type ModeSetting } from '../radio/radioModes';
 import type { WritableParameterName } from '../radio/RadioParameters';
-import type { ParameterName, RadioState } from '../radio/RadioState';
+import { getTransmitFrequencyHz, type ParameterName, type RadioState } from '../radio/RadioState';
 import { RigctlError } from './RigctlError';
 import type { VfoName } from './rigctlProtocol';
 
@@ -26,8 +26,9 @@ async function requireAccepted(write: Promise<boolean>, name: ParameterName): Pr
 }
 
 /**
- * The radio as one CAT client sees it. Reads come from the app's state and cause no traffic; writes
- * resolve when the radio has accepted them. Every failure is a RigctlError.
+ * The radio as one CAT client sees it. Reads come from the app's state, and reach the radio only for
+ * a value that the app has not read yet. Writes resolve when the radio has accepted them. Every
+ * failure is a RigctlError.
  */
 export class CatRadio {
   /** Whether the client has sent chk_vfo. */
@@ -44,11 +45,9 @@ export class CatRadio {
     throw new RigctlError('notConnected', `The link is ${link}`);
   }
 
-  getState(): RadioState {
-    const { name } = this.getModel();
+  getRatedPowerWatts(): number {
     const state = this.dependencies.parameters.store.getState();
-    if (state.frequencyHz > 0) return state;
-    throw new RigctlError('notConnected', `The ${name} has not reported its frequency yet`);
+    return getRatedPowerWatts(this.getModel(), getTransmitFrequencyHz(state));
   }
 
   getTransmitRanges(): readonly FrequencyRange[] {
@@ -59,9 +58,17 @@ export class CatRadio {
     return this.dependencies.parameters.hasParameter(name);
   }
 
-  getParameter<Name extends ParameterName>(name: Name): RadioState[Name] {
+  async getParameter<Name extends ParameterName>(name: Name): Promise<RadioState[Name]> {
     this.requireParameter(name);
-    return this.getState()[name];
+    return this.getValue(name);
+  }
+
+  /** For a model that lacks the parameter, it resolves to the value that the app keeps. */
+  async getValue<Name extends ParameterName>(name: Name): Promise<RadioState[Name]> {
+    const { parameters } = this.dependencies;
+    if (await this.loadParameter(name)) return parameters.store.getState()[name];
+    const code = parameters.getRefusalCount(name) > 0 ? 'rejected' : 'timeout';
+    throw new RigctlError(code, `The radio has not reported ${name}`);
   }
 
   setParameter<Name extends WritableParameterName>(
@@ -80,9 +87,8 @@ export class CatRadio {
     this.dependencies.audioPreferences.update({ volumePercent });
   }
 
-  /** Returns "VFOA" or "VFOB". */
-  resolveVfo(vfo: VfoName): VfoName {
-    if (vfo === 'TX' && this.getState().isSplit) return this.unselectedVfo;
+  async resolveVfo(vfo: VfoName): Promise<'VFOA' | 'VFOB'> {
+    if (vfo === 'TX' && (await this.getValue('isSplit'))) return this.unselectedVfo;
     return vfo === 'TX' || vfo === 'RX' ? this.selectedVfo : vfo;
   }
 
@@ -90,71 +96,76 @@ export class CatRadio {
     return this.selectedVfo === 'VFOA' ? 'VFOB' : 'VFOA';
   }
 
-  isSelected(vfo: VfoName): boolean {
-    return this.resolveVfo(vfo) === this.selectedVfo;
+  async isSelected(vfo: VfoName): Promise<boolean> {
+    return (await this.resolveVfo(vfo)) === this.selectedVfo;
   }
 
   async selectVfo(vfo: VfoName): Promise<void> {
-    if (this.isSelected(vfo)) return;
+    if (await this.isSelected(vfo)) return;
     await this.swapVfos();
     this.selectedVfo = this.unselectedVfo;
   }
 
   swapVfos(): Promise<void> {
-    this.requireParameter('frequencyHz');
+    this.requireLink();
     return this.dependencies.tuning.swapVfos();
   }
 
   equalizeVfos(): Promise<void> {
-    this.requireParameter('frequencyHz');
+    this.requireLink();
     return this.dependencies.tuning.equalizeVfos();
   }
 
-  getFrequencyHz(vfo: VfoName): number {
-    const { frequencyHz, frequencyBHz } = this.getState();
-    return this.isSelected(vfo) ? frequencyHz : frequencyBHz;
+  async getFrequencyHz(vfo: VfoName): Promise<number> {
+    return this.getValue((await this.isSelected(vfo)) ? 'frequencyHz' : 'frequencyBHz');
   }
 
-  setFrequency(vfo: VfoName, frequencyHz: number): Promise<void> {
+  async setFrequency(vfo: VfoName, frequencyHz: number): Promise<void> {
     const { parameters, tuning } = this.dependencies;
-    const isBandChange = findBand(frequencyHz) !== findBand(this.getFrequencyHz(vfo));
+    const isBandChange = findBand(frequencyHz) !== findBand(await this.getFrequencyHz(vfo));
     if (!tuning.canTuneTo(frequencyHz)) {
       throw new RigctlError('invalidParameter', `frequencyHz ${frequencyHz} is not covered`);
     }
-    if (this.isSelected(vfo))
+    if (await this.isSelected(vfo))
       return requireAccepted(tuning.setFrequency(frequencyHz), 'frequencyHz');
-    if (isBandChange) this.stopSplitTransmission();
+    if (isBandChange) await this.stopSplitTransmission();
     return requireAccepted(
       parameters.write('frequencyBHz', Math.round(frequencyHz)),
       'frequencyBHz',
     );
   }
 
-  getMode(vfo: VfoName): ModeSetting {
-    const { mode, modeB } = this.getState();
-    return this.isSelected(vfo) ? mode : modeB;
+  async getMode(vfo: VfoName): Promise<ModeSetting> {
+    return this.getValue((await this.isSelected(vfo)) ? 'mode' : 'modeB');
   }
 
-  /** Returns 0, Hamlib's normal width, when the radio does not report the width of that filter. */
-  getPassbandHz(vfo: VfoName): number {
-    const { mode, filterWidthIndex } = this.getState();
-    const { name, filterNumber } = this.getMode(vfo);
-    const isSelectedFilter = name === mode.name && filterNumber === mode.filterNumber;
-    return isSelectedFilter ? getFilterWidthHz(mode, filterWidthIndex) : 0;
+  /** Resolves to 0, Hamlib's normal width, when the radio does not report the width of that filter. */
+  async getPassbandHz(vfo: VfoName): Promise<number> {
+    const mode = await this.getValue('mode');
+    const { name, filterNumber } = await this.getMode(vfo);
+    if (name !== mode.name || filterNumber !== mode.filterNumber) return 0;
+    if (getFilterWidthsHz(name).length === 0) return getFilterWidthHz(mode, 0);
+    if (!(await this.loadParameter('filterWidthIndex'))) return 0;
+    return getFilterWidthHz(mode, await this.getValue('filterWidthIndex'));
   }
 
-  setMode(vfo: VfoName, changes: Pick<ModeSetting, 'name' | 'isData'>): Promise<void> {
+  async setMode(vfo: VfoName, changes: Pick<ModeSetting, 'name' | 'isData'>): Promise<void> {
     const { parameters, tuning } = this.dependencies;
-    const current = this.getMode(vfo);
-    if (this.isSelected(vfo)) return requireAccepted(tuning.setMode(changes), 'mode');
-    if (changes.name !== current.name || changes.isData !== current.isData)
-      this.stopSplitTransmission();
-    return requireAccepted(parameters.write('modeB', { ...current, ...changes }), 'modeB');
+    const current = await this.getMode(vfo);
+    const isChange = changes.name !== current.name || changes.isData !== current.isData;
+    if (await this.isSelected(vfo)) {
+      await requireAccepted(tuning.setMode(changes), 'mode');
+      // Clients read the passband back at once, before the next poll.
+      if (isChange) await parameters.read('filterWidthIndex');
+    } else {
+      if (isChange) await this.stopSplitTransmission();
+      await requireAccepted(parameters.write('modeB', { ...current, ...changes }), 'modeB');
+    }
   }
 
   /** Sets the selected VFO to the nearest width, or to the nearest of a mode's fixed filters. */
-  setPassband(widthHz: number): Promise<void> {
-    const { mode } = this.getState();
+  async setPassband(widthHz: number): Promise<void> {
+    const mode = await this.getValue('mode');
     const widthsHz = getFilterWidthsHz(mode.name);
     if (widthsHz.length > 0) {
       return this.setParameter('filterWidthIndex', findNearestIndex(widthsHz, widthHz));
@@ -166,7 +177,7 @@ export class CatRadio {
 
   async setSplit(isSplit: boolean): Promise<void> {
     // Clients turn split off as they connect: also on a receiver, and where it would end duplex.
-    if (isSplit === this.getState().isSplit) return;
+    if (isSplit === (await this.getValue('isSplit'))) return;
     this.requireParameter('isSplit');
     await requireAccepted(this.dependencies.tuning.retune('isSplit', isSplit), 'isSplit');
   }
@@ -194,16 +205,33 @@ export class CatRadio {
     }
   }
 
-  handleClientDisconnect(): void {
+  handleClientLoss(): void {
     if (this.isTransmitOwner) this.dependencies.transmit.stop('ownerDisconnected');
   }
 
-  private get isTransmitOwner(): boolean {
+  get isTransmitOwner(): boolean {
     return this.dependencies.transmit.store.getState().owner === 'cat';
   }
 
-  private stopSplitTransmission(): void {
-    if (this.getState().isSplit) this.dependencies.transmit.stop('retuned');
+  private async stopSplitTransmission(): Promise<void> {
+    if (await this.getValue('isSplit')) this.dependencies.transmit.stop('retuned');
+  }
+
+  /** Resolves to whether the app has a real value. A refused parameter is left to the app's polls. */
+  private async loadParameter(name: ParameterName): Promise<boolean> {
+    const { parameters } = this.dependencies;
+    this.requireLink();
+    if (!this.hasValue(name) && parameters.getRefusalCount(name) === 0) await parameters.read(name);
+    return this.hasValue(name);
+  }
+
+  private hasValue(name: ParameterName): boolean {
+    const { knownNames } = this.dependencies.parameters.capabilities.getState();
+    return knownNames.includes(name) || !this.hasParameter(name);
+  }
+
+  private requireLink(): void {
+    this.getModel();
   }
 
   private requireParameter(name: ParameterName): void {

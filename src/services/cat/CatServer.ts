@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { watchStore } from '../common/stores';
 import type { CancelTimer } from '../platform/Clock';
 import type { Platform } from '../platform/Platform';
 import type { TcpServer, TcpSocket } from '../platform/TcpSocket';
 import type { PreferenceStore, Storage } from '../storage/Storage';
-import { type CatPreferences, openCatPreferences } from './catPreferences';
+import { type CatApproval, type CatPreferences, openCatPreferences } from './catPreferences';
 import { CatRadio, type CatRadioDependencies } from './CatRadio';
 import { CatSession } from './CatSession';
 
@@ -50,11 +51,10 @@ export class CatServer {
       ({ catEnabled, catPort }) => catEnabled && catPort,
       () => this.handleSettingsChange(),
     );
-    // A client on the previous network cannot close its socket any more, and may hold PTT.
     watchStore(
       networkStatus,
       (state) => state.localAddress,
-      (_, previousAddress) => previousAddress && this.session?.socket.close(),
+      (_, previousAddress) => this.handleNetworkChange(previousAddress),
     );
     // iOS takes the listening socket from a suspended app without telling it.
     lifecycle.onChange((state) => {
@@ -67,8 +67,9 @@ export class CatServer {
 
   approveHost(host: string): void {
     if (!this.isApproved(host)) {
+      const { approvals } = this.preferences.getState();
       this.preferences.update({
-        approvedHosts: [...this.preferences.getState().approvedHosts, host],
+        approvals: [...approvals, { host, localAddress: this.localAddress }],
       });
     }
     this.store.setState({ pendingHost: undefined });
@@ -82,19 +83,30 @@ export class CatServer {
     this.authorizeSession();
   }
 
-  /** Withdraws an approval. The operator is asked again when host next connects. */
-  revokeHost(host: string): void {
-    const { approvedHosts } = this.preferences.getState();
-    this.preferences.update({ approvedHosts: approvedHosts.filter((item) => item !== host) });
-    this.disconnectHost(host);
+  /** The operator is asked again when the host next connects. */
+  revokeApproval(approval: CatApproval): void {
+    const { approvals } = this.preferences.getState();
+    this.preferences.update({ approvals: approvals.filter((item) => !shallow(item, approval)) });
+    if (!this.isApproved(approval.host)) this.disconnectHost(approval.host);
+  }
+
+  private get localAddress(): string | undefined {
+    return this.dependencies.platform.networkStatus.getState().localAddress;
   }
 
   private isApproved(host: string): boolean {
-    return this.preferences.getState().approvedHosts.includes(host);
+    const { approvals } = this.preferences.getState();
+    return approvals.some((item) => item.host === host && item.localAddress === this.localAddress);
   }
 
   private disconnectHost(host: string): void {
     if (this.session?.socket.remoteHost === host) this.session.socket.close();
+  }
+
+  private handleNetworkChange(previousAddress: string | undefined): void {
+    // A client on the previous network cannot close its socket any more, and may hold PTT.
+    if (previousAddress || !this.session?.isApproved) this.session?.socket.close();
+    this.store.setState({ pendingHost: undefined });
   }
 
   private handleSettingsChange(): void {

@@ -2,6 +2,7 @@ import { encodeAscii } from '../common/bytes';
 import type { CancelTimer, Clock } from '../platform/Clock';
 import type { TcpSocket } from '../platform/TcpSocket';
 import type { CatRadio } from './CatRadio';
+import { PttWatchdog } from './PttWatchdog';
 import { findCommand, type RigctlCommand } from './rigctlCommands';
 import { RigctlError } from './RigctlError';
 import { formatError, formatReply, parseLine, type RigctlRequest } from './rigctlProtocol';
@@ -41,11 +42,16 @@ export class CatSession {
   ) {
     this.lastDataAtMs = clock.getMonotonicMs();
     this.cancelApprovalTimer = clock.setTimeout(() => this.releaseReplies(), APPROVAL_TIMEOUT_MS);
-    socket.onData((bytes) => this.handleData(bytes));
+    const watchdog = new PttWatchdog(clock, radio);
+    socket.onData((bytes) => {
+      watchdog.handleClientData();
+      this.handleData(bytes);
+    });
     socket.onClose(() => {
       this.queue = [];
       this.cancelApprovalTimer();
-      radio.handleClientDisconnect();
+      watchdog.close();
+      radio.handleClientLoss();
     });
   }
 

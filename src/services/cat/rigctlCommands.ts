@@ -24,7 +24,7 @@ export interface RigctlCommand extends CommandSyntax {
     radio: CatRadio,
     args: readonly string[],
     vfo: VfoName,
-  ): ReplyValue[] | Promise<void> | void;
+  ): Promise<ReplyValue[] | void> | ReplyValue[] | void;
 }
 
 /** A pair of commands, such as get_freq ("f") and set_freq ("F"). */
@@ -35,12 +35,12 @@ interface Property {
   /** The set command takes one argument for each. */
   valueLabels: readonly string[];
   hasVfoValue?: boolean;
-  read(radio: CatRadio, vfo: VfoName): ReplyValue[];
+  read(radio: CatRadio, vfo: VfoName): Promise<ReplyValue[]>;
   write: RigctlCommand['execute'];
 }
 
-function readMode(radio: CatRadio, vfo: VfoName): ReplyValue[] {
-  return [formatMode(radio.getMode(vfo)), radio.getPassbandHz(vfo)];
+async function readMode(radio: CatRadio, vfo: VfoName): Promise<ReplyValue[]> {
+  return [formatMode(await radio.getMode(vfo)), await radio.getPassbandHz(vfo)];
 }
 
 async function writeMode(
@@ -54,12 +54,12 @@ async function writeMode(
   const passbandHz = parseInteger(passbandText, -1);
   await radio.setMode(vfo, { name: mode.name, isData: mode.isData ?? false });
   // A width overwrites the operator's filter preset, so "normal" (0) keeps it, as -1 does.
-  if (passbandHz > 0 && radio.isSelected(vfo)) await radio.setPassband(passbandHz);
+  if (passbandHz > 0 && (await radio.isSelected(vfo))) await radio.setPassband(passbandHz);
 }
 
-function writeSplit(radio: CatRadio, [splitText, vfoText]: readonly string[]): Promise<void> {
+async function writeSplit(radio: CatRadio, [splitText, vfoText]: readonly string[]): Promise<void> {
   const isSplit = parseSwitch(splitText);
-  if (isSplit && vfoText !== 'TX' && radio.isSelected(parseVfo(vfoText))) {
+  if (isSplit && vfoText !== 'TX' && (await radio.isSelected(parseVfo(vfoText)))) {
     throw new RigctlError(
       'invalidParameter',
       `Split cannot transmit on the selected VFO ${vfoText}`,
@@ -76,7 +76,7 @@ function runVfoOperation(radio: CatRadio, [operation]: readonly string[]): Promi
 
 /** The radio has one offset for RIT and XIT. */
 const RIT_OFFSET: Pick<Property, 'read' | 'write'> = {
-  read: (radio) => [radio.getParameter('ritOffsetHz')],
+  read: async (radio) => [await radio.getParameter('ritOffsetHz')],
   write: (radio, [text]) =>
     radio.setParameter('ritOffsetHz', parseInteger(text, -MAX_RIT_OFFSET_HZ, MAX_RIT_OFFSET_HZ)),
 };
@@ -86,7 +86,7 @@ const PROPERTIES: readonly Property[] = [
     name: 'freq',
     shortName: 'f',
     valueLabels: ['Frequency'],
-    read: (radio, vfo) => [radio.getFrequencyHz(vfo)],
+    read: async (radio, vfo) => [await radio.getFrequencyHz(vfo)],
     write: (radio, [text], vfo) => radio.setFrequency(vfo, parseNumber(text)),
   },
   {
@@ -101,14 +101,14 @@ const PROPERTIES: readonly Property[] = [
     shortName: 'v',
     valueLabels: ['VFO'],
     hasVfoValue: true,
-    read: (radio) => [radio.resolveVfo('RX')],
+    read: async (radio) => [await radio.resolveVfo('RX')],
     write: (radio, [text]) => radio.selectVfo(parseVfo(text)),
   },
   {
     name: 'ptt',
     shortName: 't',
     valueLabels: ['PTT'],
-    read: (radio) => [Number(radio.getState().isTransmitting)],
+    read: async (radio) => [Number(await radio.getValue('isTransmitting'))],
     write: (radio, [text]) =>
       parseInteger(text, 0, MAX_PTT_VALUE) > 0
         ? radio.keyTransmitter()
@@ -118,7 +118,7 @@ const PROPERTIES: readonly Property[] = [
     name: 'split_vfo',
     shortName: 's',
     valueLabels: ['Split', 'TX VFO'],
-    read: (radio) => [Number(radio.getState().isSplit), radio.resolveVfo('TX')],
+    read: async (radio) => [Number(await radio.getValue('isSplit')), await radio.resolveVfo('TX')],
     write: writeSplit,
   },
   // These two address the VFO that transmits in split, also before split is turned on.
@@ -126,7 +126,7 @@ const PROPERTIES: readonly Property[] = [
     name: 'split_freq',
     shortName: 'i',
     valueLabels: ['TX Frequency'],
-    read: (radio) => [radio.getFrequencyHz(radio.unselectedVfo)],
+    read: async (radio) => [await radio.getFrequencyHz(radio.unselectedVfo)],
     write: (radio, [text]) => radio.setFrequency(radio.unselectedVfo, parseNumber(text)),
   },
   {
@@ -172,7 +172,7 @@ const COMMANDS: readonly RigctlCommand[] = [
     shortName: 'l',
     argumentCount: 1,
     valueLabels: [],
-    execute: (radio, [name]) => [readSetting(radio, LEVELS, name)],
+    execute: async (radio, [name]) => [await readSetting(radio, LEVELS, name)],
   },
   {
     longName: 'set_level',
@@ -185,7 +185,7 @@ const COMMANDS: readonly RigctlCommand[] = [
     shortName: 'u',
     argumentCount: 1,
     valueLabels: [],
-    execute: (radio, [name]) => [readSetting(radio, FUNCTIONS, name)],
+    execute: async (radio, [name]) => [await readSetting(radio, FUNCTIONS, name)],
   },
   {
     longName: 'set_func',
@@ -197,10 +197,10 @@ const COMMANDS: readonly RigctlCommand[] = [
   {
     longName: 'get_vfo_info',
     valueLabels: ['Freq', 'Mode', 'Width', 'Split', 'SatMode'],
-    execute: (radio, _, vfo) => [
-      radio.getFrequencyHz(vfo),
-      ...readMode(radio, vfo),
-      Number(radio.getState().isSplit),
+    execute: async (radio, _, vfo) => [
+      await radio.getFrequencyHz(vfo),
+      ...(await readMode(radio, vfo)),
+      Number(await radio.getValue('isSplit')),
       0,
     ],
   },

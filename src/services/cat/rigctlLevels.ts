@@ -1,10 +1,5 @@
-import { getRatedPowerWatts } from '../radio/models';
 import type { WritableParameterName } from '../radio/RadioParameters';
-import {
-  getTransmitFrequencyHz,
-  type ParameterName,
-  type ParameterNameOf,
-} from '../radio/RadioState';
+import { type ParameterName, type ParameterNameOf } from '../radio/RadioState';
 import type { CatRadio } from './CatRadio';
 import { RigctlError } from './RigctlError';
 import { parseNumber, parseSwitch, type ReplyValue } from './rigctlProtocol';
@@ -16,7 +11,7 @@ export interface RigctlSetting {
   bitIndex: number;
   /** A model that lacks this parameter lacks the setting. */
   parameter?: ParameterName;
-  read(radio: CatRadio): ReplyValue;
+  read(radio: CatRadio): Promise<ReplyValue> | ReplyValue;
   write?(radio: CatRadio, valueText: string): Promise<void> | void;
 }
 
@@ -65,7 +60,7 @@ function defineFunction(
     name,
     bitIndex,
     parameter,
-    read: (radio) => Number(radio.getParameter(parameter)),
+    read: async (radio) => Number(await radio.getParameter(parameter)),
     write: (radio, valueText) => radio.setParameter(parameter, parseSwitch(valueText)),
   };
 }
@@ -80,13 +75,13 @@ function defineMeter(
     name,
     bitIndex,
     parameter,
-    read: (radio) => formatLevel(scale * radio.getParameter(parameter)),
+    read: async (radio) => formatLevel(scale * (await radio.getParameter(parameter))),
   };
 }
 
-function readOutputWatts(radio: CatRadio): string {
-  const ratedWatts = getRatedPowerWatts(radio.getModel(), getTransmitFrequencyHz(radio.getState()));
-  return formatLevel((ratedWatts * radio.getParameter('outputPowerPercent')) / 100);
+async function readOutputWatts(radio: CatRadio): Promise<string> {
+  const outputPowerPercent = await radio.getParameter('outputPowerPercent');
+  return formatLevel((radio.getRatedPowerWatts() * outputPowerPercent) / 100);
 }
 
 export const LEVELS: readonly RigctlSetting[] = [
@@ -109,7 +104,7 @@ export const LEVELS: readonly RigctlSetting[] = [
     name: 'STRENGTH',
     bitIndex: 30,
     parameter: 'signalDb',
-    read: (radio) => Math.round(radio.getParameter('signalDb')),
+    read: async (radio) => Math.round(await radio.getParameter('signalDb')),
   },
   defineMeter('RFPOWER_METER', 32, 'outputPowerPercent', 1 / 100),
   {
@@ -141,11 +136,11 @@ export function getAvailableSettings(
   );
 }
 
-export function readSetting(
+export async function readSetting(
   radio: CatRadio,
   settings: readonly RigctlSetting[],
   name: string,
-): ReplyValue {
+): Promise<ReplyValue> {
   if (name === '?') {
     return getAvailableSettings(radio, settings, 'read')
       .map((setting) => setting.name)

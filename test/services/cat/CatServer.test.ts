@@ -1,9 +1,11 @@
+import { PHONE_HOST } from '../../../dev/simulation/createSimulatedPlatform';
 import { createStation } from '../../../dev/simulation/station';
 import { createServices } from '../../../src/services/createServices';
 import {
   connectClient,
   createCatStation,
   createListeningStation,
+  DESKTOP_APPROVAL,
   DESKTOP_HOST,
   LAPTOP_HOST,
 } from './catClient';
@@ -231,11 +233,45 @@ describe('a client at a new address', () => {
 
   it('raises the question again after its approval is withdrawn', async () => {
     const station = await createCatStation();
-    station.cat.revokeHost(DESKTOP_HOST);
+    station.cat.revokeApproval(DESKTOP_APPROVAL);
 
     await connectClient(station);
 
     expect(station.cat.store.getState().pendingHost).toBe('192.0.2.50');
+  });
+});
+
+describe('on another network', () => {
+  const OTHER_NETWORK = { localAddress: '192.0.2.99' };
+
+  it('asks again about an approved address', async () => {
+    const station = await createListeningStation({ approvedHosts: [DESKTOP_HOST] });
+    station.platform.internet.status.setState(OTHER_NETWORK);
+
+    await connectClient(station);
+
+    expect(station.cat.store.getState()).toEqual({
+      status: 'listening',
+      pendingHost: '192.0.2.50',
+    });
+  });
+
+  it('keeps the approval for the return to the first network', async () => {
+    const station = await createListeningStation({ approvedHosts: [DESKTOP_HOST] });
+    station.platform.internet.status.setState(OTHER_NETWORK);
+
+    station.platform.internet.status.setState({ localAddress: PHONE_HOST });
+
+    expect(await (await connectClient(station)).sendRequests('f')).toBe('14225000\n');
+  });
+
+  it('withdraws a question from the first network', async () => {
+    const station = await createListeningStation();
+    await connectClient(station);
+
+    station.platform.internet.status.setState(OTHER_NETWORK);
+
+    expect(station.cat.store.getState().pendingHost).toBeUndefined();
   });
 });
 

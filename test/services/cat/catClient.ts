@@ -3,6 +3,7 @@ import { createConnectedStation } from '../../../dev/simulation/station';
 
 export const DESKTOP_HOST = '192.0.2.50';
 export const LAPTOP_HOST = '192.0.2.51';
+export const DESKTOP_APPROVAL = { host: DESKTOP_HOST, localAddress: PHONE_HOST };
 const DELIVERY_MS = 5;
 
 /** Connects a program at host to the CAT server of station. */
@@ -37,7 +38,8 @@ export async function connectClient({ clock, platform }, host = DESKTOP_HOST, po
 /** Returns a connected station whose CAT server is on and has approved approvedHosts. */
 export async function createListeningStation({ model, approvedHosts = [] } = {}) {
   const station = await createConnectedStation({ model });
-  station.cat.preferences.update({ catEnabled: true, approvedHosts });
+  station.cat.preferences.update({ catEnabled: true });
+  for (const host of approvedHosts) station.cat.approveHost(host);
   return station;
 }
 

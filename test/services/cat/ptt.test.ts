@@ -1,6 +1,6 @@
 import { recordCommands, recordEvents } from '../../support/events';
 import { SAFETY_TEST_MODELS, setLinkDown } from '../transmit/transceivers';
-import { createCatStation, DESKTOP_HOST } from './catClient';
+import { createCatStation, DESKTOP_APPROVAL } from './catClient';
 
 it.each([1, 2, 3])('keys the radio before it answers "T %i"', async (value) => {
   const { client, fakeRadio } = await createCatStation();
@@ -45,7 +45,7 @@ describe.each(SAFETY_TEST_MODELS)('on an %s', (model) => {
     ['the client disconnects', ({ client }) => client.socket.close()],
     ['the client quits', ({ client }) => client.sendText('q\n')],
     ['the server is switched off', ({ cat }) => cat.preferences.update({ catEnabled: false })],
-    ['the approval is withdrawn', ({ cat }) => cat.revokeHost(DESKTOP_HOST)],
+    ['the approval is withdrawn', ({ cat }) => cat.revokeApproval(DESKTOP_APPROVAL)],
     ['the client changes band', ({ client }) => client.sendText('F 7074000\n')],
     ['the client turns split on', ({ client }) => client.sendText('S 1 VFOB\n')],
     ['the app enters the background', ({ platform }) => platform.lifecycle.setState('background')],
@@ -69,6 +69,48 @@ describe.each(SAFETY_TEST_MODELS)('on an %s', (model) => {
     setLinkDown(station, true);
 
     expect(await station.client.sendRequests('T 0')).toBe('RPRT -5\n');
+  });
+});
+
+describe('a client that falls silent while it holds PTT', () => {
+  async function transmitAndPoll({ client, clock }, pollCount, intervalMs = 1_000) {
+    await client.sendRequests('T 1');
+    for (let index = 0; index < pollCount; index++) {
+      await clock.advanceTimeMs(intervalMs);
+      await client.sendRequests('f', 'm', 't');
+    }
+  }
+
+  it('loses PTT within 8 seconds if it was polling', async () => {
+    const station = await createCatStation();
+    await transmitAndPoll(station, 3);
+
+    await station.clock.advanceTimeMs(8_000);
+
+    expect(station.fakeRadio.isTransmitting).toBe(false);
+  });
+
+  it('loses PTT if it polled during an earlier transmission', async () => {
+    const station = await createCatStation();
+    await transmitAndPoll(station, 3);
+    await station.client.sendRequests('T 0', 'T 1');
+
+    await station.clock.advanceTimeMs(8_000);
+
+    expect(station.fakeRadio.isTransmitting).toBe(false);
+  });
+
+  it.each([
+    ['sends nothing while it transmits', 0, 1_000],
+    ['has sent only one group of requests', 1, 1_000],
+    ['polls every 10 seconds', 3, 10_000],
+  ])('keeps PTT if it %s', async (_, pollCount, intervalMs) => {
+    const station = await createCatStation();
+    await transmitAndPoll(station, pollCount, intervalMs);
+
+    await station.clock.advanceTimeMs(11_000);
+
+    expect(station.fakeRadio.isTransmitting).toBe(true);
   });
 });
 

@@ -169,6 +169,47 @@ it('joins a line that arrives in parts', async () => {
   expect(await client.sendRequests('OB')).toBe('7141000\n');
 });
 
+describe('just after the radio has connected', () => {
+  async function createConnectingStation() {
+    const station = await createCatStation('IC-7300');
+    const { clock, connection, fakeRadio, profile } = station;
+    await clock.waitForPromise(connection.disconnect());
+    fakeRadio.rig.isSplit = true;
+    await clock.waitForPromise(connection.connect(profile));
+    return station;
+  }
+
+  it.each([
+    ['f', '14225000\n'],
+    ['f VFOB', '7141000\n'],
+    ['m', 'USB\n2400\n'],
+    ['x', 'LSB\n0\n'],
+    ['s', '1\nVFOB\n'],
+    ['l RFPOWER', '0.800000\n'],
+  ])('answers %j with the radio’s value', async (line, expected) => {
+    const { client } = await createConnectingStation();
+
+    expect(await client.sendRequests(line)).toBe(expected);
+  });
+
+  it('turns off a split that the app has not read yet', async () => {
+    const { client, fakeRadio } = await createConnectingStation();
+
+    await client.sendRequests('S 0 VFOA');
+
+    expect(fakeRadio.rig.isSplit).toBe(false);
+  });
+});
+
+it('reports the passband of a new mode at once', async () => {
+  const { client, clock } = await createCatStation('IC-7300');
+
+  await client.sendText('m\nM CW -1\nm\n');
+  await clock.advanceTimeMs(1_000);
+
+  expect(client.replies).toEqual(['USB\n2400\n', 'RPRT 0\n', 'CW\n500\n']);
+});
+
 it('adds no traffic to the radio link by polling', async () => {
   const recordTraffic = async (text) => {
     const { client, fakeRadio } = await createCatStation();
