@@ -85,7 +85,7 @@ test('MIDI learn', async ({ app, capture, page }) => {
 test('USB guidance', async ({ app, capture, page }) => {
   // Each fault is found before those above it, so none has to be undone.
   const faults = {
-    'usb-baud-rate': () => void (window.preview.platform.usb.radio.baudRate = 'auto'),
+    'usb-baud-rate': () => void (window.preview.platform.usb.radio.baudRate = 19_200),
     'usb-microphone': () => void (window.preview.platform.permissions.isMicrophoneGranted = false),
     'usb-permission': () => void (window.preview.platform.usb.isPermissionGranted = false),
     'usb-no-cable': () => window.preview.platform.usb.setCablePluggedIn(false),
@@ -99,4 +99,12 @@ test('USB guidance', async ({ app, capture, page }) => {
     await app.getButton('Try again').waitFor();
     await capture(name);
   }
+});
+
+test('USB without the scope', async ({ app, capture, page }) => {
+  await app.open();
+  await page.evaluate(() => void (window.preview.platform.usb.radio.baudRate = 'auto'));
+  await app.pressButton(/^Club station,/);
+  await page.getByText(/won’t send its scope/).waitFor();
+  await capture('usb-no-scope');
 });

@@ -27,6 +27,13 @@ declare class RoutedAudioEvents extends NativeModule<{
   routedAudioCapture(block: CapturedBlock): void;
 }> {}
 
+const CAPTURE_NOTIFICATION = {
+  title: 'USB audio',
+  contentText: 'Receiving from the radio',
+  // The library always shows this action. Without a recorder of its own, it removes the notification.
+  pauseActionTitle: 'Stop background audio',
+};
+
 function throwUnsupported(): never {
   throw new Error('The system has no USB host API');
 }
@@ -83,8 +90,7 @@ async function openSerialPort(
 function holdAudioSession(audio: UsbAudio): UsbAudio {
   AudioManager.observeAudioInterruptions(true);
   // Without the notification, only the background capture is lost.
-  const notification = { title: 'USB audio', contentText: 'Receiving from the radio' };
-  RecordingNotificationManager.show(notification).catch(() => undefined);
+  RecordingNotificationManager.show(CAPTURE_NOTIFICATION).catch(() => undefined);
   return {
     ...audio,
     close() {

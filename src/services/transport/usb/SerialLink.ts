@@ -15,11 +15,11 @@ const FRAME_SPACING_MS = 20;
  */
 export class SerialLink {
   private readonly frameEmitter = new Emitter<Uint8Array>();
-  private readonly replyEmitter = new Emitter<Uint8Array>();
+  private readonly replyEmitter = new Emitter();
   private readonly drainEmitter = new Emitter();
   /** Delivers the radio's frames, without the echo of our own. */
   readonly onFrame = this.frameEmitter.subscribe;
-  /** Delivers the body of each frame that answers a command. */
+  /** Fires for each frame that answers a command. */
   readonly onReply = this.replyEmitter.subscribe;
   lastFrameAtMs: number;
 
@@ -67,7 +67,7 @@ export class SerialLink {
     this.lastFrameAtMs = this.clock.getMonotonicMs();
     if (destination === CONTROLLER_ADDRESS && !hasPrefix(body, COMMAND.scopeSweep)) {
       this.writeNextFrame();
-      this.replyEmitter.emit(body);
+      this.replyEmitter.emit();
     }
     this.frameEmitter.emit(frame);
   }

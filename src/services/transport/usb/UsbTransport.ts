@@ -1,5 +1,5 @@
 import { COMMAND } from '../../civ/commands';
-import { CONTROLLER_ADDRESS, encodeFrame, REPLY_REFUSED } from '../../civ/frames';
+import { CONTROLLER_ADDRESS, encodeFrame } from '../../civ/frames';
 import { Emitter, type Subscribe } from '../../common/Emitter';
 import type { Platform } from '../../platform/Platform';
 import type { RadioProfile } from '../../radio/RadioProfile';
@@ -40,7 +40,7 @@ export class UsbTransport implements RadioTransport {
   private audio?: UsbAudioStream;
   private isClosed = false;
 
-  /** With isReleasePending the radio may still be keyed, so no check may precede or block the release. */
+  /** With isReleasePending the radio may still be keyed, so no audio check may block the release. */
   constructor(
     private readonly platform: UsbPlatform,
     private readonly isReleasePending: boolean,
@@ -66,7 +66,7 @@ export class UsbTransport implements RadioTransport {
 
     this.enterStage('startingStreams');
     await this.openSerialPort(deviceId, BAUD_RATE);
-    if (!this.isReleasePending) await this.checkBaudRate(deviceId, civAddress);
+    await this.checkBaudRate(deviceId, civAddress);
     this.openAudio();
     if (!this.isReleasePending) await this.checkAudio();
   }
@@ -134,44 +134,34 @@ export class UsbTransport implements RadioTransport {
     });
   }
 
-  /** Rejects unless the radio is on and set to BAUD_RATE. The other rates only explain a silence. */
+  /** Rejects unless the radio answers at BAUD_RATE. The other rates only explain a silence. */
   private async checkBaudRate(deviceId: number, civAddress: number): Promise<void> {
     // The first command is lost when the radio's buffer holds part of a frame.
-    const identityReply =
-      (await this.sendCommand(civAddress, COMMAND.identity)) ??
-      (await this.sendCommand(civAddress, COMMAND.identity));
-    if (!identityReply) throw await this.diagnoseSilence(deviceId, civAddress);
-    if (identityReply[0] === REPLY_REFUSED) {
-      throw new ConnectionError('civSilent', 'The radio refuses commands, as it does in standby');
-    }
-    // Set to Auto, the radio answers at any rate but refuses to send its scope.
-    const scopeReply = await this.sendCommand(civAddress, COMMAND.scopeOutputOn);
-    if (scopeReply?.[0] === REPLY_REFUSED) {
-      throw new ConnectionError(
-        'usbWrongBaudRate',
-        `The radio is not fixed at baudRate ${BAUD_RATE}`,
-      );
-    }
+    if ((await this.probeRadio(civAddress)) || (await this.probeRadio(civAddress))) return;
+    throw await this.diagnoseSilence(deviceId, civAddress);
   }
 
   private async diagnoseSilence(deviceId: number, civAddress: number): Promise<ConnectionError> {
     for (const baudRate of OTHER_BAUD_RATES) {
       await this.openSerialPort(deviceId, baudRate);
-      if (await this.sendCommand(civAddress, COMMAND.identity)) {
+      if (await this.probeRadio(civAddress)) {
         return new ConnectionError('usbWrongBaudRate', `The radio answers at baudRate ${baudRate}`);
       }
     }
     return new ConnectionError('civSilent', `No reply from civAddress ${civAddress} at any rate`);
   }
 
-  /** Resolves to the body of the reply, or to undefined when there is none. */
-  private async sendCommand(
-    civAddress: number,
-    body: readonly number[],
-  ): Promise<Uint8Array | undefined> {
+  /** Resolves to whether the radio replies. A pending release is the probe, so it arrives at any rate. */
+  private async probeRadio(civAddress: number): Promise<boolean> {
+    if (!this.isReleasePending) return this.sendCommand(civAddress, COMMAND.identity);
+    await this.sendCommand(civAddress, COMMAND.abortCw);
+    return this.sendCommand(civAddress, COMMAND.pttOff);
+  }
+
+  private async sendCommand(civAddress: number, body: readonly number[]): Promise<boolean> {
     this.throwIfClosed();
     this.send(encodeFrame(civAddress, CONTROLLER_ADDRESS, body));
-    return this.serial && this.waitForEvent(this.serial.onReply, REPLY_TIMEOUT_MS);
+    return this.serial !== undefined && this.waitForEvent(this.serial.onReply, REPLY_TIMEOUT_MS);
   }
 
   private openAudio(): void {
@@ -190,19 +180,16 @@ export class UsbTransport implements RadioTransport {
     this.audio = undefined;
   }
 
-  /** Resolves to the next event, or to undefined after timeoutMs. */
-  private waitForEvent<TEvent>(
-    subscribe: Subscribe<TEvent>,
-    timeoutMs: number,
-  ): Promise<TEvent | undefined> {
+  /** Resolves to whether an event occurs within timeoutMs. */
+  private waitForEvent(subscribe: Subscribe<unknown>, timeoutMs: number): Promise<boolean> {
     return new Promise((resolve) => {
-      const settle = (event?: TEvent): void => {
+      const settle = (hasOccurred: boolean): void => {
         cancelTimeout();
         unsubscribe();
-        resolve(event);
+        resolve(hasOccurred);
       };
-      const cancelTimeout = this.platform.clock.setTimeout(settle, timeoutMs);
-      const unsubscribe = subscribe(settle);
+      const cancelTimeout = this.platform.clock.setTimeout(() => settle(false), timeoutMs);
+      const unsubscribe = subscribe(() => settle(true));
     });
   }
 }
