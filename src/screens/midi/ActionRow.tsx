@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, SPACING, Tag, Text, Touchable } from '../../../components';
+import { Column, Icon, Row, SPACING, Tag, Text, Touchable } from '../../../components';
 import { useMidiBindings } from '../../hooks/useMidi';
 import { useMacros } from '../../hooks/useTextModes';
-import type { MidiActionId } from '../../services/midi/midiActions';
-import { ACTION_LABELS, CW_MACRO_ACTION_IDS, formatBinding } from './midiLabels';
+import { MIDI_ACTIONS, type MidiActionId } from '../../services/midi/midiActions';
+import { ACTION_LABELS, formatBinding } from './midiLabels';
 
 /** An action, with a tag for each control that is bound to it. */
 export function ActionRow({
@@ -16,7 +16,7 @@ export function ActionRow({
   onPress: () => void;
 }): ReactNode {
   const bindingTexts = useMidiBindings(actionId).map(formatBinding);
-  const macro = useMacros('cw').find((_, index) => CW_MACRO_ACTION_IDS[index] === actionId);
+  const macro = useMacros('cw').find((_, index) => index === MIDI_ACTIONS[actionId].macroIndex);
   const label = macro ? `${ACTION_LABELS[actionId]} · ${macro.label}` : ACTION_LABELS[actionId];
   return (
     <Touchable
@@ -24,7 +24,14 @@ export function ActionRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Text style={styles.label}>{label}</Text>
+      <Column gap="none" style={styles.label}>
+        <Text>{ACTION_LABELS[actionId]}</Text>
+        {macro && (
+          <Text variant="caption" color="textSecondary">
+            {macro.label}
+          </Text>
+        )}
+      </Column>
       <Row gap="xs" justify="flex-end" isFlexible isWrapping>
         {bindingTexts.length === 0 && <Text color="textSecondary">Learn</Text>}
         {bindingTexts.map((text, index) => (

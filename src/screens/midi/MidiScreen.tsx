@@ -2,6 +2,7 @@ import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { type ReactNode, useEffect, useState } from 'react';
 import { DetailScreen, EmptyState, ListCard, ScrollContent, Section } from '../../../components';
 import { useRadioModel } from '../../hooks/useConnection';
+import { useCwMacroActionIds } from '../../hooks/useMidi';
 import { useServices } from '../../hooks/useServices';
 import { isActionAvailable, type MidiActionId } from '../../services/midi/midiActions';
 import type { RootScreenProps } from '../root/routes';
@@ -13,6 +14,7 @@ import { ACTION_GROUPS } from './midiLabels';
 export function MidiScreen({ navigation }: RootScreenProps<'Midi'>): ReactNode {
   const { midi, platform } = useServices();
   const [learnedActionId, setLearnedActionId] = useState<MidiActionId>();
+  const macroActionIds = useCwMacroActionIds();
   useEffect(() => midi.openDevices(), [midi]);
   return (
     <DetailScreen title="MIDI controller" onBack={navigation.goBack}>
@@ -22,6 +24,11 @@ export function MidiScreen({ navigation }: RootScreenProps<'Midi'>): ReactNode {
           {ACTION_GROUPS.map((group) => (
             <ActionSection key={group.title} {...group} onSelect={setLearnedActionId} />
           ))}
+          <ActionSection
+            title="CW macros"
+            actionIds={macroActionIds}
+            onSelect={setLearnedActionId}
+          />
         </ScrollContent>
       ) : (
         <EmptyState

@@ -26,22 +26,18 @@ export const ACTION_LABELS: Record<MidiActionId, string> = {
   cwMacro4: 'CW macro 4',
   cwMacro5: 'CW macro 5',
   cwMacro6: 'CW macro 6',
+  cwMacro7: 'CW macro 7',
+  cwMacro8: 'CW macro 8',
+  cwMacro9: 'CW macro 9',
+  cwMacro10: 'CW macro 10',
+  cwMacro11: 'CW macro 11',
+  cwMacro12: 'CW macro 12',
 };
-
-export const CW_MACRO_ACTION_IDS: readonly MidiActionId[] = [
-  'cwMacro1',
-  'cwMacro2',
-  'cwMacro3',
-  'cwMacro4',
-  'cwMacro5',
-  'cwMacro6',
-];
 
 export const ACTION_GROUPS: readonly { title: string; actionIds: readonly MidiActionId[] }[] = [
   { title: 'Tuning', actionIds: ['tune', 'tuningStep', 'band', 'swapVfos', 'rit', 'clearRit'] },
   { title: 'Receive', actionIds: ['mode', 'filter', 'volume', 'squelch'] },
   { title: 'Transmit', actionIds: ['ptt', 'rfPower', 'stopTransmit'] },
-  { title: 'CW macros', actionIds: CW_MACRO_ACTION_IDS },
 ];
 
 /** An encoder's description gives the values of one step to the right and to the left. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CONTROL_ENCODINGS } from './controlEncodings';
-import { MIDI_ACTIONS, type MidiActionId } from './midiActions';
+import { MIDI_ACTION_IDS } from './midiActions';
 import { MESSAGE_TYPES } from './MidiParser';
 
 const midiControlSchema = z.object({
@@ -14,7 +14,7 @@ const midiControlSchema = z.object({
 /** The stored record. A control has at most one binding; an action may have several. */
 export const midiBindingSchema = z.object({
   control: midiControlSchema,
-  actionId: z.enum(Object.keys(MIDI_ACTIONS) as MidiActionId[]),
+  actionId: z.enum(MIDI_ACTION_IDS),
   encoding: z.enum(CONTROL_ENCODINGS),
   /** A button then steps down, and a knob or fader works in the opposite direction. */
   isReversed: z.boolean(),

@@ -66,10 +66,11 @@ export class MidiLearner {
     const { actionId } = this;
     const { control, values, overrides } = this.selected;
     const encoding = detectEncoding(control.type, values);
+    const hasReleased = values.includes(0) && control.type !== 'programChange';
     let problem: LearnProblem | undefined;
     if (isButtonAction(actionId) && encoding !== 'button') problem = 'notButton';
-    // A button that reports no release would leave the radio keyed.
-    else if (actionId === 'ptt' && !values.includes(0)) problem = 'notReleased';
+    // A button that reports no release cannot hold PTT.
+    else if (actionId === 'ptt' && !hasReleased) problem = 'notReleased';
     const binding = { control, actionId, encoding, isReversed: false, ...overrides };
     this.store.setState({ binding, value: values.at(-1), problem });
   }

@@ -38,12 +38,15 @@ export type MidiAction = (
   StepAction | ChoiceAction | LevelAction | TriggerAction | { type: 'ptt' }
 ) & {
   needsTransmitter?: boolean;
+  /** Set for an action that sends a CW macro. */
+  macroIndex?: number;
 };
 
 function defineCwMacro(macroIndex: number): MidiAction {
   return {
     type: 'trigger',
     needsTransmitter: true,
+    macroIndex,
     trigger: (targets) => targets.sendCwMacro(macroIndex),
   };
 }
@@ -114,6 +117,12 @@ const ACTIONS = {
   cwMacro4: defineCwMacro(3),
   cwMacro5: defineCwMacro(4),
   cwMacro6: defineCwMacro(5),
+  cwMacro7: defineCwMacro(6),
+  cwMacro8: defineCwMacro(7),
+  cwMacro9: defineCwMacro(8),
+  cwMacro10: defineCwMacro(9),
+  cwMacro11: defineCwMacro(10),
+  cwMacro12: defineCwMacro(11),
   stopTransmit: {
     type: 'trigger',
     needsTransmitter: true,
@@ -123,6 +132,7 @@ const ACTIONS = {
 
 export type MidiActionId = keyof typeof ACTIONS;
 export const MIDI_ACTIONS: Record<MidiActionId, MidiAction> = ACTIONS;
+export const MIDI_ACTION_IDS = Object.keys(ACTIONS) as MidiActionId[];
 
 /** Without a connected model, every action can be mapped. */
 export function isActionAvailable(actionId: MidiActionId, model: RadioModel | undefined): boolean {

@@ -48,3 +48,13 @@ it.each([
 ])('judges %s for PTT', (_, control, values, expected) => {
   expect(learnValues('ptt', control, values).store.getState().problem).toBe(expected);
 });
+
+it('refuses a program change for PTT', () => {
+  const learner = new MidiLearner('ptt');
+  const control = { deviceName: 'Pedal', type: 'programChange', channel: 1, number: 3 };
+
+  learner.addValue(control, 127);
+  learner.addValue(control, 0);
+
+  expect(learner.store.getState().problem).toBe('notReleased');
+});

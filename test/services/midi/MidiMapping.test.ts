@@ -3,6 +3,7 @@ import { createConnectedStation, createStation } from '../../../dev/simulation/s
 import { createServices } from '../../../src/services/createServices';
 import { MIDI_ACTIONS } from '../../../src/services/midi/midiActions';
 import { MidiLearner } from '../../../src/services/midi/MidiLearner';
+import { MAX_MACRO_COUNT } from '../../../src/services/modes/text/Macros';
 import { recordEvents } from '../../support/events';
 import { SAFETY_TEST_MODELS } from '../transmit/transceivers';
 
@@ -111,6 +112,18 @@ it('sends a CW macro', async () => {
   await sendValues(127, 0);
 
   expect(transmit.store.getState()).toMatchObject({ owner: 'cw', phase: 'transmitting' });
+});
+
+it('sends the last CW macro that an operator can have', async () => {
+  const station = await createMidiStation(`cwMacro${MAX_MACRO_COUNT}`);
+  station.macros.store.update({
+    cw: Array(MAX_MACRO_COUNT).fill({ label: 'Test', text: 'TEST TEST' }),
+  });
+  await station.clock.waitForPromise(station.tuning.tuneTo(14_030_000, 'CW'));
+
+  await station.sendValues(127, 0);
+
+  expect(station.transmit.store.getState()).toMatchObject({ owner: 'cw', phase: 'transmitting' });
 });
 
 it('stops a transmission of another owner', async () => {
