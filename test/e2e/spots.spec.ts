@@ -126,7 +126,10 @@ test('a spot confirmed while offline is queued, then sent', async ({ app, page }
   await expect.poll(() => getSpotCommands(page)).toEqual(['DX 14025.5 JA1XEE up 2']);
 });
 
-test('a password typed for one node is discarded when another node is chosen', async ({ app, page }) => {
+test('a password typed for one node is discarded when another node is chosen', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await page.evaluate(() => (window.preview.fakeClusterNode.password = 'secret'));
   await app.openTab('Cluster');
@@ -138,6 +141,8 @@ test('a password typed for one node is discarded when another node is chosen', a
   await app.pressButton('Connect');
 
   await expect(page.getByText('Couldn’t reach the node')).toBeVisible();
-  const secrets = await page.evaluate(() => [...window.preview.platform.secureStore.secrets.values()]);
+  const secrets = await page.evaluate(() => [
+    ...window.preview.platform.secureStore.secrets.values(),
+  ]);
   expect(secrets).not.toContain('secret');
 });

@@ -35,7 +35,12 @@ export function MapControls({ viewport, onZoom, onRecenter }: MapControlsProps):
     <View style={[styles.controls, { right, bottom, flexDirection: getDirection(viewport) }]}>
       <IconButton style={styles.button} label="Zoom in" icon={Plus} onPress={() => onZoom(2)} />
       <IconButton style={styles.button} label="Zoom out" icon={Minus} onPress={() => onZoom(0.5)} />
-      <IconButton style={styles.button} label="Recentre the map" icon={LocateFixed} onPress={onRecenter} />
+      <IconButton
+        style={styles.button}
+        label="Recentre the map"
+        icon={LocateFixed}
+        onPress={onRecenter}
+      />
     </View>
   );
 }

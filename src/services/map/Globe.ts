@@ -50,7 +50,11 @@ export class Globe {
   private readonly frameEmitter = new Emitter<GlobeFrame>();
   readonly onFrame = this.frameEmitter.subscribe;
   private readonly frameThrottle: Throttle;
-  private viewport: Viewport = { width: 0, height: 0, insets: { top: 0, bottom: 0, left: 0, right: 0 } };
+  private viewport: Viewport = {
+    width: 0,
+    height: 0,
+    insets: { top: 0, bottom: 0, left: 0, right: 0 },
+  };
   private center = DEFAULT_CENTER;
   private zoom = HEMISPHERE_ZOOM;
   private graticule?: Vector[][];

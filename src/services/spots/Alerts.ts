@@ -67,7 +67,9 @@ export class Alerts {
 
   updateAlert(id: string, changes: AlertChanges): void {
     const alerts = this.store.getState();
-    this.saveAlerts(alerts.map((alert) => (alert.id === id ? applyChanges(alert, changes) : alert)));
+    this.saveAlerts(
+      alerts.map((alert) => (alert.id === id ? applyChanges(alert, changes) : alert)),
+    );
   }
 
   deleteAlert(id: string): void {

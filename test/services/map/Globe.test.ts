@@ -28,7 +28,11 @@ function isInsidePolygon(polygon, x, y) {
 }
 
 beforeAll(async () => {
-  globe.setViewport({ width: 400, height: 700, insets: { top: 100, bottom: 200, left: 0, right: 0 } });
+  globe.setViewport({
+    width: 400,
+    height: 700,
+    insets: { top: 100, bottom: 200, left: 0, right: 0 },
+  });
   await clock.advanceTimeMs(1_000);
 });
 
