@@ -27,6 +27,8 @@ function isExpired({ at, source }: SpotReport, nowMs: number): boolean {
 export class SpotStore {
   readonly store = createStore<readonly Spot[]>(() => []);
   private readonly spotsById = new Map<string, Spot>();
+  /** The values of spotsById, oldest first. Sorting them for each batch is too slow on Hermes. */
+  private sortedSpots: Spot[] = [];
   private readonly publishThrottle: Throttle;
   private readonly expiryThrottle: Throttle;
 
@@ -70,42 +72,50 @@ export class SpotStore {
     const grid = report.grid ?? previous?.grid;
     const spot = { ...report, id, band, mode, grid, alertPattern: alerts.findPattern(report.call) };
     this.spotsById.set(id, spot);
-    if (this.spotsById.size >= 2 * MAX_SPOT_COUNT) this.sortAndEvictSpots();
+    if (previous) this.sortedSpots.splice(this.sortedSpots.lastIndexOf(previous), 1);
+    const insertionIndex = this.sortedSpots.findLastIndex(({ at }) => at < spot.at) + 1;
+    this.sortedSpots.splice(insertionIndex, 0, spot);
+    if (this.spotsById.size >= 2 * MAX_SPOT_COUNT) this.evictSpots();
     this.publishThrottle.requestRun();
     return spot;
   }
 
+  private removeSpots(spots: readonly Spot[]): void {
+    for (const { id } of spots) this.spotsById.delete(id);
+    this.sortedSpots = this.sortedSpots.filter(({ id }) => this.spotsById.has(id));
+  }
+
   /** Evicts the oldest spots above the limit. A flood of other spots does not evict an alert. */
-  private sortAndEvictSpots(): Spot[] {
-    const spots = Array.from(this.spotsById.values()).sort((first, second) => second.at - first.at);
-    if (spots.length <= MAX_SPOT_COUNT) return spots;
-    const spotsByPriority = spots
-      .filter(({ alertPattern }) => alertPattern)
-      .concat(spots.filter(({ alertPattern }) => !alertPattern));
-    for (const { id } of spotsByPriority.slice(MAX_SPOT_COUNT)) this.spotsById.delete(id);
-    return spots.filter(({ id }) => this.spotsById.has(id));
+  private evictSpots(): void {
+    const excessCount = this.sortedSpots.length - MAX_SPOT_COUNT;
+    if (excessCount <= 0) return;
+    const evictionOrder = this.sortedSpots
+      .filter(({ alertPattern }) => !alertPattern)
+      .concat(this.sortedSpots.filter(({ alertPattern }) => alertPattern));
+    this.removeSpots(evictionOrder.slice(0, excessCount));
   }
 
   private publishSpots(): void {
-    this.store.setState(this.sortAndEvictSpots(), true);
+    this.evictSpots();
+    this.store.setState(this.sortedSpots.slice().reverse(), true);
     this.expiryThrottle.requestRun();
   }
 
   private removeExpiredSpots(): void {
     const nowMs = this.dependencies.platform.clock.getEpochMs();
-    this.spotsById.forEach((spot) => {
-      if (!isExpired(spot, nowMs)) return;
-      this.spotsById.delete(spot.id);
-      this.publishThrottle.requestRun();
-    });
+    const expiredSpots = this.sortedSpots.filter((spot) => isExpired(spot, nowMs));
+    this.removeSpots(expiredSpots);
+    if (expiredSpots.length > 0) this.publishThrottle.requestRun();
     if (this.spotsById.size > 0) this.expiryThrottle.requestRun();
   }
 
   private updateAlertPatterns(): void {
-    this.spotsById.forEach((spot) => {
+    this.sortedSpots.forEach((spot, index) => {
       const alertPattern = this.dependencies.alerts.findPattern(spot.call);
       if (alertPattern === spot.alertPattern) return;
-      this.spotsById.set(spot.id, { ...spot, alertPattern });
+      const updatedSpot = { ...spot, alertPattern };
+      this.sortedSpots[index] = updatedSpot;
+      this.spotsById.set(spot.id, updatedSpot);
       this.publishThrottle.requestRun();
     });
   }

@@ -29,6 +29,18 @@ it('keeps separate spots for other bands and modes', async () => {
   expect(getSpottedCalls(station)).toEqual(['K1ABC', 'K1ABC', 'K1ABC']);
 });
 
+it('lists spots newest first, whatever their order of arrival', async () => {
+  const station = await createStation();
+
+  for (const ageMinutes of [2, 1, 4, 3]) {
+    const at = station.clock.getEpochMs() - ageMinutes * 60_000;
+    addSpot(station, { call: `K${ageMinutes}ABC`, at });
+  }
+  await station.clock.advanceTimeMs(SETTLE_MS);
+
+  expect(getSpottedCalls(station)).toEqual(['K1ABC', 'K2ABC', 'K3ABC', 'K4ABC']);
+});
+
 it('does not replace a spot with an older one', async () => {
   const station = await createStation();
 
