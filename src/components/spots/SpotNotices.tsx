@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { type Severity, useToast } from '../../../components';
+import { useCountryFilePreload } from '../../hooks/useCountryFilePreload';
 import { useOpenLookup } from '../../hooks/useOpenLookup';
 import { useServices } from '../../hooks/useServices';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -38,6 +39,7 @@ export function SpotNotices(): ReactNode {
   const [banner, setBanner] = useState<LocalNotification>();
   // The banner would cover the transmit countdown, so it waits for receive.
   const visibleBanner = useIsOnAir() ? undefined : banner;
+  useCountryFilePreload();
 
   const openSpotById = (spotId: string): void => {
     const spot = spots.findSpot(spotId);

@@ -21,7 +21,8 @@ const COMMON_NAMES: Partial<Record<string, string>> = {
 let countryFile: CFIndexes | undefined;
 const countriesByEntityPrefix = new Map<string, Country>();
 
-function loadCountryFile(): CFIndexes {
+/** The first call is one indivisible step. */
+export function loadCountryFile(): CFIndexes {
   // Metro evaluates an import at start-up, and a require at its first call.
   return (countryFile ??= require('@ham2k/lib-country-files').BIGCTY as CFIndexes);
 }
