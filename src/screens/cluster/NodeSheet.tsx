@@ -26,6 +26,7 @@ import {
   nodeFormSchema,
   WELL_KNOWN_NODES,
 } from '../../services/spots/cluster/clusterNodes';
+import { useHasLargeText } from '../controls/useHasLargeText';
 
 const OWN_NODE: ClusterNode = { name: 'Other', description: 'Any address', host: '', port: 7300 };
 const NODE_OPTIONS = [...WELL_KNOWN_NODES, OWN_NODE].map((node) => ({
@@ -39,6 +40,7 @@ export function NodeSheet({ onClose }: SheetProps): ReactNode {
   const { status, failure } = useClusterState();
   const savedNode = useClusterNode();
   const { callsign } = useStation();
+  const hasLargeText = useHasLargeText();
   const { control, handleSubmit, setError, setValue, clearErrors } = useForm({
     resolver: zodResolver(nodeFormSchema),
     defaultValues: {
@@ -86,7 +88,7 @@ export function NodeSheet({ onClose }: SheetProps): ReactNode {
         options={NODE_OPTIONS}
         value={selectedNode ?? OWN_NODE}
         onChange={selectNode}
-        columnCount={3}
+        columnCount={hasLargeText ? 2 : 3}
       />
       {!acceptsCommands(host) && (
         <Notice text="The Reverse Beacon Network sends thousands of automatic spots an hour, and takes none from you." />
