@@ -24,7 +24,8 @@ async function createChannel(): Promise<void> {
 }
 
 export function createDeviceNotifications(): Notifications {
-  // The handler applies in the foreground, where the app shows its own banner.
+  // The handler applies in the foreground, where the app shows its own banner. Android ignores
+  // shouldShowBanner for a listed notification with sound, and puts its banner over the app's.
   setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: false,
