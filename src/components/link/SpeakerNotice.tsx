@@ -2,8 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useToast } from '../../../components';
 import { useHasSpeakerFailed } from '../../hooks/useConnection';
 
-export const SPEAKER_FAILURE_MESSAGE =
-  'No sound. A call or another app is using the speaker. Sound returns when it is free.';
+export const SPEAKER_FAILURE_MESSAGE = 'No sound while a call or another app is using the speaker.';
 
 /** Announces, on any screen, that the phone refuses to play audio. */
 export function SpeakerNotice(): ReactNode {

@@ -66,7 +66,7 @@ export function describeFailure(
     case 'standby':
       return {
         title: 'The radio is in standby',
-        remedy: 'It is switched off, but Fardial can switch it on from here.',
+        remedy: 'Fardial can switch it on from here.',
       };
     case 'wakeFailed':
       return {
