@@ -38,6 +38,16 @@ function summarize(decodes) {
     .sort();
 }
 
+function sumProducts(first, second) {
+  return first.reduce((sum, sample, index) => sum + sample * second[index], 0);
+}
+
+function correlateSamples(first, second) {
+  return (
+    sumProducts(first, second) / Math.sqrt(sumProducts(first, first) * sumProducts(second, second))
+  );
+}
+
 async function runFt8sim(...args) {
   await workspace.runProgram('ft8sim', args.map(String));
   return readWavFile(workspace.getPath(SIMULATOR_OUTPUT));
@@ -59,6 +69,17 @@ describe.each([FT8, FT4])('our $name audio', (mode) => {
   });
 });
 
+it('has the SNR scale of ft8sim to within 0.2 dB', async () => {
+  const signal = { message: 'CQ DL1XYZ JO62', frequencyHz: 1500, snrDb: 0 };
+  const waveform = synthesizeFtxSlot(FT8, [signal]);
+  const measureSnrDb = (samples) => -10 * Math.log10(correlateSamples(samples, waveform) ** -2 - 1);
+  const expectedDb = measureSnrDb(await runFt8sim(signal.message, 1500, 0, 0, 0, 1, 0));
+
+  const actualDb = measureSnrDb(synthesizeFtxSlot(FT8, [signal], new SeededRandom(1)));
+
+  expect(Math.abs(actualDb - expectedDb)).toBeLessThan(0.2);
+});
+
 it('has the waveform of ft8sim to within 1%', async () => {
   const expected = await runFt8sim('CQ DL1XYZ JO62', 1500, 0, 0, 0, 1, 99);
 
@@ -66,11 +87,7 @@ it('has the waveform of ft8sim to within 1%', async () => {
     { message: 'CQ DL1XYZ JO62', frequencyHz: 1500, snrDb: 0 },
   ]);
 
-  const multiply = (first, second) =>
-    first.reduce((sum, sample, index) => sum + sample * second[index], 0);
-  const correlation =
-    multiply(actual, expected) / Math.sqrt(multiply(actual, actual) * multiply(expected, expected));
-  expect(Math.sqrt(1 - correlation ** 2)).toBeLessThan(0.01);
+  expect(Math.sqrt(1 - correlateSamples(actual, expected) ** 2)).toBeLessThan(0.01);
 });
 
 it.each([

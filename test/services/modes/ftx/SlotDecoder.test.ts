@@ -76,6 +76,16 @@ describe.each(Object.values(FTX_MODES))('SlotDecoder in $name', (mode) => {
     ]);
   });
 
+  it('decodes audio that is clipped to full scale', () => {
+    expect(decodeMessages(mode, createAudio(mode, CQ).map(Math.sign))).toEqual([CQ.message]);
+  });
+
+  it('finds no reply in a slot that ends after 10 ms', () => {
+    const audio = createAudio(mode, REPLY).subarray(0, 120);
+
+    expect(decodeMessages(mode, audio, { getQsoContext })).toEqual([]);
+  });
+
   it('finds no reply in noise', () => {
     expect(decodeMessages(mode, createAudio(mode), { getQsoContext })).toEqual([]);
   });
