@@ -1,11 +1,15 @@
 import { CodedError } from '../common/CodedError';
+import { clamp } from '../common/numbers';
 import type { Clock } from '../platform/Clock';
 
-/** No step starts later than this into a slice. On a phone, slices are one display frame apart. */
-const SLICE_BUDGET_MS = 6;
+/** No step starts later than this into a slice. */
+const SLICE_BUDGET_MS = 4;
 /** Also ends a slice under a virtual clock, whose time stands still during a step. */
 const MAX_STEPS_PER_SLICE = 64;
-const SLICE_DELAY_MS = 1;
+// The delay after a slice is as long as the slice, within these limits. Every datagram runs the due
+// timers, so a shorter delay would put a slice behind each queued datagram, and audio would back up.
+const MIN_SLICE_DELAY_MS = 1;
+const MAX_SLICE_DELAY_MS = 16;
 
 /** Long work, written as a generator that yields at least every 8 ms on Hermes. */
 export type Task<TResult> = Generator<void, TResult, void>;
@@ -55,22 +59,24 @@ export class TaskRunner {
     });
   }
 
-  private scheduleSlice(): void {
+  private scheduleSlice(delayMs = MIN_SLICE_DELAY_MS): void {
     if (this.isScheduled || this.entries.length === 0) return;
     this.isScheduled = true;
     // Promises and setImmediate do not yield the thread on a phone; a timer does.
-    this.clock.setTimeout(() => this.runSlice(), SLICE_DELAY_MS);
+    this.clock.setTimeout(() => this.runSlice(), delayMs);
   }
 
   private runSlice(): void {
-    const endMs = this.clock.getMonotonicMs() + SLICE_BUDGET_MS;
+    const startMs = this.clock.getMonotonicMs();
+    const endMs = startMs + SLICE_BUDGET_MS;
     for (let stepCount = 0; stepCount < MAX_STEPS_PER_SLICE; stepCount++) {
       if (this.entries.length === 0 || this.clock.getMonotonicMs() >= endMs) break;
       const urgentIndex = this.entries.findIndex(({ isUrgent }) => isUrgent);
       const [entry] = this.entries.splice(Math.max(0, urgentIndex), 1);
       if (entry.runStep()) this.entries.push(entry);
     }
+    const durationMs = this.clock.getMonotonicMs() - startMs;
     this.isScheduled = false;
-    this.scheduleSlice();
+    this.scheduleSlice(clamp(durationMs, MIN_SLICE_DELAY_MS, MAX_SLICE_DELAY_MS));
   }
 }

@@ -23,6 +23,15 @@ it('lets a timer run between the steps of a task', async () => {
   expect(log).toEqual(['task', 'timer', 'task']);
 });
 
+it('leaves half of the thread to other work', async () => {
+  const { clock, log, runSlowSteps, runner } = createRunner();
+  void runner.runTask(runSlowSteps('import', 100));
+
+  await clock.advanceTimeMs(140);
+
+  expect(log).toHaveLength(10);
+});
+
 it('alternates between tasks', async () => {
   const { clock, log, runSlowSteps, runner } = createRunner();
   void runner.runTask(runSlowSteps('import', 2));
