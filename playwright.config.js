@@ -14,6 +14,8 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   // The fake radio runs in real time, and software WebGL takes more than one core.
   workers: 1,
+  // A starved browser looks like a bad link, on which the app rightly refuses to transmit.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

@@ -15,6 +15,7 @@ class AppDriver {
   async connect(radioName = 'Home shack') {
     await this.pressButton(new RegExp(`^${radioName},`));
     await expect(this.page.getByRole('img', { name: 'Spectrum and waterfall' })).toBeVisible();
+    await expect(this.getFrequency()).not.toHaveAttribute('aria-valuetext', '0 MHz');
   }
 
   async openConnected(radioName = 'Home shack') {

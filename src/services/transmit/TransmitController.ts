@@ -117,7 +117,8 @@ export class TransmitController {
     const { link, isUnstable, isDisconnecting } = connection.store.getState();
     const { phase, lockout } = this.store.getState();
     const frequencyHz = getTransmitFrequencyHz(parameters.store.getState());
-    if (link !== 'connected' || isDisconnecting) return 'notConnected';
+    // The frequency is 0 until its first read.
+    if (link !== 'connected' || isDisconnecting || frequencyHz === 0) return 'notConnected';
     if (!connection.model?.transmitter) return 'noTransmitter';
     if (lifecycle.getState() === 'background') return 'background';
     if (lockout) return 'lockedOut';
