@@ -50,6 +50,9 @@ test('digital', async ({ app, page, capture }) => {
   await capture('digital-clock');
   await app.openTab('Controls');
   await capture('digital-spots');
+  await app.openTab('Digital');
+  await app.selectOption('BPSK31');
+  await capture('digital-psk');
   await app.openTab('Settings');
   await page.getByText('Reset clock correction').scrollIntoViewIfNeeded();
   await capture('digital-settings');

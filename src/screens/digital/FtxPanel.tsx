@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, EmptyState, Row, useDisclosure } from '../../../components';
 import { formatFrequency } from '../../components/format';
+import { UnloggedQsoRow } from '../../components/UnloggedQsoRow';
 import { useHasTransmitter } from '../../hooks/useConnection';
 import { useFtxChannel } from '../../hooks/useDigital';
 import { useRadioState } from '../../hooks/useRadioState';
@@ -23,17 +24,16 @@ export function FtxPanel({ modeName }: { modeName: FtxModeName }): ReactNode {
   return (
     <>
       {channel ? (
-        <>
-          <Column isFlexible gap="none" style={styles.reception}>
-            <SlotBar channel={channel} onChooseBand={dialSheet.open} />
-            <ClockNotice />
-            <DecodeList channel={channel} />
-          </Column>
-          {hasTransmitter && <TransmitPanel mode={channel.mode} />}
-        </>
+        <Column isFlexible gap="none" style={styles.reception}>
+          <SlotBar channel={channel} onChooseBand={dialSheet.open} />
+          <ClockNotice />
+          <DecodeList channel={channel} />
+        </Column>
       ) : (
         <TunePrompt modeName={modeName} onChooseBand={dialSheet.open} />
       )}
+      <UnloggedQsoRow />
+      {channel && hasTransmitter && <TransmitPanel mode={channel.mode} />}
       {dialSheet.isOpen && <DialSheet modeName={modeName} onClose={dialSheet.close} />}
     </>
   );

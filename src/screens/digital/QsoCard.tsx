@@ -16,7 +16,12 @@ import {
 import { Callsign } from '../../components/Callsign';
 import { useTxOffsetHz } from '../../hooks/useDigital';
 import { useOpenLookup } from '../../hooks/useOpenLookup';
-import type { Partner, QsoStep, Sequence } from '../../services/modes/digital/sequencer';
+import {
+  isRunning,
+  type Partner,
+  type QsoStep,
+  type Sequence,
+} from '../../services/modes/digital/sequencer';
 import type { FtxMode } from '../../services/modes/ftx/ftxModes';
 import { QsoStatus } from './QsoStatus';
 import { useIsShortWindow } from './useIsShortWindow';
@@ -48,7 +53,7 @@ export function QsoCard({ sequence, mode, onOpenSettings }: QsoCardProps): React
         {sequence.partner ? (
           <PartnerTitle partner={sequence.partner} />
         ) : (
-          <Text variant="subheading">Calling CQ</Text>
+          <Text variant="subheading">{isRunning(sequence) ? 'Calling CQ' : 'Your CQ'}</Text>
         )}
         <Touchable
           label={`Transmit settings, ${txOffsetHz} Hz`}

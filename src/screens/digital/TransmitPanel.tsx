@@ -12,7 +12,6 @@ import { formatReport } from '../../services/modes/ftx/message/exchangeField';
 import { PARITY_LABELS } from './ftxText';
 import { QsoCard } from './QsoCard';
 import { TransmitSheet } from './TransmitSheet';
-import { UnloggedQsoRow } from './UnloggedQsoRow';
 import { useStartProblemToast } from './useStartProblemToast';
 
 export function TransmitPanel({ mode }: { mode: FtxMode }): ReactNode {
@@ -20,7 +19,6 @@ export function TransmitPanel({ mode }: { mode: FtxMode }): ReactNode {
   const sequence = useFtxOperator((state) => state.sequence);
   return (
     <Column gap="none" style={styles.panel}>
-      <UnloggedQsoRow />
       <Callers />
       {sequence ? (
         <QsoCard sequence={sequence} mode={mode} onOpenSettings={sheet.open} />

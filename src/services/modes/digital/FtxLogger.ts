@@ -1,8 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Logbook } from '../../logbook/Logbook';
 import type { QsoDraft } from '../../logbook/Qso';
-import type { PreferenceStore } from '../../storage/Storage';
+import type { PreferenceStore, Storage } from '../../storage/Storage';
+import { qsoDraftSchema } from './createQsoDraft';
 import type { DigitalPreferences } from './digitalPreferences';
+
+const STORAGE_KEY = 'unloggedQsos';
 
 export interface CompletedQso {
   draft: QsoDraft;
@@ -14,21 +17,34 @@ export function isUnlogged({ status }: CompletedQso): boolean {
   return status === 'waiting' || status === 'failed';
 }
 
-/** Logs completed QSOs. One that is not logged automatically waits, also through later QSOs. */
+function isPending(qso: CompletedQso): boolean {
+  return isUnlogged(qso) || qso.status === 'saving';
+}
+
+/** Logs completed QSOs. One that is not logged automatically waits, also across a restart. */
 export class FtxLogger {
-  /** Oldest first: those that are not settled yet, and always the latest. */
+  /** Oldest first: the pending ones, and always the latest. */
   readonly store = createStore<readonly CompletedQso[]>(() => []);
 
   constructor(
     private readonly logbook: Logbook,
     private readonly preferences: PreferenceStore<DigitalPreferences>,
-  ) {}
+    storage: Storage,
+  ) {
+    const drafts = storage.openList({ key: STORAGE_KEY, recordSchema: qsoDraftSchema });
+    this.store.setState(
+      drafts.getState().map((draft): CompletedQso => ({ draft, status: 'waiting' })),
+      true,
+    );
+    this.store.subscribe((qsos) => {
+      const pendingDrafts = qsos.filter(isPending).map(({ draft }) => draft);
+      storage.reportWriteFailure(STORAGE_KEY, () => drafts.save(pendingDrafts));
+    });
+  }
 
   addQso(draft: QsoDraft): void {
-    const unsettled = this.store
-      .getState()
-      .filter((qso) => isUnlogged(qso) || qso.status === 'saving');
-    this.store.setState([...unsettled, { draft, status: 'waiting' }], true);
+    const pendingQsos = this.store.getState().filter(isPending);
+    this.store.setState([...pendingQsos, { draft, status: 'waiting' }], true);
     if (this.preferences.getState().autoLog) void this.logQso(draft);
   }
 

@@ -9,7 +9,9 @@ import type { DigitalTuning } from './DigitalTuning';
 import type { FtxLogger } from './FtxLogger';
 import { composeMessage } from './qsoMessages';
 import {
+  isFromPartner,
   isOpeningCall,
+  isQsoContinuation,
   isRunning,
   receiveMessage,
   resumeSequence,
@@ -51,7 +53,7 @@ export class FtxOperator {
   readonly store = createStore<FtxOperatorState>(() => ({ callers: [] }));
   private transmitter?: SlotTransmitter;
   /** Where and when the QSO of the sequence began. */
-  private origin?: Pick<QsoCircumstances, 'channel' | 'startEpochMs'>;
+  private origin?: Pick<QsoCircumstances, 'channel' | 'station' | 'startEpochMs'>;
 
   constructor(private readonly dependencies: FtxOperatorDependencies) {
     const { digitalTuning, ftxReceiver, parameters, transmit } = dependencies;
@@ -78,17 +80,17 @@ export class FtxOperator {
   replyTo(message: ReceivedMessage): StartProblem | undefined {
     const { sequence } = this;
     if (message.sender === undefined) return 'callsignUnsupported';
-    const isPartner = sequence?.partner?.callsign === message.sender;
-    if (isPartner && isRunning(sequence)) return undefined;
-    if (isPartner && message.isForOperator && !sequence.isConfirmed) {
-      return this.startSequence(receiveMessage(resumeSequence(sequence), message, this.txOffsetHz));
+    if (sequence && isRunning(sequence) && isFromPartner(sequence, message)) return undefined;
+    if (sequence && isQsoContinuation(sequence, message)) {
+      const resumed = receiveMessage(resumeSequence(sequence), message, this.txOffsetHz);
+      return this.startSequence(resumed, { isSameQso: true });
     }
     return this.startSequence(startReply(this.getSettings(), message.sender, message));
   }
 
   retrySequence(): StartProblem | undefined {
     return this.sequence?.partner
-      ? this.startSequence(resumeSequence(this.sequence))
+      ? this.startSequence(resumeSequence(this.sequence), { isSameQso: true })
       : this.callCq();
   }
 
@@ -111,7 +113,7 @@ export class FtxOperator {
     return { ownCallsign: callsign, ownGrid: locator.slice(0, 4), cqModifier, maxAttemptCount };
   }
 
-  private startSequence(sequence: Sequence): StartProblem | undefined {
+  private startSequence(sequence: Sequence, { isSameQso = false } = {}): StartProblem | undefined {
     const { digitalTuning, ftxReceiver, parameters, transmit, tuning } = this.dependencies;
     const { channel } = digitalTuning.store.getState();
     const radioState = parameters.store.getState();
@@ -129,8 +131,11 @@ export class FtxOperator {
       getSequence: () => this.sequence ?? sequence,
       setSequence: (next) => this.setSequence(next),
     });
-    this.origin = { channel, startEpochMs: ftxReceiver.getEpochMs() };
-    this.store.setState({ sequence: undefined });
+    if (!isSameQso) {
+      const station = this.dependencies.getStation();
+      this.origin = { channel, station, startEpochMs: ftxReceiver.getEpochMs() };
+      this.store.setState({ sequence: undefined });
+    }
     this.setSequence(sequence);
     return undefined;
   }
@@ -160,10 +165,13 @@ export class FtxOperator {
     ftxReceiver.partner = isRunning(sequence) ? sequence.partner : undefined;
     this.store.setState({
       sequence,
-      callers: callers.filter(({ sender }) => sender !== sequence.partner?.callsign),
+      callers: callers.filter((caller) => !isFromPartner(sequence, caller)),
     });
 
-    if (!previous?.partner) this.origin.startEpochMs = ftxReceiver.getEpochMs();
+    // The QSO starts with the partner's first answer, however long the calling took.
+    if (!previous?.partner || previous.step === 'call') {
+      this.origin.startEpochMs = ftxReceiver.getEpochMs();
+    }
     if (sequence.partner && sequence.isConfirmed && !previous?.isConfirmed) {
       ftxLogger.addQso(
         createQsoDraft(sequence.partner, {

@@ -15,6 +15,7 @@ import {
   type Sequence,
   shouldTransmit,
   skipSlot,
+  startTransmission,
   stopSequence,
 } from './sequencer';
 import { SlotAudioSource } from './SlotAudioSource';
@@ -148,5 +149,6 @@ export class SlotTransmitter {
     transmission.step = sequence.step;
     transmission.source.setMessage(sent);
     ftxReceiver.addEntry(sent);
+    this.access.setSequence(startTransmission(sequence));
   }
 }

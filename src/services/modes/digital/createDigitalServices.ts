@@ -28,7 +28,7 @@ export function createDigitalServices(
   const digitalPreferences = openDigitalPreferences(storage);
   const digitalTuning = new DigitalTuning(dependencies, digitalPreferences);
   const ftxReceiver = new FtxReceiver({ ...dependencies, digitalPreferences, digitalTuning });
-  const ftxLogger = new FtxLogger(logbook, digitalPreferences);
+  const ftxLogger = new FtxLogger(logbook, digitalPreferences, storage);
   const ftxOperator = new FtxOperator({
     ...dependencies,
     digitalPreferences,

@@ -73,6 +73,25 @@ export function isOpeningCall(ownCallsign: string, message: ReceivedMessage): bo
   return isOpening && message.sender !== undefined && !message.isLowConfidence;
 }
 
+/** A station with a compound callsign, above all a DXpedition, also signs with its base callsign. */
+export function isFromPartner({ partner }: Sequence, { sender }: ReceivedMessage): boolean {
+  if (!partner || sender === undefined) return false;
+  const { callsign } = partner;
+  return (
+    sender === callsign ||
+    callsign.split('/').includes(sender) ||
+    sender.split('/').includes(callsign)
+  );
+}
+
+/** Whether message belongs to the QSO. After confirmation, only a request for a repeat does. */
+export function isQsoContinuation(sequence: Sequence, message: ReceivedMessage): boolean {
+  const exchange = findOwnExchange(sequence.ownCallsign, message);
+  if (!exchange || !isFromPartner(sequence, message)) return false;
+  const isRepeatRequest = exchange.type === 'RRR' || ('hasRoger' in exchange && exchange.hasRoger);
+  return !sequence.isConfirmed || isRepeatRequest;
+}
+
 export function startCq(settings: SequenceSettings, parity: SlotParity): Sequence {
   return {
     ...settings,
@@ -121,7 +140,7 @@ export function receiveMessage(
     return isOpeningCall(sequence.ownCallsign, message)
       ? startReply(sequence, sender, message)
       : sequence;
-  if (sender !== partner.callsign) return sequence;
+  if (!isFromPartner(sequence, message)) return sequence;
   // The station that the partner answers instead is likely to reply on this frequency.
   const isFrequencyInUse =
     sequence.step === 'call' &&
@@ -133,11 +152,16 @@ export function receiveMessage(
     : answerPartner(sequence, partner, message);
 }
 
+/** RR73 confirms the QSO as it starts, because the partner can decode one that is cut short. */
+export function startTransmission(sequence: Sequence): Sequence {
+  return sequence.step === 'RR73' ? { ...sequence, isConfirmed: true } : sequence;
+}
+
 /** The message of sentStep has been transmitted to its end. */
 export function completeTransmission(sequence: Sequence, sentStep: QsoStep): Sequence {
   if (sequence.status !== 'sending' || sentStep !== sequence.step) return sequence;
   const counted = { ...sequence, attemptCount: sequence.attemptCount + 1 };
-  if (sentStep === 'RR73') return { ...counted, status: 'listening', isConfirmed: true };
+  if (sentStep === 'RR73') return { ...counted, status: 'listening' };
   return sentStep === '73' ? { ...counted, status: 'finished' } : counted;
 }
 
@@ -165,18 +189,23 @@ function advanceToStep(sequence: Sequence, step: QsoStep): Sequence {
 
 function answerPartner(sequence: Sequence, partner: Partner, message: ReceivedMessage): Sequence {
   const exchange = findOwnExchange(sequence.ownCallsign, message);
+  const { sender = '', isLowConfidence } = message;
+  const reportDb = exchange?.type === 'report' ? exchange.reportDb : undefined;
+  // A low-confidence decode may supply a missing value, but does not replace a known one.
+  const mergeValue = <TValue>(known?: TValue, decoded?: TValue): TValue | undefined =>
+    isLowConfidence ? (known ?? decoded) : (decoded ?? known);
   const updated: Sequence = {
     ...sequence,
     parity: getSlotParity(message.slotIndex + 1),
     partner: {
-      ...partner,
-      grid: message.grid ?? partner.grid,
+      callsign: sender.length > partner.callsign.length ? sender : partner.callsign,
+      grid: mergeValue(partner.grid, message.grid),
       frequencyHz: message.frequencyHz,
       // Once a report may have gone out it stays fixed, so that both logs agree.
       reportSentDb: hasReachedStep(sequence, 'report')
         ? partner.reportSentDb
         : getReportDb(message),
-      reportReceivedDb: exchange?.type === 'report' ? exchange.reportDb : partner.reportReceivedDb,
+      reportReceivedDb: mergeValue(partner.reportReceivedDb, reportDb),
       isDxpedition: partner.isDxpedition || message.parts.length > 1,
     },
   };

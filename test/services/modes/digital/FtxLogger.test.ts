@@ -1,4 +1,5 @@
 import { createStation } from '../../../../dev/simulation/station';
+import { createServices } from '../../../../src/services/createServices';
 
 async function completeQso({ clock, ftxLogger }, call = 'K1ABC') {
   ftxLogger.addQso({ call, mode: 'FT4', freqHz: 14_081_650 });
@@ -28,6 +29,30 @@ it('logs nothing by itself while auto-log is off', async () => {
   await completeQso(station);
 
   expect(await station.logbook.listQsos()).toEqual([]);
+});
+
+it.each([
+  ['auto-log is off', ({ digitalPreferences }) => digitalPreferences.update({ autoLog: false })],
+  ['the database is full', ({ platform }) => (platform.database.isFull = true)],
+])('keeps a QSO across a restart when %s', async (_, preventLogging) => {
+  const station = await createStation();
+  preventLogging(station);
+  await completeQso(station);
+
+  const { ftxLogger } = createServices(station.platform);
+
+  expect(ftxLogger.store.getState()).toEqual([
+    { draft: { call: 'K1ABC', mode: 'FT4', freqHz: 14_081_650 }, status: 'waiting' },
+  ]);
+});
+
+it('does not offer a logged QSO again after a restart', async () => {
+  const station = await createStation();
+  await completeQso(station);
+
+  const { ftxLogger } = createServices(station.platform);
+
+  expect(ftxLogger.store.getState()).toEqual([]);
 });
 
 it('can still log a QSO that failed, after the next one', async () => {

@@ -11,6 +11,8 @@ import {
 const K1ABC = ['K1ABC', 'FN42', 1_240, -2];
 const W9XYZ = ['W9XYZ', 'EN37', 700, -8];
 
+const FT4_CYCLE_MS = 15_000;
+
 const getSequence = ({ ftxOperator }) => ftxOperator.store.getState().sequence;
 
 async function finishSequence(station) {
@@ -20,6 +22,29 @@ async function finishSequence(station) {
 async function createSendingStation() {
   const station = await createFtxStation();
   station.ftxOperator.callCq();
+  await station.clock.waitUntil(() => station.fakeRadio.isTransmitting, 20_000);
+  return station;
+}
+
+async function waitUntilIdle({ clock, transmit }) {
+  await clock.waitUntil(() => transmit.findRefusal() === undefined, 20_000);
+}
+
+/** Sets the phone's clock forward instead of simulating the wait. */
+async function skipIntoNextEvenSlot({ clock }) {
+  clock.startEpochMs += FT4_CYCLE_MS - (clock.getEpochMs() % FT4_CYCLE_MS);
+  await clock.advanceTimeMs(1_500);
+}
+
+function replyToText({ ftxOperator }, text) {
+  ftxOperator.replyTo(createReceivedMessage(text, { slotIndex: 1 }));
+}
+
+async function createStationSendingRr73() {
+  const station = await createFtxStation();
+  replyToText(station, 'DL1XYZ K1ABC FN42');
+  station.transmit.stop('stopped');
+  replyToText(station, 'DL1XYZ K1ABC R-12');
   await station.clock.waitUntil(() => station.fakeRadio.isTransmitting, 20_000);
   return station;
 }
@@ -51,6 +76,36 @@ it('works one caller after a CQ over LTE, and only lists the other', async () =>
   expect([loggedCalls, waitingCalls].sort()).toEqual([['K1ABC'], ['W9XYZ']]);
 });
 
+it('logs a QSO whose RR73 is cut short by a tap on the next caller', async () => {
+  const station = await createStationSendingRr73();
+
+  replyToText(station, 'DL1XYZ W9XYZ EN37');
+
+  expect(await station.logbook.listQsos()).toMatchObject([{ call: 'K1ABC', rstRcvd: '-12' }]);
+});
+
+it('answers a late repeat of the report with RR73, as part of the same QSO', async () => {
+  const station = await createStationSendingRr73();
+  station.transmit.stop('stopped');
+  await waitUntilIdle(station);
+  const addQso = jest.spyOn(station.ftxLogger, 'addQso');
+
+  replyToText(station, 'DL1XYZ K1ABC R-12');
+  await skipIntoNextEvenSlot(station);
+
+  expect(getSentMessages(station)).toEqual(['K1ABC DL1XYZ RR73', 'K1ABC DL1XYZ RR73']);
+  expect(addQso).not.toHaveBeenCalled();
+});
+
+it('repeats an unanswered CQ in its next slot', async () => {
+  const station = await createSendingStation();
+  await waitUntilIdle(station);
+
+  await skipIntoNextEvenSlot(station);
+
+  expect(station.fakeRadio.isTransmitting).toBe(true);
+});
+
 const INTERRUPTIONS = {
   Stop: ({ transmit }) => transmit.stop('stopped'),
   'a turn of the dial': ({ fakeRadio }) => fakeRadio.rig.turnDial(14_080_100),
@@ -72,12 +127,13 @@ it.each([
   ...Object.keys(INTERRUPTIONS).map((name) => [name, 'after']),
 ])('never transmits again following %s %s a transmission', async (name, timing) => {
   const station = await createSendingStation();
-  const delayMs = timing === 'during' ? 0 : 6_000;
-  await station.clock.advanceTimeMs(delayMs);
+  if (timing === 'after') await waitUntilIdle(station);
   const pttStates = recordEvents(station.fakeRadio.rig.pttEmitter.subscribe);
 
   await INTERRUPTIONS[name](station);
-  await station.clock.advanceTimeMs(16_000 - delayMs);
+  await station.clock.advanceTimeMs(200);
+  await waitUntilIdle(station);
+  await skipIntoNextEvenSlot(station);
 
   expect(pttStates).toEqual(timing === 'during' ? [false] : []);
 });

@@ -7,6 +7,7 @@ import {
   skipSlot,
   startCq,
   startReply,
+  startTransmission,
   stopSequence,
 } from '../../../../src/services/modes/digital/sequencer';
 import { packMessage } from '../../../../src/services/modes/ftx/message/messageCodec';
@@ -32,7 +33,7 @@ function runSlots(sequence, receivedTexts) {
   for (const text of [...receivedTexts, '']) {
     if (shouldTransmit(sequence)) sentTexts.push(composeMessage(sequence));
     sequence = shouldTransmit(sequence)
-      ? completeTransmission(sequence, sequence.step)
+      ? completeTransmission(startTransmission(sequence), sequence.step)
       : skipSlot(sequence);
     sequence = receiveText(sequence, text);
   }
@@ -98,6 +99,28 @@ it.each([
 
   expect(texts.filter(packMessage)).toEqual(expectedTexts);
 });
+
+it.each([
+  ['CQ KH1/KH7Z', 'DL1XYZ KH7Z -12', 'DL1XYZ RR73; W9XYZ <KH1/KH7Z> -08'],
+  ['CQ KH7Z AJ10', 'K1ABC RR73; DL1XYZ <KH1/KH7Z> -12', 'DL1XYZ KH7Z RR73'],
+])('follows the sender of "%s" between its base and compound callsigns', (cqText, ...texts) => {
+  expect(runSlots(replyTo(cqText), texts)).toMatchObject({
+    isConfirmed: true,
+    partner: { callsign: 'KH1/KH7Z', reportReceivedDb: -12 },
+  });
+});
+
+it.each([
+  ['grid', 'DL1XYZ K1ABC FN42', 'DL1XYZ K1ABC QA07', { grid: 'FN42' }],
+  ['report', 'DL1XYZ K1ABC -12', 'DL1XYZ K1ABC +31', { reportReceivedDb: -12 }],
+])(
+  'keeps the partner’s %s when a low-confidence decode differs',
+  (_, firstText, text, expected) => {
+    const sequence = receiveText(replyTo(firstText), text, { isLowConfidence: true });
+
+    expect(sequence.partner).toMatchObject(expected);
+  },
+);
 
 it('replies in the slots in which the partner listens', () => {
   expect(replyTo('CQ K1ABC FN42').parity).toBe('odd');

@@ -10,12 +10,12 @@ import {
   Row,
   SPACING,
   useDisclosure,
-} from '../../../components';
-import { useCompletedQsos } from '../../hooks/useDigital';
-import { useServices } from '../../hooks/useServices';
-import { isUnlogged } from '../../services/modes/digital/FtxLogger';
+} from '../../components';
+import { useCompletedQsos } from '../hooks/useDigital';
+import { useServices } from '../hooks/useServices';
+import { isUnlogged } from '../services/modes/digital/FtxLogger';
 
-/** Offers the oldest completed QSO that is not in the log. */
+/** Offers the oldest completed FT8 or FT4 QSO that is not in the log. */
 export function UnloggedQsoRow(): ReactNode {
   const { ftxLogger } = useServices();
   const discardSheet = useDisclosure();
@@ -31,7 +31,7 @@ export function UnloggedQsoRow(): ReactNode {
             text={`Couldn’t log ${draft.call}. The phone’s storage may be full.`}
           />
         ) : (
-          <Notice text={`${draft.call} isn’t logged yet.`} />
+          <Notice severity="warning" text={`${draft.call} isn’t logged yet.`} />
         )}
       </Column>
       <Chip label="Log QSO" isSelected onPress={() => void ftxLogger.logQso(draft)} />
@@ -56,4 +56,4 @@ export function UnloggedQsoRow(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingLeft: SPACING.sm } });
+const styles = StyleSheet.create({ row: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm } });
