@@ -38,7 +38,11 @@ function StoredChart({ record, onBack }: { record: FaxImage; onBack: () => void 
   const exportChart = (): void =>
     void faxGallery.exportImage(record).then(
       (isSaved) => isSaved && showToast('Chart saved'),
-      () => showToast('Couldn’t save the chart there. Try another folder.', 'error'),
+      () =>
+        showToast(
+          'Couldn’t save the chart. It may be in that folder already, or the storage is full.',
+          'error',
+        ),
     );
   const shareChart = (): void =>
     void faxGallery

@@ -64,10 +64,13 @@ export function ZoomableChart({ image }: { image: SkImage }): ReactNode {
     Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
       viewport.set(getZoomedViewport(scaleChange, focalX, focalY)),
     ),
-    Gesture.Pan().onChange(({ changeX, changeY }) => {
-      const { zoom, x, y } = viewport.get();
-      viewport.set(keepInView({ zoom, x: x + changeX, y: y + changeY }));
-    }),
+    // Without averageTouches, Android follows only the last finger of a pinch.
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        const { zoom, x, y } = viewport.get();
+        viewport.set(keepInView({ zoom, x: x + changeX, y: y + changeY }));
+      }),
     Gesture.Tap()
       .numberOfTaps(2)
       .onStart(({ x, y }) =>

@@ -58,16 +58,17 @@ function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
+/** Stores the pixels uncompressed, because deflating one noisy row takes up to 9 ms on Hermes. */
 export function* encodePng(image: GrayImage): Task<Uint8Array> {
   const { width, height, pixels } = image;
   const chunks = [SIGNATURE, encodeHeader(image)];
-  const compressor = new Zlib({ level: 1 }, (data) => chunks.push(encodeChunk('IDAT', data)));
+  const compressor = new Zlib({ level: 0 }, (data) => chunks.push(encodeChunk('IDAT', data)));
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
-    // The first byte selects no filter: noise makes prediction from neighbours useless.
+    // The first byte selects no filter.
     const scanline = new Uint8Array(1 + width);
     scanline.set(pixels.subarray(rowIndex * width, (rowIndex + 1) * width), 1);
     compressor.push(scanline);
-    // Otherwise fflate collects up to 96 kB and compresses it in one step of 100 ms.
+    // Otherwise fflate collects up to 96 kB, whose CRC takes too long for one step.
     compressor.flush();
     yield;
   }

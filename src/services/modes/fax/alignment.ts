@@ -97,6 +97,7 @@ export function* estimateSlantPpm(
   for (let step = -stepCount; step <= stepCount; step++) {
     const sums = yield* sumProfiles(profiles, centerPpm + step * stepPpm);
     wideEnergies.push(getEdgeEnergy(sums, WIDE_EDGE_WIDTH));
+    yield;
     energies.push(getEdgeEnergy(sums, NARROW_EDGE_WIDTH));
   }
 
