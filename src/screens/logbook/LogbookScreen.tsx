@@ -15,6 +15,7 @@ import {
   useDisclosure,
 } from '../../../components';
 import { formatInteger } from '../../components/format';
+import { UnloggedQsoRow } from '../../components/UnloggedQsoRow';
 import { useImportState, useQsoCount } from '../../hooks/useLogbook';
 import { useServices } from '../../hooks/useServices';
 import { NEWEST_FIRST, type QsoFilter } from '../../services/logbook/qsoQuery';
@@ -105,6 +106,7 @@ export function LogbookScreen(): ReactNode {
           onSort={setSort}
         />
       )}
+      <UnloggedQsoRow />
       <TransferProgress />
       {UPLOAD_SERVICES.map((service) => (
         <UploadBanner key={service} service={service} />
