@@ -5,6 +5,8 @@ import { COMMAND } from './commands';
 import { REPLY_OK, REPLY_REFUSED } from './frames';
 
 const REPLY_TIMEOUT_MS = 1_000;
+/** Longer, so that commands still reach the radio while the round trip exceeds REPLY_TIMEOUT_MS. */
+const SYNC_TIMEOUT_MS = 2_000;
 /** Far longer than the few milliseconds in which a radio executes a command. */
 const PIPELINE_INTERVAL_MS = 50;
 const MAX_PIPELINE_LENGTH = 8;
@@ -188,7 +190,7 @@ export class CommandQueue {
     this.outstanding = [...this.outstanding, entry];
     entry.cancelTimeout = this.clock.setTimeout(
       () => this.settle(entry, { status: 'timeout' }),
-      REPLY_TIMEOUT_MS,
+      entry.command === SYNC_COMMAND ? SYNC_TIMEOUT_MS : REPLY_TIMEOUT_MS,
     );
     this.restartPipelineDelay();
     this.sendCommand(entry.command);

@@ -1,4 +1,8 @@
-import { createTransmittingStation, RADIO_HOST } from '../../../dev/simulation/station';
+import {
+  createConnectedStation,
+  createTransmittingStation,
+  RADIO_HOST,
+} from '../../../dev/simulation/station';
 import { formatHex } from '../../support/events';
 
 /** Holds what the radio sends, from its reply to the next PTT poll on. Resolves to the datagrams. */
@@ -29,4 +33,14 @@ it('does not confirm a release by the late reply to a poll that preceded PTT', a
   await clock.advanceTimeMs(100);
 
   expect([fakeRadio.isTransmitting, transmit.store.getState().phase]).not.toEqual([true, 'idle']);
+});
+
+it('still tunes the radio while every reply is late', async () => {
+  const { clock, fakeRadio, platform, tuning } = await createConnectedStation();
+  platform.network.profile = { delayMs: 600, jitterMs: 5, lossRatio: 0 };
+  await clock.advanceTimeMs(3_000);
+
+  await clock.waitForPromise(tuning.setFrequency(14_200_000));
+
+  expect(fakeRadio.rig.mainVfo.frequencyHz).toBe(14_200_000);
 });
