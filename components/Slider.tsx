@@ -37,7 +37,11 @@ export function Slider({
   const [{ width }, handleLayout] = useLayoutSize();
   const travel = Math.max(1, width - THUMB_SIZE);
   const clampValue = (candidate: number): number => Math.min(maximum, Math.max(minimum, candidate));
-  const thumbOffset = (travel * (clampValue(value) - minimum)) / (maximum - minimum);
+  const getCenterX = (candidate: number): number =>
+    THUMB_SIZE / 2 + (travel * (clampValue(candidate) - minimum)) / (maximum - minimum);
+  const thumbX = getCenterX(value);
+  // A signed range fills outwards from zero.
+  const originX = minimum < 0 ? getCenterX(0) : 0;
 
   const changeValue = (candidate: number): void => {
     const nextValue = clampValue(Math.round(candidate / step) * step);
@@ -71,9 +75,14 @@ export function Slider({
       <GestureDetector gesture={gesture}>
         <View onLayout={handleLayout} style={styles.touchArea}>
           <View style={styles.track}>
-            <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+            <View
+              style={[
+                styles.fill,
+                { left: Math.min(originX, thumbX), width: Math.abs(thumbX - originX) },
+              ]}
+            />
           </View>
-          <View style={[styles.thumb, { left: thumbOffset }]} />
+          <View style={[styles.thumb, { left: thumbX - THUMB_SIZE / 2 }]} />
         </View>
       </GestureDetector>
     </View>
