@@ -40,6 +40,18 @@ test('a wrong password is named on the radio’s card', async ({ app, page }) =>
   await expect(page.getByText('Wrong user name or password')).toBeVisible();
 });
 
+test('the last card scrolls into view to say that its password is missing from the phone', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.evaluate(() => window.preview.platform.secureStore.secrets.clear());
+
+  await app.pressButton(/^Attic receiver,/);
+
+  await expect(app.getButton('How to set up your radio')).toBeInViewport({ ratio: 1 });
+});
+
 test('the editor asks for a password that is missing from the phone', async ({ app, page }) => {
   await app.open();
   await page.evaluate(() => window.preview.platform.secureStore.secrets.clear());

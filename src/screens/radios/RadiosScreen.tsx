@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { Button, Column, EmptyState, IconButton, Screen, ScrollContent } from '../../../components';
+import { Button, EmptyState, IconButton, Screen } from '../../../components';
 import { SetupGuideButton } from '../../components/link/SetupGuideButton';
 import { useHasSession } from '../../hooks/useConnection';
 import { useOpenOperate } from '../../hooks/useOpenOperate';
 import { useProfiles } from '../../hooks/useProfiles';
-import { RadioCard } from './RadioCard';
 import { RadioDrawing } from './RadioDrawing';
+import { RadioList } from './RadioList';
 
 export function RadiosScreen(): ReactNode {
   const navigation = useNavigation();
@@ -41,13 +41,7 @@ export function RadiosScreen(): ReactNode {
       title="Radios"
       actions={<IconButton label="Add radio" icon={Plus} onPress={addRadio} />}
     >
-      <ScrollContent>
-        <Column gap="md">
-          {profiles.map((profile) => (
-            <RadioCard key={profile.id} profile={profile} />
-          ))}
-        </Column>
-      </ScrollContent>
+      <RadioList profiles={profiles} />
     </Screen>
   );
 }
