@@ -40,7 +40,7 @@ export function UploadSheet({ selection, jobService, onClose }: UploadSheetProps
   return (
     <Sheet
       title={job ? getJobTitle(service, job) : confirmationTitle}
-      subtitle={job && [job.callsign, job.locator].filter(Boolean).join(' · ')}
+      subtitle={job && `${job.callsign} · ${job.locator}`}
       onClose={onClose}
     >
       {!isFollowingJob && (
