@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { OptionGrid, Section } from '../../../components';
 import { MODEL_NAMES, type ModelName } from '../../services/radio/models';
 
+/** At a font scale of 1. In a narrower window "IC-R8600" would wrap. */
+const THREE_COLUMN_MIN_WIDTH = 300;
 const MODEL_DESCRIPTIONS: Record<ModelName, string> = {
   'IC-705': 'HF to 70 cm',
   'IC-7300': 'HF, 6 m',
@@ -21,9 +24,11 @@ interface ModelPickerProps {
 }
 
 export function ModelPicker(props: ModelPickerProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= THREE_COLUMN_MIN_WIDTH * fontScale ? 3 : 2;
   return (
     <Section title="Model">
-      <OptionGrid label="Model" columnCount={3} options={MODEL_OPTIONS} {...props} />
+      <OptionGrid label="Model" columnCount={columnCount} options={MODEL_OPTIONS} {...props} />
     </Section>
   );
 }
