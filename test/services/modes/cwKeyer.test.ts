@@ -1,9 +1,12 @@
 import { decodeSamples } from '../../../dev/modes/decodeSamples';
-import { createConnectedStation } from '../../../dev/simulation/station';
+import { connectStation, createConnectedStation } from '../../../dev/simulation/station';
+import { findBand } from '../../../src/services/bandPlan/bands';
+import { createServices } from '../../../src/services/createServices';
 import { measureTone, recordSpeaker, recordTransmitAudio } from '../../support/audio';
 import { recordCommands, recordEvents } from '../../support/events';
 
 const CARRIER_HZ = 14_030_000;
+const SESSION_EXPIRY_MS = 100_000;
 
 async function createCwStation(speedWpm, carrierHz = CARRIER_HZ) {
   const station = await createConnectedStation();
@@ -14,6 +17,24 @@ async function createCwStation(speedWpm, carrierHz = CARRIER_HZ) {
   const waitUntilSent = () =>
     station.clock.waitUntil(() => !station.textSender.store.getState().isSending, 30_000);
   return { ...station, rig: station.fakeRadio.rig, symbols, waitUntilSent };
+}
+
+async function createToneKeyingStation() {
+  const station = await createCwStation(50);
+  station.textSender.sendText('CW', 'TEST');
+  await station.clock.waitUntil(() => station.rig.isTransmitting, 2_000);
+  return station;
+}
+
+/** Returns a restarted app, whose previous session ended during a tone without reaching the radio. */
+async function createRestartedStation() {
+  const station = await createToneKeyingStation();
+  station.fakeRadio.network.isLinkDown = true;
+  await station.clock.advanceTimeMs(6_000);
+  void station.connection.disconnect();
+  await station.clock.advanceTimeMs(SESSION_EXPIRY_MS);
+  station.fakeRadio.network.isLinkDown = false;
+  return { ...station, ...createServices(station.platform) };
 }
 
 describe('with the keyer of the radio', () => {
@@ -133,9 +154,7 @@ describe('as a tone', () => {
       },
     ],
   ])('returns the radio to CW after %s', async (_, interrupt) => {
-    const station = await createCwStation(50);
-    station.textSender.sendText('CW', 'TEST');
-    await station.clock.waitUntil(() => station.rig.isTransmitting, 2_000);
+    const station = await createToneKeyingStation();
 
     await interrupt(station);
     await station.waitUntilSent();
@@ -146,10 +165,73 @@ describe('as a tone', () => {
     });
   });
 
-  it('queues a message while the radio is in the data mode', async () => {
-    const { clock, conversations, rig, textSender, waitUntilSent } = await createCwStation(50);
+  it('returns the radio to CW on the first connection after a restart', async () => {
+    const station = await createRestartedStation();
+
+    await connectStation(station);
+
+    expect(station.rig.transmitVfo).toMatchObject({
+      frequencyHz: CARRIER_HZ,
+      mode: { name: 'CW' },
+    });
+  });
+
+  it('keeps a frequency that was set on the radio before that connection', async () => {
+    const station = await createRestartedStation();
+    station.rig.transmitVfo.frequencyHz = 14_074_000;
+
+    await connectStation(station);
+
+    expect(station.rig.transmitVfo).toMatchObject({
+      frequencyHz: 14_074_000,
+      mode: { name: 'USB' },
+    });
+  });
+
+  it('keeps the data mode of a signal that the operator tunes to', async () => {
+    const { clock, rig, tuning } = await createToneKeyingStation();
+
+    void tuning.tuneTo(7_074_000, 'USB', true);
+    await clock.advanceTimeMs(1_000);
+
+    expect(rig.transmitVfo).toMatchObject({
+      frequencyHz: 7_074_000,
+      mode: { name: 'USB', isData: true },
+    });
+  });
+
+  it('returns to CW on a band that was left during a message', async () => {
+    const { clock, rig, tuning } = await createToneKeyingStation();
+    void tuning.tuneTo(7_100_000, 'LSB');
+    await clock.advanceTimeMs(1_000);
+
+    tuning.selectBand(findBand(CARRIER_HZ), 1);
+    await clock.advanceTimeMs(1_000);
+
+    expect(rig.transmitVfo).toMatchObject({ frequencyHz: CARRIER_HZ, mode: { name: 'CW' } });
+  });
+
+  it('keeps a band that is selected while the mode is being changed', async () => {
+    const { clock, rig, textSender, tuning } = await createCwStation(50);
     textSender.sendText('CW', 'TEST');
-    await clock.waitUntil(() => rig.isTransmitting, 2_000);
+
+    void tuning.tuneTo(7_100_000, 'LSB');
+    await clock.advanceTimeMs(1_000);
+
+    expect(rig.transmitVfo).toMatchObject({ frequencyHz: 7_100_000, mode: { name: 'LSB' } });
+  });
+
+  it('applies a dial movement during the message to the CW frequency', async () => {
+    const { rig, tuning, waitUntilSent } = await createToneKeyingStation();
+
+    void tuning.setFrequency(14_028_600);
+    await waitUntilSent();
+
+    expect(rig.transmitVfo).toMatchObject({ frequencyHz: 14_030_100, mode: { name: 'CW' } });
+  });
+
+  it('queues a message while the radio is in the data mode', async () => {
+    const { conversations, textSender, waitUntilSent } = await createToneKeyingStation();
 
     textSender.sendText('CW', 'K');
     await waitUntilSent();

@@ -17,7 +17,14 @@ const SIDETONE_AMPLITUDE = 0.3;
 
 type Dependencies = Pick<
   CoreServices,
-  'audioPreferences' | 'civ' | 'connection' | 'parameters' | 'platform' | 'speaker' | 'transmit'
+  | 'audioPreferences'
+  | 'civ'
+  | 'connection'
+  | 'parameters'
+  | 'platform'
+  | 'speaker'
+  | 'storage'
+  | 'transmit'
 >;
 
 function getRadioSpeedWpm(speedWpm: number): number {
