@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Column, Row, SPACING } from '../../../components';
 import { useHasTransmitter } from '../../hooks/useConnection';
 import { useRadioState } from '../../hooks/useRadioState';
@@ -10,6 +10,7 @@ import { canSendIn } from '../../services/modes/text/signalTuning';
 import { ContactChip } from './ContactChip';
 import { DecoderStatusRow } from './DecoderStatusRow';
 import { EmptyTranscript } from './EmptyTranscript';
+import { KeyboardAvoidingPane } from './KeyboardAvoidingPane';
 import { MacroBar } from './MacroBar';
 import { RadioModePrompt } from './RadioModePrompt';
 import { SendBox } from './SendBox';
@@ -37,8 +38,7 @@ export function ConversationView({
   const isRadioModeSet = useRadioState((state) => canSendIn(family, state.mode));
   const canSend = useTextSender().isSending || isRadioModeSet;
   return (
-    // Inside the pager, onLayout gives a position in the page; automaticOffset asks for the window's.
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+    <KeyboardAvoidingPane>
       {!isTyping && (
         <DecoderStatusRow family={family} isEmpty={isEmpty} tuningAction={tuningAction} />
       )}
@@ -59,13 +59,11 @@ export function ConversationView({
           </Row>
         )}
       </Column>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingPane>
   );
 }
 
 const styles = StyleSheet.create({
-  // When the keyboard leaves too little room, the top is clipped and the send box stays visible.
-  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   composer: { paddingBottom: SPACING.sm },
   controls: { paddingHorizontal: SPACING.lg },
 });
