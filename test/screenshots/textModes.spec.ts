@@ -49,6 +49,12 @@ test('RTTY and macros', async ({ app, page, capture }) => {
   await receiveText(page, 'rtty', 'G4XCC DE EA3XBB UR RST 599 599\nNAME JORDI, QTH GIRONA JN11 KN');
   await waitForLock(page);
   await capture('rtty-receiving');
+  await page
+    .getByText(/NAME JORDI/)
+    .first()
+    .click({ position: { x: 10, y: 40 } });
+  await capture('rtty-log-values');
+  await app.closeSheet();
   await app.pressButton(/^Format:/);
   await capture('rtty-format');
   await app.closeSheet();

@@ -10,7 +10,9 @@ const END_TOLERANCE = 24;
 
 /** Follows the newest text, except while the operator has scrolled back. */
 export function Transcript({ mode }: { mode: TextMode }): ReactNode {
-  const { entries, receivingId } = useConversation(getModeFamily(mode), (state) => state);
+  const family = getModeFamily(mode);
+  const entries = useConversation(family, (state) => state.entries);
+  const receivingId = useConversation(family, (state) => state.receivingId);
   const scrollRef = useRef<ScrollView>(null);
   const previousOffsetRef = useRef(0);
   const [isFollowing, setIsFollowing] = useState(true);

@@ -1,22 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import {
-  Chip,
-  Column,
-  createStyles,
-  ProgressBar,
-  Row,
-  Text,
-  type TextProps,
-  useToast,
-} from '../../../components';
-import { useOpenLookup } from '../../hooks/useOpenLookup';
+import { StyleSheet } from 'react-native';
+import { Chip, Column, ProgressBar, Row, Text } from '../../../components';
 import { useServices } from '../../hooks/useServices';
-import { useStation } from '../../hooks/useSettings';
 import { formatUtcTime } from '../../services/logbook/utcTime';
 import type { ConversationEntry, SendStatus } from '../../services/modes/text/Conversation';
 import { getModeFamily, type TextMode } from '../../services/modes/text/modem';
-import { getLogValue, splitTokens } from '../../services/modes/text/splitTokens';
-import { spellCallsign } from '../Callsign';
+import { ReceivedEntry } from './ReceivedEntry';
+import { TranscriptSpan } from './TranscriptSpan';
 
 const STATUS_LABELS: Record<SendStatus, string> = {
   queued: 'You · queued',
@@ -24,84 +14,45 @@ const STATUS_LABELS: Record<SendStatus, string> = {
   sent: 'You',
   stopped: 'You · stopped',
 };
-const FIELD_LABELS = { call: 'Callsign', rstRcvd: 'Report', grid: 'Locator' };
 
 interface EntryProps {
   mode: TextMode;
   entry: ConversationEntry;
-  isReceiving: boolean;
 }
 
-export const TranscriptEntry = memo(function TranscriptEntry(props: EntryProps): ReactNode {
-  const { startEpochMs, sendStatus } = props.entry;
+export const TranscriptEntry = memo(function TranscriptEntry({
+  mode,
+  entry,
+  isReceiving,
+}: EntryProps & { isReceiving: boolean }): ReactNode {
+  const { startEpochMs, sendStatus, text } = entry;
   const time = formatUtcTime(startEpochMs).slice(0, 'HH:MM'.length);
+  const heading = (
+    <Text variant="label" color="textSecondary" isMono>
+      {sendStatus ? `${time} · ${STATUS_LABELS[sendStatus]}` : time}
+    </Text>
+  );
+  if (!sendStatus)
+    return <ReceivedEntry mode={mode} heading={heading} text={text} isReceiving={isReceiving} />;
   return (
     <Column gap="xs">
-      <Text variant="label" color="textSecondary" isMono>
-        {sendStatus ? `${time} · ${STATUS_LABELS[sendStatus]}` : time}
-      </Text>
-      {sendStatus ? <SentText {...props} /> : <ReceivedText {...props} />}
+      {heading}
+      <SentText mode={mode} entry={entry} />
     </Column>
   );
 });
 
-function Span({ style, ...props }: TextProps): ReactNode {
-  return <Text isMono {...props} style={[useStyles().span, style]} />;
-}
-
-function ReceivedText({ mode, entry, isReceiving }: EntryProps): ReactNode {
-  const styles = useStyles();
-  const { quickLog, textReceiver } = useServices();
-  const { callsign } = useStation();
-  const openLookup = useOpenLookup();
-  const showToast = useToast();
-  return (
-    <Span>
-      {splitTokens(entry.text.trimEnd()).map((token, index) => {
-        const value = getLogValue(token);
-        const { logField } = token;
-        if (!logField || value === callsign) return token.text;
-        const fieldLabel = FIELD_LABELS[logField];
-        const handlePress = (): void => {
-          if (value === quickLog.store.getState().pendingEntry.call) return openLookup(value);
-          quickLog.prefill({ ...textReceiver.getLogFields(mode), [logField]: value });
-          const hint = logField === 'call' ? ' Tap it again to look it up.' : '';
-          showToast(`${fieldLabel} ${value} is in the log form.${hint}`);
-        };
-        return (
-          <Span
-            key={index}
-            role="link"
-            aria-label={`${fieldLabel} ${spellCallsign(value)}`}
-            weight="bold"
-            color="info"
-            onPress={handlePress}
-          >
-            {token.text}
-          </Span>
-        );
-      })}
-      {isReceiving && (
-        <Span aria-hidden style={styles.cursor}>
-          {'\u00a0'}
-        </Span>
-      )}
-    </Span>
-  );
-}
-
 function SentText({ mode, entry: { text, sendStatus, sentLength = 0 } }: EntryProps): ReactNode {
-  const styles = useStyles();
   const conversation = useServices().conversations[getModeFamily(mode)];
   const isStopped = sendStatus === 'stopped';
   return (
     <>
-      <Span color="accent">
+      <TranscriptSpan color="accent">
         {text.slice(0, sentLength)}
-        <Span color="textSecondary" style={isStopped && styles.unsent}>
+        <TranscriptSpan color="textSecondary" style={isStopped && styles.unsent}>
           {text.slice(sentLength)}
-        </Span>
-      </Span>
+        </TranscriptSpan>
+      </TranscriptSpan>
       {sendStatus === 'sending' && (
         <ProgressBar label="Sending" fraction={sentLength / text.length} />
       )}
@@ -114,8 +65,4 @@ function SentText({ mode, entry: { text, sendStatus, sentLength = 0 } }: EntryPr
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  span: { lineHeight: 26 },
-  cursor: { backgroundColor: colors.primaryFill },
-  unsent: { textDecorationLine: 'line-through' },
-}));
+const styles = StyleSheet.create({ unsent: { textDecorationLine: 'line-through' } });

@@ -5,7 +5,7 @@ import {
   expandMessage,
   findUnsendableCharacters,
 } from '../../../src/services/modes/text/messageText';
-import { getLogValue, splitTokens } from '../../../src/services/modes/text/splitTokens';
+import { findLogValues, splitTokens } from '../../../src/services/modes/text/splitTokens';
 
 const VARIABLES = { MYCALL: 'DL1XYZ', MYGRID: 'JO62', CALL: 'K1ABC', RST: '579', NAME: '' };
 
@@ -31,18 +31,20 @@ it.each([
   ['de sm5xhh,', 'call', 'SM5XHH'],
   ['=9A2XJW=', 'call', '9A2XJW'],
   ['QRZ VP2V/W9XYZ/P K', 'call', 'VP2V/W9XYZ/P'],
+  ['dl1xyz de K1ABC', 'call', 'K1ABC'],
+  ['CQ K1ABC k1abc', 'call', 'K1ABC'],
   ['UR 5NN TU', 'rstRcvd', '599'],
   ['loc jo62QM.', 'grid', 'JO62qm'],
-])('finds one log value in %j', (text, logField, value) => {
-  const tokens = splitTokens(text).filter((token) => token.logField);
+])('finds one log value in %j', (text, field, value) => {
+  const tokens = splitTokens(text, 'DL1XYZ');
 
-  expect(tokens.map((token) => [token.logField, getLogValue(token)])).toEqual([[logField, value]]);
+  expect(findLogValues(tokens)).toEqual([{ field, value }]);
 });
 
 it('finds no log value in ordinary words and numbers', () => {
   const text = 'RIG IC7300 100W 40M RR73 73 2 EL';
 
-  expect(splitTokens(text)).toEqual([{ text }]);
+  expect(splitTokens(text, 'DL1XYZ')).toEqual([{ text }]);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { getLogValue, splitTokens } from '../text/splitTokens';
+import { parseLogValue } from '../text/splitTokens';
 
 const CONTEXT_LENGTH = 80;
 /** The callsign must come twice, so that a bit error does not become a spot. */
@@ -18,9 +18,9 @@ export class CallerDetector {
     const callers: Caller[] = [];
     for (const character of text) {
       this.recentText = (this.recentText + character).slice(-CONTEXT_LENGTH);
-      const [token] = splitTokens(CALLER_PATTERN.exec(this.recentText)?.[1] ?? '');
-      if (token?.logField !== 'call') continue;
-      callers.push({ call: getLogValue(token), isCallingCq: /\bCQ\b/i.test(this.recentText) });
+      const logValue = parseLogValue(CALLER_PATTERN.exec(this.recentText)?.[1] ?? '');
+      if (logValue?.field !== 'call') continue;
+      callers.push({ call: logValue.value, isCallingCq: /\bCQ\b/i.test(this.recentText) });
       this.recentText = '';
     }
     return callers;

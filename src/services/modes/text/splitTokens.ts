@@ -1,7 +1,13 @@
+/** A value for the log form, as it is written in a log. */
+export interface LogValue {
+  field: 'call' | 'rstRcvd' | 'grid';
+  value: string;
+}
+
 interface Token {
   text: string;
-  /** What the token can be copied into. Absent for ordinary text. */
-  logField?: 'call' | 'rstRcvd' | 'grid';
+  /** Absent for ordinary text. */
+  logValue?: LogValue;
 }
 
 const TOKEN_PATTERNS = [
@@ -15,20 +21,34 @@ const TOKEN_PATTERNS = [
   ['rstRcvd', /^[2-5][1-9N][5-9N]$/i],
 ] as const;
 
-/** Splits text into callsigns, reports, locators and the runs of text between them. */
-export function splitTokens(text: string): Token[] {
+export function parseLogValue(word: string): LogValue | undefined {
+  const field = TOKEN_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
+  switch (field) {
+    case 'grid':
+      return { field, value: word.slice(0, 4).toUpperCase() + word.slice(4).toLowerCase() };
+    case 'call':
+      return { field, value: word.toUpperCase() };
+    case 'rstRcvd':
+      return { field, value: word.replace(/n/gi, '9') };
+    case undefined:
+      return undefined;
+  }
+}
+
+/** Splits text into callsigns, reports, locators and ordinary text, which includes ownCallsign. */
+export function splitTokens(text: string, ownCallsign: string): Token[] {
   const tokens: Token[] = [];
   for (const part of text.match(/[A-Z\d/]+|[^A-Z\d/]+/gi) ?? []) {
-    const logField = TOKEN_PATTERNS.find(([, pattern]) => pattern.test(part))?.[0];
+    const logValue = part.toUpperCase() === ownCallsign ? undefined : parseLogValue(part);
     const previous = tokens[tokens.length - 1];
-    if (previous && !previous.logField && !logField) previous.text += part;
-    else tokens.push({ text: part, logField });
+    if (previous && !previous.logValue && !logValue) previous.text += part;
+    else tokens.push({ text: part, logValue });
   }
   return tokens;
 }
 
-/** Returns the text of token as it is written in a log. */
-export function getLogValue({ text, logField }: Token): string {
-  if (logField === 'grid') return text.slice(0, 4).toUpperCase() + text.slice(4).toLowerCase();
-  return logField === 'rstRcvd' ? text.replace(/n/gi, '9') : text.toUpperCase();
+/** Returns each log value of tokens once, in the order of first appearance. */
+export function findLogValues(tokens: readonly Token[]): LogValue[] {
+  const logValues = tokens.flatMap(({ logValue }) => logValue ?? []);
+  return [...new Map(logValues.map((logValue) => [logValue.value, logValue])).values()];
 }
