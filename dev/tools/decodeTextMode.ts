@@ -35,6 +35,9 @@ async function decodeFile(mode: TextMode, args: string[]): Promise<void> {
     );
   }
   const options = optionsSchema.parse(values);
+  if (mode === 'RTTY' && options['frequency-hz'] <= options['shift-hz'] / 2) {
+    throw new RangeError('--frequency-hz is the centre, and must exceed half of --shift-hz');
+  }
   const text = decodeSamples(readWavFile(positionals[0]), {
     mode,
     frequencyHz: options['frequency-hz'],
