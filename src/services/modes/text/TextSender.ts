@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { waitForState } from '../../common/stores';
 import type { CoreServices } from '../../createCoreServices';
+import { getTransmitFrequencyHz } from '../../radio/RadioState';
 import { waitForDelay } from '../../scheduling/waitForDelay';
 import type { PreferenceStore } from '../../storage/Storage';
+import type { RefusalReason } from '../../transmit/transmitTypes';
 import type { CwKeyer } from '../cw/CwKeyer';
 import { modulatePsk } from '../psk/modulatePsk';
 import { modulateRtty } from '../rtty/modulateRtty';
@@ -82,8 +84,8 @@ export class TextSender {
     const { waveform } = this.createTransmission(mode, text);
     if (waveform.durationSeconds > MAX_MESSAGE_SECONDS) return { type: 'tooLong' };
 
-    const refusal = transmit.findRefusal();
-    if (refusal && !(refusal === 'busy' && isSending)) {
+    const refusal = this.findRefusal(family);
+    if (refusal) {
       transmit.refuse(family, refusal);
       return { type: 'refused' };
     }
@@ -97,6 +99,25 @@ export class TextSender {
   setPskFrequencyHeld(isHeld: boolean): void {
     const { frequencyHz } = this.dependencies.textReceiver.store.getState().psk;
     this.store.setState({ heldPskFrequencyHz: isHeld ? frequencyHz : undefined });
+  }
+
+  private findRefusal(family: ModeFamily): RefusalReason | undefined {
+    const { parameters, transmit } = this.dependencies;
+    const refusal = transmit.findRefusal();
+    const canQueue = refusal === 'busy' && this.store.getState().isSending;
+    if (refusal && !canQueue) return refusal;
+    if (family === 'cw') return undefined;
+    // TransmitController checks the dial, but the audio offset can put the signal past a band edge.
+    const state = parameters.store.getState();
+    const sign = isLowerSideband(getTransmitMode(state)) ? -1 : 1;
+    const signalHz = getTransmitFrequencyHz(state) + sign * this.getAudioFrequencyHz(family);
+    return transmit.ranges.containsFrequency(signalHz) ? undefined : 'outOfRange';
+  }
+
+  private getAudioFrequencyHz(family: ModeFamily): number {
+    const { frequencyHz } = this.dependencies.textReceiver.store.getState()[family];
+    const { heldPskFrequencyHz = frequencyHz } = this.store.getState();
+    return family === 'psk' ? heldPskFrequencyHz : frequencyHz;
   }
 
   private async sendQueue(): Promise<void> {
@@ -134,21 +155,21 @@ export class TextSender {
   }
 
   private createTransmission(mode: TextMode, text: string): Transmission {
-    const { cwKeyer, parameters, textPreferences, textReceiver, transmit } = this.dependencies;
+    const { cwKeyer, parameters, textPreferences, transmit } = this.dependencies;
     if (mode === 'CW') return cwKeyer.createTransmission(text);
     const radioMode = getTransmitMode(parameters.store.getState());
-    const { rtty, psk } = textReceiver.store.getState();
+    const frequencyHz = this.getAudioFrequencyHz(getModeFamily(mode));
     // The separators set the message apart from the noise that other programs print around it.
     const paddedText = `\n${text} `;
     const { characterEndSeconds, ...audio } =
       mode === 'RTTY'
         ? modulateRtty(paddedText, {
             ...getAudioRttyFormat(textPreferences.getState().rttyFormat, radioMode),
-            frequencyHz: rtty.frequencyHz,
+            frequencyHz,
           })
         : modulatePsk(paddedText, {
             mode,
-            frequencyHz: this.store.getState().heldPskFrequencyHz ?? psk.frequencyHz,
+            frequencyHz,
             isLowerSideband: isLowerSideband(radioMode),
           });
     const waveform = { ...audio, characterEndSeconds: characterEndSeconds.slice(1, -1) };
