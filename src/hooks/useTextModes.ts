@@ -50,11 +50,12 @@ export function useKeyerSpeedWpm(): number {
   return resolveSpeedWpm(useTextPreferences().speedWpm, radioSpeedWpm);
 }
 
-/** Returns the nearest frequency on which family is customary, once the radio's is known. */
+/** Returns the nearest frequency on which family is customary, unless the radio is on it. */
 export function useActivityFrequencyHz(family: ModeFamily): number | undefined {
   const model = useRadioModel();
   const region = useRegion();
   const frequencyHz = useRadioState((state) => state.frequencyHz);
+  const mode = useRadioState((state) => state.mode);
   if (!model || frequencyHz === 0) return undefined;
-  return findActivityFrequencyHz(family, { model, region, frequencyHz });
+  return findActivityFrequencyHz(family, { model, region, frequencyHz, mode });
 }

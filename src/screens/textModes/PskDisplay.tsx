@@ -6,7 +6,7 @@ import { useDecoderFrequencyHz, useDecoding, useTextSender } from '../../hooks/u
 import type { FrequencyRange } from '../../services/common/numbers';
 import { PSK_FORMATS } from '../../services/modes/psk/pskFormats';
 import type { PskMode } from '../../services/modes/text/modem';
-import { DATA_AUDIO_RANGE } from '../../services/modes/text/TextReceiver';
+import { DATA_AUDIO_RANGE } from '../../services/modes/text/signalTuning';
 
 export function PskDisplay({ mode }: { mode: PskMode }): ReactNode {
   const { textReceiver } = useServices();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AudioWaterfall } from '../../components/waterfall/AudioWaterfall';
 import { useServices } from '../../hooks/useServices';
 import { useDecoderFrequencyHz, useDecoding, useTextPreferences } from '../../hooks/useTextModes';
-import { DATA_AUDIO_RANGE } from '../../services/modes/text/TextReceiver';
+import { DATA_AUDIO_RANGE } from '../../services/modes/text/signalTuning';
 
 export function RttyDisplay(): ReactNode {
   const { textReceiver } = useServices();

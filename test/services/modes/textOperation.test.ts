@@ -3,6 +3,8 @@ import { createTextSignal } from '../../../dev/radio/band/createTextSignals';
 import { createConnectedStation } from '../../../dev/simulation/station';
 import { createServices } from '../../../src/services/createServices';
 import { getModeFamily } from '../../../src/services/modes/text/modem';
+import { findActivityFrequencyHz } from '../../../src/services/modes/text/signalTuning';
+import { MODELS } from '../../../src/services/radio/models';
 import { recordTransmitAudio } from '../../support/audio';
 
 const SIGNAL_HZ = 14_071_000;
@@ -140,6 +142,16 @@ describe('sending', () => {
     expect(textSender.sendText('BPSK31', 'test')).toEqual({ type: 'wrongRadioMode' });
   });
 
+  it.each([
+    ['USB', 14_349_000],
+    ['LSB', 14_001_000],
+  ])('refuses an offset that leaves the band in %s at %d Hz', async (sideband, dialHz) => {
+    const { clock, textSender, tuning } = await createConnectedStation();
+    await clock.waitForPromise(tuning.tuneTo(dialHz, sideband, true));
+
+    expect(textSender.sendText('BPSK31', 'test')).toEqual({ type: 'refused' });
+  });
+
   it('drops queued messages when the app enters the background', async () => {
     const { clock, conversations, platform, textSender } = await createTunedStation('RTTY');
     textSender.sendText('RTTY', 'FIRST');
@@ -152,6 +164,17 @@ describe('sending', () => {
     const { entries } = conversations.rtty.store.getState();
     expect(entries.map(({ sendStatus }) => sendStatus)).toEqual(['stopped', 'stopped']);
   });
+});
+
+it.each([
+  ['psk', 14_074_000, true, 14_070_000],
+  ['psk', 14_070_000, false, 14_070_000],
+  ['psk', 14_070_000, true, undefined],
+  ['rtty', 14_081_415, true, undefined],
+])('finds the %s activity from %d Hz, data mode %s', (family, frequencyHz, isData, expectedHz) => {
+  const query = { model: MODELS['IC-705'], region: 1, frequencyHz, mode: { name: 'USB', isData } };
+
+  expect(findActivityFrequencyHz(family, query)).toBe(expectedHz);
 });
 
 it('keeps an edited macro after a restart', async () => {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { Emitter, type Unsubscribe } from '../../common/Emitter';
-import { clamp, type FrequencyRange } from '../../common/numbers';
+import { clamp } from '../../common/numbers';
 import { watchStore } from '../../common/stores';
 import type { CoreServices } from '../../createCoreServices';
 import type { CancelTimer } from '../../platform/Clock';
@@ -15,10 +15,14 @@ import {
   type ModeFamily,
   type TextMode,
 } from './modem';
-import { getAudioRttyFormat, getSignalFrequencyHz, RTTY_MARK_PITCH_HZ } from './signalTuning';
+import {
+  DATA_AUDIO_RANGE,
+  getAudioRttyFormat,
+  getSignalFrequencyHz,
+  RTTY_MARK_PITCH_HZ,
+} from './signalTuning';
 import type { TextPreferences } from './textPreferences';
 
-export const DATA_AUDIO_RANGE: FrequencyRange = { lowerHz: 300, upperHz: 2_700 };
 const DEFAULT_DATA_FREQUENCY_HZ = 1_500;
 /** Until the operator picks a signal, CW is sought this far from the radio's pitch. */
 export const CW_SEARCH_HALF_WIDTH_HZ = 280;
