@@ -22,6 +22,7 @@ export class AveragedSpectrum {
   private readonly earlierPowers: Float32Array;
   private readonly spectra: Float32Array[];
   private spectrumCount = 0;
+  private isUpdatePending = false;
 
   constructor(sampleRateHz: number, durationSeconds: number) {
     this.binWidthHz = sampleRateHz / FFT_SIZE;
@@ -38,18 +39,14 @@ export class AveragedSpectrum {
     return min(1, this.spectrumCount / this.spectra.length);
   }
 
+  /** onUpdate follows a spectrum by one call, so that no step holds both the FFT and its analysis. */
   addSamples(samples: Float32Array, onUpdate: () => void): void {
+    if (this.isUpdatePending) onUpdate();
+    this.isUpdatePending = false;
     this.analyzer.addSamples(samples, (newest) => {
-      const { powers, earlierPowers, spectra } = this;
-      const binCount = powers.length;
-      const oldest = spectra[this.spectrumCount++ % spectra.length];
-      const earlierGain = max(EARLIER_SMOOTHING, 1 / max(1, this.spectrumCount - spectra.length));
-      for (let bin = 0; bin < binCount; bin++) {
-        powers[bin] += newest[bin] - oldest[bin];
-        earlierPowers[bin] += earlierGain * (oldest[bin] - earlierPowers[bin]);
-      }
-      oldest.set(newest.subarray(0, binCount));
-      onUpdate();
+      if (this.isUpdatePending) onUpdate();
+      this.addSpectrum(newest);
+      this.isUpdatePending = true;
     });
   }
 
@@ -125,6 +122,18 @@ export class AveragedSpectrum {
       score = upper;
     }
     return peakHz;
+  }
+
+  private addSpectrum(newest: Float32Array): void {
+    const { powers, earlierPowers, spectra } = this;
+    const binCount = powers.length;
+    const oldest = spectra[this.spectrumCount++ % spectra.length];
+    const earlierGain = max(EARLIER_SMOOTHING, 1 / max(1, this.spectrumCount - spectra.length));
+    for (let bin = 0; bin < binCount; bin++) {
+      powers[bin] += newest[bin] - oldest[bin];
+      earlierPowers[bin] += earlierGain * (oldest[bin] - earlierPowers[bin]);
+    }
+    oldest.set(newest.subarray(0, binCount));
   }
 
   private getMean(powerSum = 0): number {

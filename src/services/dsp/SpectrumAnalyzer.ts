@@ -7,8 +7,8 @@ export class SpectrumAnalyzer {
   private readonly fft: FFT;
   private readonly taper: Float32Array;
   private readonly history: Float32Array;
-  private readonly input: Float32Array;
-  private readonly output: Float32Array;
+  private readonly input: Float64Array;
+  private readonly output: Float64Array;
   private readonly powers: Float32Array;
   private pendingCount = 0;
 
@@ -18,13 +18,15 @@ export class SpectrumAnalyzer {
     private readonly hopLength: number,
   ) {
     this.fft = new FFT(size);
-    this.taper = Float32Array.from(
-      { length: size },
-      (_, index) => (2 / size) * (1 - cos((2 * PI * index) / size)),
-    );
+    this.taper = new Float32Array(size);
+    // The window is symmetric about size / 2, and 0 at index 0.
+    for (let index = 1; index <= size / 2; index++) {
+      this.taper[index] = (2 / size) * (1 - cos((2 * PI * index) / size));
+      this.taper[size - index] = this.taper[index];
+    }
     this.history = new Float32Array(size);
-    this.input = new Float32Array(size);
-    this.output = new Float32Array(2 * size);
+    this.input = new Float64Array(size);
+    this.output = new Float64Array(2 * size);
     this.powers = new Float32Array(size / 2);
   }
 
@@ -44,10 +46,10 @@ export class SpectrumAnalyzer {
   }
 
   private computePowers(): Float32Array {
-    const { taper, history, input, output, powers } = this;
-    for (let index = 0; index < input.length; index++) input[index] = history[index] * taper[index];
+    const { size, taper, history, input, output, powers } = this;
+    for (let index = 0; index < size; index++) input[index] = history[index] * taper[index];
     this.fft.realTransform(output, input);
-    for (let bin = 0; bin < powers.length; bin++) {
+    for (let bin = 0; bin < size / 2; bin++) {
       const real = output[2 * bin];
       const imaginary = output[2 * bin + 1];
       powers[bin] = real * real + imaginary * imaginary;
