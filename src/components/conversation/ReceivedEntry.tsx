@@ -4,8 +4,8 @@ import Signal from 'lucide-react-native/icons/signal';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import {
+  Column,
   createStyles,
-  ListCard,
   ListRow,
   Sheet,
   type SheetProps,
@@ -91,7 +91,7 @@ function LogValueSheet({ logValues, onSelect, onClose }: LogValueSheetProps): Re
   const pendingCall = usePendingCall();
   return (
     <Sheet title="Add to the log form" onClose={onClose}>
-      <ListCard>
+      <Column gap="none">
         {logValues.map(({ field, value }) => (
           <ListRow
             key={value}
@@ -106,7 +106,7 @@ function LogValueSheet({ logValues, onSelect, onClose }: LogValueSheetProps): Re
             }}
           />
         ))}
-      </ListCard>
+      </Column>
     </Sheet>
   );
 }
