@@ -129,8 +129,9 @@ export class RadioParameters {
       this.applyReportedValue(name, this.confirmedState[name]);
       this.refusalEmitter.emit(name);
     }
-    await this.read(name);
-    return false;
+    const actualValue = await this.read(name);
+    // The radio may have taken the value and only answered late.
+    return status === 'timeout' && shallow(actualValue, value);
   }
 
   /** Not shown during a write, because the report predates it and would move the control back. */

@@ -44,3 +44,17 @@ it('still tunes the radio while every reply is late', async () => {
 
   expect(fakeRadio.rig.mainVfo.frequencyHz).toBe(14_200_000);
 });
+
+it('keeps a quick split whose VFO B frequency is acknowledged late', async () => {
+  const { clock, fakeRadio, platform, secondaryVfos } = await createConnectedStation();
+  const { network } = platform;
+  fakeRadio.onCommand((body) => {
+    if (!formatHex(body).startsWith('25 01 ')) return;
+    network.shouldDrop = ({ source }) => source.host === RADIO_HOST;
+    clock.setTimeout(() => (network.shouldDrop = undefined), 1_100);
+  });
+
+  await clock.waitForPromise(secondaryVfos.startSplit(5_000));
+
+  expect(fakeRadio.rig.transmitFrequencyHz).toBe(14_230_000);
+});
