@@ -66,7 +66,7 @@ function ImportSummary({
     <>
       <Grid columnCount={3}>
         <Tile label="Added" value={formatInteger(records.length)} color="success" />
-        <Tile label="Already saved" value={formatInteger(duplicateCount)} />
+        <Tile label="Duplicates" value={formatInteger(duplicateCount)} />
         <Tile
           label="Skipped"
           value={formatInteger(skippedRecords.length)}
