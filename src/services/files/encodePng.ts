@@ -1,5 +1,6 @@
 import { strToU8, Zlib } from 'fflate';
 import { createDataView } from '../common/bytes';
+import { concatenateBytes } from '../common/concatenateBytes';
 import type { Task } from '../scheduling/TaskRunner';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
@@ -46,16 +47,6 @@ function encodeHeader({ width, height }: GrayImage): Uint8Array {
   view.setUint32(4, height);
   view.setUint8(8, BIT_DEPTH);
   return encodeChunk('IHDR', header);
-}
-
-function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }
 
 /** Stores the pixels uncompressed, because deflating one noisy row takes up to 9 ms on Hermes. */
