@@ -1,11 +1,14 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Globe from 'lucide-react-native/icons/globe';
 import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   createStyles,
@@ -30,12 +33,14 @@ const TAB_ICONS: Record<keyof MainTabParams, IconGlyph> = {
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const hasSession = useHasSession();
   const { width, height } = useWindowDimensions();
   const isShort = width > height && height < 500;
   const isOperating = getFocusedRouteNameFromRoute(state.routes[state.index]) === 'Operate';
   return (
     <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={{ paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom }}
     >
       {hasSession && !isOperating && (
