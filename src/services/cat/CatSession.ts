@@ -1,6 +1,7 @@
 import { encodeAscii } from '../common/bytes';
 import type { CancelTimer, Clock } from '../platform/Clock';
 import type { TcpSocket } from '../platform/TcpSocket';
+import { waitForDelay } from '../scheduling/waitForDelay';
 import type { CatRadio } from './CatRadio';
 import { PttWatchdog } from './PttWatchdog';
 import { findCommand, type RigctlCommand } from './rigctlCommands';
@@ -10,6 +11,8 @@ import { formatError, formatReply, parseLine, type RigctlRequest } from './rigct
 const LINE_FEED = 0x0a;
 const MAX_LINE_LENGTH = 1_024;
 const MAX_QUEUED_REQUEST_COUNT = 1_024;
+/** Promises do not yield the JS thread, so a long batch of reads would interrupt the audio. */
+const REPLIES_PER_STEP = 16;
 /** Hamlib waits 10 s for a reply, and would take a later one as the reply to its next request. */
 const APPROVAL_TIMEOUT_MS = 8_000;
 /** A web page on an approved computer can make the browser send HTTP, or a TLS handshake (0x16). */
@@ -95,10 +98,12 @@ export class CatSession {
   private async answerRequests(): Promise<void> {
     if (this.isAnswering || this.isHoldingReplies) return;
     this.isAnswering = true;
+    let replyCount = 0;
     for (let next = this.queue.shift(); next; next = this.queue.shift()) {
       const reply = Uint8Array.from(encodeAscii(await this.executeRequest(next)));
       if (next.request.command?.shouldClose) this.socket.close(reply);
       else this.socket.write(reply);
+      if (++replyCount % REPLIES_PER_STEP === 0) await waitForDelay(this.clock, 0);
     }
     this.isAnswering = false;
   }

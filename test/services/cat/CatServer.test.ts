@@ -292,6 +292,14 @@ describe('input limits', () => {
     expect(client).toMatchObject({ isClosed: true, replies: [] });
   });
 
+  it('answers a batch of 1,000 requests', async () => {
+    const { client } = await createCatStation();
+
+    await client.sendText('f\n'.repeat(1_000));
+
+    expect(client.replies).toEqual(Array(1_000).fill('14225000\n'));
+  });
+
   it('answers a line of exactly 1 kB', async () => {
     const { client } = await createCatStation();
 
