@@ -49,6 +49,8 @@ export function MidiPanel({ preview }: { preview: Preview }): ReactNode {
               label={`Pad ${index + 1}`}
               variant="secondary"
               isCompact
+              // Without onPress, react-native-web drops a press shorter than 50 ms.
+              onPress={() => undefined}
               onPressIn={() => midi.sendBytes([NOTE_ON, note, 127])}
               onPressOut={() => midi.sendBytes([NOTE_ON, note, 0])}
             />
