@@ -38,7 +38,7 @@ test('digital', async ({ app, page, capture }) => {
   await capture('digital-sending');
   await expect(page.getByText('Calling you')).toBeVisible(SLOT_WAIT);
   await capture('digital-qso');
-  await expect(app.getButton('Log QSO')).toBeVisible(SLOT_WAIT);
+  await expect(page.getByText('QSO complete')).toBeVisible(SLOT_WAIT);
   await capture('digital-complete');
   await app.pressButton('Log QSO');
   await app.pressButton('Call CQ');
@@ -48,6 +48,7 @@ test('digital', async ({ app, page, capture }) => {
   );
   await expect(app.getButton('Correct')).toBeVisible(SLOT_WAIT);
   await capture('digital-clock');
+  await app.pressButton('Dismiss');
   await app.openTab('Controls');
   await capture('digital-spots');
   await app.openTab('Digital');

@@ -7,22 +7,26 @@ import { DIGITAL_MODES } from '../../services/modes/digital/digitalPreferences';
 import { isFtxMode } from '../../services/modes/digital/DigitalTuning';
 import { PskPanel } from '../textModes/PskPanel';
 import { FtxPanel } from './FtxPanel';
+import { useHasTuningControls } from './useHasTuningControls';
 
 const MODE_OPTIONS = DIGITAL_MODES.map((mode) => ({ value: mode, label: mode }));
 
 export function DigitalTab(): ReactNode {
   const { digitalTuning } = useServices();
   const mode = useDigitalPreferences((state) => state.mode);
+  const hasTuningControls = useHasTuningControls();
   return (
     <Column isFlexible gap="none">
-      <View style={styles.selector}>
-        <SegmentedControl
-          label="Digital mode"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={(value) => digitalTuning.selectMode(value)}
-        />
-      </View>
+      {hasTuningControls && (
+        <View style={styles.selector}>
+          <SegmentedControl
+            label="Digital mode"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={(value) => digitalTuning.selectMode(value)}
+          />
+        </View>
+      )}
       {isFtxMode(mode) ? <FtxPanel modeName={mode} /> : <PskPanel mode={mode} />}
     </Column>
   );

@@ -6,6 +6,7 @@ import { formatFrequency } from '../../components/format';
 import { UnloggedQsoRow } from '../../components/UnloggedQsoRow';
 import { useHasTransmitter } from '../../hooks/useConnection';
 import { useFtxChannel } from '../../hooks/useDigital';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { findNearestDialFrequency } from '../../services/bandPlan/dialFrequencies';
@@ -15,17 +16,18 @@ import { DecodeList } from './DecodeList';
 import { DialSheet } from './DialSheet';
 import { SlotBar } from './SlotBar';
 import { TransmitPanel } from './TransmitPanel';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useHasTuningControls } from './useHasTuningControls';
 
 export function FtxPanel({ modeName }: { modeName: FtxModeName }): ReactNode {
   const channel = useFtxChannel();
   const hasTransmitter = useHasTransmitter();
+  const hasTuningControls = useHasTuningControls();
   const dialSheet = useDisclosure();
   return (
     <>
       {channel ? (
         <Column isFlexible gap="none" style={styles.reception}>
-          <SlotBar channel={channel} onChooseBand={dialSheet.open} />
+          {hasTuningControls && <SlotBar channel={channel} onChooseBand={dialSheet.open} />}
           <ClockNotice />
           <DecodeList channel={channel} />
         </Column>

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { Callsign } from '../../components/Callsign';
 import { useTxOffsetHz } from '../../hooks/useDigital';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenLookup } from '../../hooks/useOpenLookup';
 import {
   isRunning,
@@ -24,7 +25,6 @@ import {
 } from '../../services/modes/digital/sequencer';
 import type { FtxMode } from '../../services/modes/ftx/ftxModes';
 import { QsoStatus } from './QsoStatus';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useStationDetails } from './useStationDetails';
 
 const STAGE_LABELS = ['Call', 'Report', 'Confirm', '73'];

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Chip,
   Notice,
@@ -17,6 +17,8 @@ import { LiveChart } from './LiveChart';
 
 const MAX_SLANT_PPM = 200;
 const MAX_SHIFT_PERCENT = 50;
+/** The share of the window that leaves room for the sliders, also in landscape. */
+const PREVIEW_HEIGHT_RATIO = 0.24;
 const LINE_RATE_OPTIONS = LINE_RATES_LPM.map((value) => ({ value, label: `${value} LPM` }));
 
 export function FaxAdjustSheet({ onClose }: SheetProps): ReactNode {
@@ -24,6 +26,7 @@ export function FaxAdjustSheet({ onClose }: SheetProps): ReactNode {
   const lineRateLpm = useFaxLineRate();
   const { slantPpm, shiftPercent } = useFax((state) => state.adjustment);
   const automaticSlantPpm = useFax((state) => state.chart?.automaticSlantPpm);
+  const previewHeight = PREVIEW_HEIGHT_RATIO * useWindowDimensions().height;
   const isAdjusted = slantPpm !== 0 || shiftPercent !== 0;
   return (
     <Sheet
@@ -44,7 +47,7 @@ export function FaxAdjustSheet({ onClose }: SheetProps): ReactNode {
         <Notice text="You can adjust the slant and the left edge once a chart is on the screen." />
       ) : (
         <>
-          <View style={styles.preview}>
+          <View style={{ height: previewHeight }}>
             <LiveChart />
           </View>
           <Slider
@@ -69,5 +72,3 @@ export function FaxAdjustSheet({ onClose }: SheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ preview: { height: 200 } });

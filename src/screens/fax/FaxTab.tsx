@@ -20,6 +20,7 @@ import {
   useLayoutSize,
 } from '../../../components';
 import { useFax, useFaxImages } from '../../hooks/useFax';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRadioState } from '../../hooks/useRadioState';
 import { useServices } from '../../hooks/useServices';
 import { FAX_STATIONS, findFaxStation, getFaxDialHz } from '../../services/modes/fax/faxStations';
@@ -101,6 +102,7 @@ function ChartArea({
 }): ReactNode {
   const phase = useFax((state) => state.phase);
   const hasChart = useFax((state) => state.chart !== undefined);
+  const icon = useIsShortWindow() ? undefined : CloudSun;
   if (phase === 'phasing') {
     return (
       <EmptyState
@@ -116,7 +118,7 @@ function ChartArea({
   if (isOnStation) {
     return (
       <EmptyState
-        icon={CloudSun}
+        icon={icon}
         title="Waiting for the next chart"
         message="It starts and stops by itself, also while you use other tabs. Start now to join a chart in progress."
       />
@@ -124,7 +126,7 @@ function ChartArea({
   }
   return (
     <EmptyState
-      icon={CloudSun}
+      icon={icon}
       title="Receive a weather chart"
       message="Pick a station to tune the radio to it."
     >
