@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, EmptyState, IconButton, Screen } from '../../../components';
 import { SetupGuideButton } from '../../components/link/SetupGuideButton';
 import { useHasSession } from '../../hooks/useConnection';
@@ -9,12 +10,16 @@ import { useProfiles } from '../../hooks/useProfiles';
 import { RadioDrawing } from './RadioDrawing';
 import { RadioList } from './RadioList';
 
+/** In a shorter window the drawing would push the Add button out of view. */
+const DRAWING_MIN_WINDOW_HEIGHT = 500;
+
 export function RadiosScreen(): ReactNode {
   const navigation = useNavigation();
   const openOperate = useOpenOperate();
   const isFocused = useIsFocused();
   const profiles = useProfiles();
   const hasSession = useHasSession();
+  const hasDrawing = useWindowDimensions().height >= DRAWING_MIN_WINDOW_HEIGHT;
   const addRadio = (): void => navigation.navigate('RadioEditor', {});
 
   const handleConnected = useEffectEvent(() => isFocused && openOperate());
@@ -26,7 +31,7 @@ export function RadiosScreen(): ReactNode {
     return (
       <Screen title="Radios">
         <EmptyState
-          drawing={<RadioDrawing width={210} isActive />}
+          drawing={hasDrawing && <RadioDrawing width={210} isActive />}
           title="No radio yet"
           message="Add your Icom and Fardial puts it in your hand, at home or away."
         >
