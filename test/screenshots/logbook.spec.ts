@@ -115,7 +115,11 @@ test('quick log', async ({ app, capture, page }) => {
     window.preview.services.logbook.listQsos({ offset: 9 }),
   );
   await page.evaluate(() => window.preview.services.quickLog.open());
-  // A browser scrolls to a field that gets the focus while its sheet is still sliding in.
-  await page.locator('input:focus').fill(call);
+  await app.fillFields({ Callsign: call });
+  // A browser scrolls the sheet's container to a field that gets the focus while it is sliding in.
+  await page.getByRole('dialog').hover();
+  await page.getByRole('dialog').evaluate((dialog) => {
+    for (let element = dialog; element; element = element.parentElement) element.scrollTop = 0;
+  });
   await capture('log-quick');
 });
