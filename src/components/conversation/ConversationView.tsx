@@ -46,6 +46,11 @@ export function ConversationView({
         {isEmpty ? <EmptyTranscript mode={mode} /> : <Transcript mode={mode} />}
       </Column>
       <Column style={styles.composer}>
+        {hasTransmitter && !canSend && !isEmpty && (
+          <Row style={styles.controls}>
+            <ContactChip mode={mode} />
+          </Row>
+        )}
         {hasTransmitter &&
           (canSend ? <MacroBar mode={mode} /> : <RadioModePrompt family={family} />)}
         {hasTransmitter && canSend && <SendBox mode={mode} hasStop={isTyping} />}
