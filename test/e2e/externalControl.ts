@@ -6,13 +6,6 @@ export function connectCatClient(page, host = '192.0.2.50') {
   }, host);
 }
 
-export function sendCatLine(page, line) {
-  return page.evaluate(
-    (text) => window.catSocket.write(new TextEncoder().encode(`${text}\n`)),
-    line,
-  );
-}
-
 export function sendMidiBytes(page, bytes) {
   return page.evaluate((values) => window.preview.platform.midi.sendBytes(values), bytes);
 }
