@@ -83,7 +83,7 @@ export class TransmitController {
     const { owner, timeoutMs = MAX_TRANSMIT_MS } = request;
     const { profile } = this;
     if (this.request?.owner === owner) return undefined;
-    const refusal = this.findRefusal();
+    const refusal = this.findRefusal(request.signalOffsetHz);
     if (refusal || !profile) return this.refuse(owner, refusal ?? 'notConnected');
 
     const { clock } = this.dependencies;
@@ -111,8 +111,8 @@ export class TransmitController {
     this.refusalChecks.push(findRefusal);
   }
 
-  /** Returns why start would refuse now. */
-  findRefusal(): RefusalReason | undefined {
+  /** Returns why start would now refuse a request with signalOffsetHz. */
+  findRefusal(signalOffsetHz = 0): RefusalReason | undefined {
     const { connection, lifecycle, parameters } = this.dependencies;
     const { link, isUnstable, isDisconnecting } = connection.store.getState();
     const { phase, lockout } = this.store.getState();
@@ -124,6 +124,7 @@ export class TransmitController {
     if (lockout) return 'lockedOut';
     if (isUnstable) return 'unstableLink';
     if (!this.ranges.containsFrequency(frequencyHz)) return 'outOfRange';
+    if (!this.ranges.containsFrequency(frequencyHz + signalOffsetHz)) return 'outOfRange';
     if (phase !== 'idle') return 'busy';
     return this.refusalChecks.map((findRefusal) => findRefusal()).find(Boolean);
   }

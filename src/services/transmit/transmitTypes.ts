@@ -52,6 +52,8 @@ export interface TransmitRequest {
    * own modulation input.
    */
   audioSource?: TransmitAudioSource;
+  /** How far above the dial frequency the signal lies, for the check of the transmit ranges. */
+  signalOffsetHz?: number;
   /** Replaces PTT-on, for a command that keys the radio by itself. */
   keyCommand?: readonly number[];
   /** Shortens the limit of MAX_TRANSMIT_MS. */

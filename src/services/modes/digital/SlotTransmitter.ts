@@ -122,9 +122,11 @@ export class SlotTransmitter {
       () => digitalPreferences.getState().txLevelPercent / 100,
     );
     const transmission: Transmission = { source, slotIndex };
+    const offsetHz = getTxOffsetHz(access.getSequence(), digitalPreferences.getState().txOffsetHz);
     const refusal = transmit.start({
       owner: 'ftx',
       audioSource: source,
+      signalOffsetHz: offsetHz + mode.bandwidthHz,
       onKeyed: () =>
         source.alignToSlot(this.getAirEpochMs() + AUDIO_FRAME_MS - slotIndex * mode.slotMs),
       onRelease: (reason) => {

@@ -103,15 +103,11 @@ export class TextSender {
 
   private findRefusal(family: ModeFamily): RefusalReason | undefined {
     const { parameters, transmit } = this.dependencies;
-    const refusal = transmit.findRefusal();
+    const sign = isLowerSideband(getTransmitMode(parameters.store.getState())) ? -1 : 1;
+    const signalOffsetHz = family === 'cw' ? 0 : sign * this.getAudioFrequencyHz(family);
+    const refusal = transmit.findRefusal(signalOffsetHz);
     const canQueue = refusal === 'busy' && this.store.getState().isSending;
-    if (refusal && !canQueue) return refusal;
-    if (family === 'cw') return undefined;
-    // TransmitController checks the dial, but the audio offset can put the signal past a band edge.
-    const state = parameters.store.getState();
-    const sign = isLowerSideband(getTransmitMode(state)) ? -1 : 1;
-    const signalHz = getTransmitFrequencyHz(state) + sign * this.getAudioFrequencyHz(family);
-    return transmit.ranges.containsFrequency(signalHz) ? undefined : 'outOfRange';
+    return canQueue ? undefined : refusal;
   }
 
   private getAudioFrequencyHz(family: ModeFamily): number {

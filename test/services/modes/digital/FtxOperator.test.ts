@@ -168,3 +168,15 @@ it('refuses to start while split is on', async () => {
 
   expect(ftxOperator.callCq()).toBe('splitIsOn');
 });
+
+it('refuses a TX offset that puts the signal past the edge of the transmit range', async () => {
+  const { clock, digitalTuning, ftxOperator, transmit } = await createFtxStation();
+  const notices = recordEvents(transmit.onNotice);
+  digitalTuning.tuneToDial(14_349_500);
+  await clock.advanceTimeMs(200);
+
+  ftxOperator.callCq();
+  await clock.waitUntil(() => notices.length > 0, 30_000);
+
+  expect(notices).toEqual([{ type: 'refused', reason: 'outOfRange', owner: 'ftx' }]);
+});
