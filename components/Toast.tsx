@@ -6,17 +6,12 @@ import { Icon } from './Icon';
 import { SEVERITIES, type Severity } from './Notice';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import {
-  MAX_CONTENT_WIDTH,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET_SIZE,
-  TRANSITION_MS,
-  withOpacity,
-} from './tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_MS, withOpacity } from './tokens';
 
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 45;
+/** Clears a screen's header and the frequency, and stays above the keyboard. */
+const TOP_OFFSET = 184;
 
 type ShowToast = (message: string, severity?: Severity) => void;
 
@@ -28,7 +23,7 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-/** Shows one message at a time, below the header. It never takes a touch. */
+/** Shows one message at a time. It never takes a touch. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,7 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { top: insets.top + TOUCH_TARGET_SIZE + SPACING.xs }]}>
+        <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
           <Animated.View
             key={toast.message}
             role="status"
