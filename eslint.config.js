@@ -88,10 +88,10 @@ module.exports = defineConfig([
         { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
-      // Large data is loaded by require at its first use.
+      // Metro loads images by require, and large data is required at its first use.
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['^world-atlas/', '^@ham2k/lib-country-files$'] },
+        { allow: ['^world-atlas/', '^@ham2k/lib-country-files$', '\\.png$'] },
       ],
     },
   },

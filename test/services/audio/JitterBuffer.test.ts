@@ -19,13 +19,26 @@ function createToneFrame(index) {
 async function playTone({ durationMs, getDelayMs = () => 0, radioDriftPpm = 0, device, pause }) {
   const clock = new VirtualClock();
   const audioDevice = Object.assign(new SimulatedAudioDevice(clock), device);
-  const queue = new OutputQueue(clock, await audioDevice.openOutput(SAMPLE_RATE_HZ), SAMPLE_RATE_HZ);
-  const result = { concealedFrameCount: 0, dropoutCount: 0, maxStep: 0, queuedMs: 0, underrunMs: 0 };
+  const queue = new OutputQueue(
+    clock,
+    await audioDevice.openOutput(SAMPLE_RATE_HZ),
+    SAMPLE_RATE_HZ,
+  );
+  const result = {
+    concealedFrameCount: 0,
+    dropoutCount: 0,
+    maxStep: 0,
+    queuedMs: 0,
+    underrunMs: 0,
+  };
   let previous = { sample: 0, endMs: undefined };
   audioDevice.onPlayback(({ left, startMs }) => {
     const { abs, max } = Math;
     left.forEach((sample, index) => {
-      result.maxStep = max(result.maxStep, abs(sample - (index ? left[index - 1] : previous.sample)));
+      result.maxStep = max(
+        result.maxStep,
+        abs(sample - (index ? left[index - 1] : previous.sample)),
+      );
     });
     result.underrunMs += Math.round(startMs - (previous.endMs ?? startMs));
     result.queuedMs = startMs - clock.getMonotonicMs();
@@ -43,7 +56,10 @@ async function playTone({ durationMs, getDelayMs = () => 0, radioDriftPpm = 0, d
     const receiveFrame = () =>
       (jitterBuffer ??= new JitterBuffer(clock, sink, result, frame)).addFrame(frame);
     clock.setTimeout(receiveFrame, getDelayMs(frame.index * 20));
-    clock.setTimeout(sendFrame, (nextIndex * 20) / (1 + radioDriftPpm / 1e6) - clock.getMonotonicMs());
+    clock.setTimeout(
+      sendFrame,
+      (nextIndex * 20) / (1 + radioDriftPpm / 1e6) - clock.getMonotonicMs(),
+    );
   };
   sendFrame();
   if (pause) clock.setInterval(() => clock.blockThread(pause.durationMs), pause.intervalMs);

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { waitForState } from '../../common/stores';
 import type { CoreServices } from '../../createCoreServices';
-import { getTransmitFrequencyHz } from '../../radio/RadioState';
 import { waitForDelay } from '../../scheduling/waitForDelay';
 import type { PreferenceStore } from '../../storage/Storage';
 import type { RefusalReason } from '../../transmit/transmitTypes';
