@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useContext, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -51,9 +51,12 @@ export function Sheet({
   const banner = useContext(SheetBannerContext);
   const modalRef = useRef<BottomSheetModal>(null);
   useBackButton(onClose);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // A modal that is only unmounted stays on the screen if it had not finished opening.
+    return () => modal?.dismiss();
   }, []);
 
   // The modal also reports the closing that follows unmounting, when another sheet may be open.
