@@ -1,4 +1,10 @@
-import { learnControl, openMidiScreen, sendMidiBytes, switchCatServerOn } from './externalControl';
+import {
+  connectCatClient,
+  learnControl,
+  openMidiScreen,
+  sendMidiBytes,
+  switchCatServerOn,
+} from './externalControl';
 import { expect, test } from './previewTest';
 
 const KNOB_TURN = [0xb0, 16, 65, 16, 65, 16, 65, 16, 63, 16, 63];
@@ -21,6 +27,21 @@ test('the IC-7300 asks for its cable, and connects when it is plugged in', async
   await page.evaluate(() => window.preview.platform.usb.setCablePluggedIn(true));
 
   await expect(page.getByRole('img', { name: 'Spectrum and waterfall' })).toBeVisible();
+});
+
+test('the question about a CAT client waits until a transmission ends', async ({ app, page }) => {
+  await app.openConnected();
+  await switchCatServerOn(app);
+  await app.pressButton('Back');
+  await app.openTab('Radio');
+  await app.holdPtt();
+  await connectCatClient(page);
+  await expect(page.getByText(/On air · 2:5[0-7] left/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.mouse.up();
+
+  await expect(app.getButton('Allow')).toBeVisible();
 });
 
 test('a MIDI knob that is reassigned from Volume tunes the radio', async ({ app, page }) => {
