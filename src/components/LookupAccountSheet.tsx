@@ -17,6 +17,7 @@ import { useServices } from '../hooks/useServices';
 import { CALLBOOK_NAMES, type CallbookName } from '../services/lookup/callbooks';
 import { lookupAccountFormSchema } from '../services/lookup/LookupAccount';
 import { LookupError } from '../services/lookup/LookupProvider';
+import { PASSWORD_FIELD_PROPS, USERNAME_FIELD_PROPS } from './fieldProps';
 
 const CALLBOOK_OPTIONS = CALLBOOK_NAMES.map((name) => ({ value: name, label: name }));
 const CALLBOOK_NOTES: Record<CallbookName, string> = {
@@ -79,20 +80,15 @@ export function LookupAccountSheet({ onClose }: SheetProps): ReactNode {
       />
       <Grid columnCount={2}>
         <FormField
+          {...USERNAME_FIELD_PROPS}
           control={control}
           name="username"
-          label="User name"
-          autoCapitalize="none"
-          enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
         />
         <FormField
+          {...PASSWORD_FIELD_PROPS}
           control={control}
           name="password"
-          label="Password"
-          autoCapitalize="none"
-          secureTextEntry
           enterKeyHint="go"
           onSubmitEditing={() => void signIn()}
         />

@@ -23,3 +23,16 @@ export const HOST_FIELD_PROPS = {
 } as const;
 
 export const PORT_FIELD_PROPS = { label: 'Port', isMono: true, inputMode: 'numeric' } as const;
+
+export const USERNAME_FIELD_PROPS = {
+  label: 'User name',
+  autoCapitalize: 'none',
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} as const;
+
+export const PASSWORD_FIELD_PROPS = {
+  label: 'Password',
+  autoCapitalize: 'none',
+  secureTextEntry: true,
+} as const;

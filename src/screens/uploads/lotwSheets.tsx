@@ -10,7 +10,11 @@ import {
   type SheetProps,
   useToast,
 } from '../../../components';
-import { LOCATOR_FIELD_PROPS } from '../../components/fieldProps';
+import {
+  LOCATOR_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+  USERNAME_FIELD_PROPS,
+} from '../../components/fieldProps';
 import { useServices } from '../../hooks/useServices';
 import { useStation } from '../../hooks/useSettings';
 import { useLotwAccount } from '../../hooks/useUploads';
@@ -137,19 +141,15 @@ export function LoginSheet({ onClose }: SheetProps): ReactNode {
   return (
     <Sheet title="LoTW website login" onClose={onClose}>
       <FormField
+        {...USERNAME_FIELD_PROPS}
         control={control}
         name="username"
-        label="User name"
-        autoCapitalize="none"
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
+        {...PASSWORD_FIELD_PROPS}
         control={control}
         name="password"
-        label="Password"
-        autoCapitalize="none"
-        secureTextEntry
         enterKeyHint="done"
         onSubmitEditing={() => void saveLogin()}
       />
