@@ -95,6 +95,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Nothing imports a test, so it cannot be in a cycle, and this rule is the slowest.
+  { files: ['test/**/*.{test,spec}.ts'], rules: { 'import/no-cycle': 'off' } },
   {
     files: ['src/**', 'components/**'],
     rules: {
