@@ -30,16 +30,19 @@ test('cutting the network while transmitting shows "lost" within 5 s and release
   await app.openConnected();
   await app.holdPtt();
 
-  const lossDelayMs = await page.evaluate(() => {
-    const cutAtMs = performance.now();
-    window.preview.fakeRadios['IC-7610'].network.isLinkDown = true;
-    return new Promise((resolve) =>
-      window.preview.services.connection.onLinkChange(() => resolve(performance.now() - cutAtMs)),
-    );
+  // The app's clock runs timers in deadline order, so a busy browser cannot change the result.
+  const link = await page.evaluate(async () => {
+    const { fakeRadios, platform, services } = window.preview;
+    const waitForDelay = (delayMs) =>
+      new Promise((resolve) => platform.clock.setTimeout(resolve, delayMs));
+    const maxTransitMs = 20;
+    fakeRadios['IC-7610'].network.isLinkDown = true;
+    await waitForDelay(maxTransitMs);
+    await waitForDelay(5_000);
+    return services.connection.store.getState().link;
   });
 
-  // The exact limit is tested in virtual time; a busy browser runs timers late.
-  expect(lossDelayMs).toBeLessThan(7_000);
+  expect(link).toBe('lost');
   await expect(app.getButton('Connection: Lost')).toBeVisible();
   await expect(
     page.getByText('PTT released, but the radio hasn’t confirmed it yet.'),
